@@ -1,0 +1,2 @@
+export type TaxFigureId = 'incomeTax' | 'nationalInsurance' | 'healthTax' | 'pension' | 'studyFund';
+export const taxInputUnits = {} as const;

@@ -1,0 +1,15 @@
+import { z } from 'zod';
+
+import { id } from './units';
+
+export const SCHEMA_VERSION = 1;
+
+/** What every stored and synced record carries. */
+export const envelope = {
+  id,
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  /** Milliseconds; see `nextStamp`. Zero marks a default that any real edit beats. */
+  updatedAt: z.int().min(0),
+  /** A tombstone keeps its body, so that it can be revived. */
+  deleted: z.boolean(),
+};

@@ -1,0 +1,18 @@
+export * from './absence';
+export * from './create';
+export type { DatedChange } from './dated';
+export * from './employerSlip';
+export { SCHEMA_VERSION } from './envelope';
+export * from './limits';
+export * from './markedDate';
+export * from './merge';
+export * from './protocol';
+export * from './record';
+export * from './recordSet';
+export * from './sample';
+export * from './shift';
+export * from './terms';
+export type { Agorot, BasisPoints, Instant, IsoDate, Month, Seconds } from './units';
+export * from './usualShift';
+export * from './worker';
+export * from './workplace';
