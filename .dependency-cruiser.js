@@ -13,13 +13,13 @@ module.exports = {
     forbid(
       'engine-is-pure',
       { path: '^packages/engine' },
-      { path: '^(apps|packages/sheets)|node_modules/(?!@hebcal/core)' },
+      { path: '^(apps|packages/sheets)|node_modules/(?!@hebcal/)' },
     ),
     forbid('no-node-in-packages', { path: '^packages' }, { dependencyTypes: ['core'] }),
     forbid(
       'hebcal-behind-calendar',
       { pathNot: '^packages/engine/src/calendar' },
-      { path: '@hebcal/core' },
+      { path: '@hebcal/' },
     ),
     forbid('packages-know-no-app', { path: '^packages' }, { path: '^apps' }),
     forbid(

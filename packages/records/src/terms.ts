@@ -54,7 +54,8 @@ export const termsSchema = z.object({
   travelMode: z.enum(['daily', 'monthly']),
   travelAmount: amount,
   travelPassCap: amount.nullable(),
-  tipsMode: z.enum(['onTop', 'fundWage']),
+  /** Tips that fund the wage are set against each shift's wage, or against the month's. */
+  tipsMode: z.enum(['onTop', 'fundWage', 'fundMonthlyWage']),
 
   /** Null follows the worker's age: 6%, or nothing before 20. */
   pensionRate: share.nullable(),
