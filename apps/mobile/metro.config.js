@@ -1,0 +1,16 @@
+const { createHash } = require('node:crypto');
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// Metro's default cache is shared by every checkout on the machine.
+const [{ constructor: FileStore }] = config.cacheStores;
+config.cacheStores = [new FileStore({ root: path.join(__dirname, '../../.cache/metro') })];
+
+// These settings are written into cached modules, so a change must retire the cache.
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+config.cacheVersion = createHash('sha256').update(JSON.stringify(settings.sort())).digest('hex');
+
+module.exports = config;

@@ -1,0 +1,29 @@
+import { cpSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+import { expoExport } from './expo.mjs';
+
+// Brotli's top quality saves a tenth more, and takes twenty times as long.
+const brotliOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+
+/** Writes FILE.br and FILE.gz, which the server sends as they are. */
+async function precompress(file) {
+  const bytes = readFileSync(file);
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes, brotliOptions));
+  writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
+}
+
+export async function buildWeb(output) {
+  // Expo writes only inside the app's folder, and a failed export must leave the last build whole.
+  const staging = 'apps/mobile/dist/web';
+  expoExport(staging, ['--platform', 'web']);
+  rmSync(join(staging, 'metadata.json'));
+
+  const files = readdirSync(staging, { recursive: true }).map((name) => join(staging, name));
+  await Promise.all(files.filter((file) => /\.(js|css|ttf)$/.test(file)).map(precompress));
+
+  rmSync(output, { recursive: true, force: true });
+  cpSync(staging, output, { recursive: true });
+}
