@@ -1,3 +1,4 @@
+import { renderHtml } from '../../documents/renderHtml';
 import { device } from './device';
 
 export const location: typeof import('../location') = {
@@ -45,4 +46,9 @@ export const haptics: typeof import('../haptics') = {
 
 export const foreground: typeof import('../foreground') = {
   onForeground: (listener) => device.foregrounds.listen(listener),
+};
+
+/** In place of the PDF's bytes, gives those of the HTML that the phone would print. */
+export const pdf: typeof import('../pdf') = {
+  makePdf: async (model) => Buffer.from(renderHtml(model, { regular: '', bold: '' }, 0)),
 };
