@@ -1,5 +1,5 @@
 const esmOnly =
-  '@hebcal|quick-lru|temporal-|jose|kysely|@noble|content-disposition|cookie|commander';
+  '@hebcal|quick-lru|temporal-|jose|kysely|@noble|content-disposition|cookie|commander|hucre|iconv-lite';
 
 /** `.test.ts` runs on plain Node. `.test.tsx` runs under the phone presets. */
 const node = {

@@ -14,9 +14,12 @@ export function needsOffset(at: Instant, after: Instant = 0): boolean {
   return instantsOf(dateAt(at), timeOfDayAt(at)).find((candidate) => candidate > after) !== at;
 }
 
-/** The clocks can change, so a shift of under 24 hours may still pass its end time twice. */
+/** The clocks can change, so a shift of under 24 hours may still go once round the clock. */
 export function needsEndDate(start: Instant, end: Instant): boolean {
-  return end - start >= DAY || dateOfNext(start, timeOfDayAt(end)) !== dateAt(end);
+  const time = timeOfDayAt(end);
+  return (
+    end - start >= DAY || time === timeOfDayAt(start) || dateOfNext(start, time) !== dateAt(end)
+  );
 }
 
 function timeText(at: Instant, after?: Instant): string {

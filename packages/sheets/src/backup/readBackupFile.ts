@@ -1,0 +1,52 @@
+import { parsed, refused, type Parsed } from '@shiftpay/engine';
+import { recordSchema, SCHEMA_VERSION, type StoredRecord } from '@shiftpay/records';
+import { z } from 'zod';
+
+import { fileLimits } from '../limits';
+import { decodeText } from '../read/decodeText';
+import type { BackupProblem } from '../read/problems';
+import { BACKUP_FORMAT, BACKUP_VERSION, checksumOf } from './format';
+
+export interface Backup {
+  savedAt: Date;
+  records: StoredRecord[];
+}
+
+const versioned = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+const contents = z.object({
+  savedAt: z.iso.datetime(),
+  checksum: z.string(),
+  records: z.array(z.looseObject({ schemaVersion: z.int() })),
+});
+
+/** A backup file opens with a brace, whatever its encoding, and a timesheet does not. */
+export function looksLikeBackup(bytes: Uint8Array): boolean {
+  return bytes.subarray(0, 64).find((byte) => byte > 0x20 && byte < 0x80) === 0x7b;
+}
+
+function readContents(file: unknown): Parsed<Backup, BackupProblem> {
+  const version = versioned.safeParse(file).data?.version;
+  if (version === undefined) return refused('notABackup');
+  if (version > BACKUP_VERSION) return refused('newerBackup');
+
+  const { savedAt, checksum, records } = contents.parse(file);
+  if (checksum !== checksumOf(records)) return refused('damagedBackup');
+  if (records.some(({ schemaVersion }) => schemaVersion > SCHEMA_VERSION)) {
+    return refused('newerBackup');
+  }
+  const checked = records.map((record) => recordSchema.parse(record));
+  if (new Set(checked.map(({ id }) => id)).size < checked.length) return refused('damagedBackup');
+  return parsed({ savedAt: new Date(savedAt), records: checked });
+}
+
+/** Every record, or none. */
+export function readBackupFile(bytes: Uint8Array): Parsed<Backup, BackupProblem> {
+  if (bytes.length > fileLimits.backupBytes) return refused('backupTooLarge');
+  const text = looksLikeBackup(bytes) ? decodeText(bytes) : null;
+  if (!text?.includes(BACKUP_FORMAT)) return refused('notABackup');
+  try {
+    return readContents(JSON.parse(text));
+  } catch {
+    return refused('damagedBackup');
+  }
+}

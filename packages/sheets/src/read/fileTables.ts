@@ -1,0 +1,20 @@
+import { refused, type Parsed } from '@shiftpay/engine';
+
+import { fileLimits } from '../limits';
+import { decodeText } from './decodeText';
+import type { FileProblem } from './problems';
+import type { Table } from './table';
+import { textTables } from './textTable';
+
+const signatures = { xlsx: [0x50, 0x4b, 0x03, 0x04], xls: [0xd0, 0xcf, 0x11, 0xe0] };
+
+/** Goes by the content, since a file's name is often lost or wrong once it has been shared. */
+export async function fileTables(bytes: Uint8Array): Promise<Parsed<Table[], FileProblem>> {
+  if (bytes.length > fileLimits.timesheetBytes) return refused('tooLarge');
+  const format = (['xlsx', 'xls'] as const).find((name) =>
+    signatures[name].every((byte, index) => bytes[index] === byte),
+  );
+  if (format) return (await import('./workbookTables')).workbookTables(bytes, format);
+  const text = decodeText(bytes);
+  return text === null ? refused('notATable') : textTables(text);
+}

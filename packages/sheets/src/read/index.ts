@@ -1,0 +1,12 @@
+export { looksLikeBackup, readBackupFile, type Backup } from '../backup/readBackupFile';
+export { givesTimes, surveyColumns, type Columns, type ColumnSurvey } from './columns';
+export type { DateReading } from './dateOrder';
+export { fileTables } from './fileTables';
+export { columnRoles, type ColumnRole } from './headerNames';
+export { matchWorkplaces, planImport, shiftOf, type ImportPlan } from './planImport';
+export type { BackupProblem, FileProblem, RowNotice, RowProblem, RowRemark } from './problems';
+export type { ReadShift } from './readRow';
+export { readTimesheet, type ReadOptions, type Timesheet } from './readTimesheet';
+export type { Table } from './table';
+export { textTables } from './textTable';
+export type { DateOrder } from './writtenDate';

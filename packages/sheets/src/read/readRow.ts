@@ -1,0 +1,88 @@
+import { HOUR, MINUTE, parseHours } from '@shiftpay/engine';
+import { limits, shiftProblem, type Instant, type Shift } from '@shiftpay/records';
+
+import { cellOf, cellsOf, type DataRow } from './dataRows';
+import { readMoment } from './moment';
+import { BadRow, type RowPlace } from './problems';
+import { rowBreak, type BreakUnit } from './rowBreak';
+import { rowSpans, timePairs, type RowContext } from './rowSpans';
+import { isBlank } from './table';
+
+export interface ReadShift
+  extends RowPlace, Pick<Shift, 'start' | 'breaks' | 'breakMinutes' | 'note'> {
+  /** Empty where the file names none. */
+  workplace: string;
+  end: Instant;
+}
+
+const TOTAL = /^(סה["״']{0,2}כ|סך הכו?ל|סיכום|ממוצע|((grand |sub ?)?totals?|sum|average)\b)/i;
+/** Two fields in one cell: a line with another delimiter, or with a stray quote. */
+const UNSPLIT = /\d:\d\d"?\s*[,;\t|]\s*"?\d/;
+const NAME_PADDING = /^[\s\u200e\u200f]+|(?<![\s\u200e\u200f])[\s\u200e\u200f]+$/g;
+const HOURS_TOLERANCE = 2 * MINUTE;
+
+/** A title, a name or a total: a row with no date, whose time columns hold no pair of times. */
+function isCaption(row: DataRow, pairs: [string, string][]): boolean {
+  const date = cellOf(row, 'date');
+  if (TOTAL.test(date)) return true;
+  if (readMoment(date)?.date) return false;
+  const moments = pairs.flat().map(readMoment);
+  if (moments.every(Boolean)) return false;
+  if (row.cells.some((cell) => TOTAL.test(cell.trim()))) return !moments.some((at) => at?.date);
+  return !pairs.flat().some((text) => /\d[:.]\d|^\d+$/.test(text) && !/\p{L}{3}/u.test(text));
+}
+
+function noteOf(row: DataRow): string {
+  const last = row.columns.length - 1;
+  if (row.columns[last] !== 'note') return cellsOf(row, 'note')[0] ?? '';
+  // Commas in a last column that was typed without quotes.
+  const [note = '', ...spilled] = row.cells.slice(last);
+  return [note, ...spilled.filter((cell) => !isBlank(cell))].join(',');
+}
+
+/** The hours column may leave breaks in or out, and may be decimal, h.mm or seconds. */
+function hoursAgree(text: string, shifts: readonly ReadShift[]): boolean {
+  const stated = parseHours(text);
+  if (!stated.ok) return true;
+  const whole = shifts.reduce((sum, { start, end }) => sum + end - start, 0);
+  const [{ breakMinutes = 0, breaks = [] } = {}] = shifts;
+  const paused = breaks.reduce((sum, { start, end }) => sum + (end ?? start) - start, 0);
+  const asClock = parseHours(text.replace(/[.,]/, ':'));
+  const readings = [stated.value, stated.value / HOUR, asClock.ok ? asClock.value : NaN];
+  return [whole, whole - paused - breakMinutes * MINUTE].some((length) =>
+    readings.some((reading) => Math.abs(reading - length) <= HOURS_TOLERANCE),
+  );
+}
+
+/** Nothing for a row that tells of no shift. Throws `BadRow`. */
+export function readRow(row: DataRow, bareUnit: BreakUnit, context: RowContext): ReadShift[] {
+  const pairs = timePairs(row);
+  const hours = cellOf(row, 'hours');
+  if (row.broken) throw new BadRow('unreadableRow', row.cells.join(' '));
+  if (pairs.length === 0 || isCaption(row, pairs)) {
+    const unsplit = row.cells.find((cell) => UNSPLIT.test(cell));
+    if (unsplit) throw new BadRow('unreadableRow', unsplit);
+    if (/[1-9]/.test(hours) && readMoment(cellOf(row, 'date'))?.date) {
+      context.notice('hoursOnly', hours);
+    }
+    return [];
+  }
+
+  const workplace = cellsOf(row, 'workplace')[0]?.replace(NAME_PADDING, '') ?? '';
+  const note = noteOf(row);
+  if (workplace.length > limits.nameLength) throw new BadRow('nameTooLong', workplace);
+  if (note.length > limits.noteLength) throw new BadRow('noteTooLong', note);
+
+  const shifts = rowSpans(row, pairs, context).map((span, index): ReadShift => {
+    const pause = index ? { breaks: [], breakMinutes: 0 } : rowBreak(row, span, bareUnit, context);
+    const times = pairs[index]?.join(' - ') ?? '';
+    const problem = shiftProblem({ ...span, ...pause, tips: 0, cashTips: 0 });
+    if (problem === 'endBeforeStart' || problem === 'tooLong') throw new BadRow(problem, times);
+    if (problem) throw new BadRow('breakOutsideShift', times);
+    if (span.end - span.start > limits.usualShiftSeconds) context.notice('veryLong', times);
+    const { sheet, line } = row;
+    return { sheet, line, workplace, ...span, ...pause, note: index ? '' : note };
+  });
+  if (!hoursAgree(hours, shifts)) context.notice('hoursDiffer', hours);
+  return shifts;
+}

@@ -1,0 +1,103 @@
+import { parsed, refused, type Parsed } from '@shiftpay/engine';
+
+import { fileLimits } from '../limits';
+import type { Columns } from './columns';
+import { dataRows, type DataRow } from './dataRows';
+import { DateOrderVote, type DateReading } from './dateOrder';
+import { BadRow, type RowNotice, type RowProblem, type RowRemark } from './problems';
+import { readRow, type ReadShift } from './readRow';
+import { bareBreakUnit, type BreakUnit } from './rowBreak';
+import type { Table } from './table';
+import type { DateOrder } from './writtenDate';
+
+export interface Timesheet {
+  shifts: ReadShift[];
+  problems: RowRemark<RowProblem>[];
+  notices: RowRemark<RowNotice>[];
+  /** Days off, titles and totals under a header. */
+  skippedRows: number;
+  dates: DateReading | null;
+  /** How bare numbers were taken under a break header that gives no unit. */
+  bareBreaks: BreakUnit | null;
+}
+
+export interface ReadOptions {
+  /** In place of the columns that the headers name. */
+  columns?: Columns;
+  dateOrder?: DateOrder;
+  /** Awaited now and then with the share done, so that a screen can draw. */
+  onProgress?(done: number): Promise<void> | void;
+}
+
+const ROWS_A_STEP = 500;
+const VALUE_LENGTH = 40;
+
+function remark<Code extends string>(row: DataRow, code: Code, text: string): RowRemark<Code> {
+  const value = text.length > VALUE_LENGTH ? `${text.slice(0, VALUE_LENGTH)}…` : text;
+  return { sheet: row.sheet, line: row.line, code, value };
+}
+
+/** A file that names one workplace often names it only once. */
+function fillOnlyWorkplace(shifts: readonly ReadShift[]): void {
+  const [only, other] = new Set(shifts.map(({ workplace }) => workplace).filter(Boolean));
+  if (only !== undefined && other === undefined) for (const shift of shifts) shift.workplace = only;
+}
+
+function withoutRepeats({ shifts, notices }: Timesheet): ReadShift[] {
+  const lines = new Map<string, number>();
+  return shifts.filter(({ workplace, start, end, sheet, line }) => {
+    const key = `${start} ${end} ${workplace}`;
+    const first = lines.get(key);
+    if (first === undefined) lines.set(key, line);
+    else notices.push({ sheet, line, code: 'repeatedRow', value: String(first) });
+    return first === undefined;
+  });
+}
+
+/** `noColumns`: no header names a start and an end, so the worker has to point at them. */
+export async function readTimesheet(
+  tables: readonly Table[],
+  { columns, dateOrder, onProgress }: ReadOptions = {},
+): Promise<Parsed<Timesheet, 'noColumns' | 'tooManyRows'>> {
+  const { rows, headed } = dataRows(tables, columns);
+  if (!headed && !columns) return refused('noColumns');
+
+  const eachRow = async (pass: 0 | 1, visit: (row: DataRow) => void) => {
+    for (const [index, row] of rows.entries()) {
+      if (index % ROWS_A_STEP === ROWS_A_STEP - 1) {
+        await onProgress?.((pass + index / rows.length) / 2);
+      }
+      visit(row);
+    }
+  };
+
+  const vote = new DateOrderVote();
+  await eachRow(0, (row) => vote.count(row));
+  const sheet: Timesheet = {
+    shifts: [],
+    problems: [],
+    notices: [],
+    skippedRows: 0,
+    dates: vote.result(dateOrder),
+    bareBreaks: bareBreakUnit(rows),
+  };
+
+  const order = sheet.dates?.order ?? 'dayFirst';
+  await eachRow(1, (row) => {
+    const notices: RowRemark<RowNotice>[] = [];
+    const notice = (code: RowNotice, value: string) => notices.push(remark(row, code, value));
+    try {
+      const shifts = readRow(row, sheet.bareBreaks ?? 'minutes', { order, notice });
+      if (shifts.length === 0) sheet.skippedRows++;
+      sheet.shifts.push(...shifts);
+      sheet.notices.push(...notices);
+    } catch (error) {
+      if (!(error instanceof BadRow)) throw error;
+      sheet.problems.push(remark(row, error.code, error.value));
+    }
+  });
+  if (sheet.shifts.length + sheet.problems.length > fileLimits.rows) return refused('tooManyRows');
+
+  fillOnlyWorkplace(sheet.shifts);
+  return parsed({ ...sheet, shifts: withoutRepeats(sheet) });
+}

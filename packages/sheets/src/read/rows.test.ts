@@ -1,0 +1,173 @@
+import { at, outcome, read, summary } from '../testing/reading';
+
+const sheet = (...rows: string[]) =>
+  ['date,start,end,break minutes,hours,note', ...rows].join('\n');
+
+describe('dates', () => {
+  test.each([
+    '2027-01-05',
+    '2027/1/5',
+    '20270105',
+    '05/01/2027',
+    '5.1.27',
+    '5-1-2027',
+    '05-Jan-27',
+    '"Tuesday, January 5th, 2027"',
+    "יום ג' 5 בינואר 2027",
+    '2027-01-05 00:00:00',
+    '46392',
+  ])('%s', async (date) => {
+    expect(await summary(sheet(`${date},8:00,16:00`))).toEqual([
+      '2027-01-05 08:00 > 2027-01-05 16:00',
+    ]);
+  });
+
+  test('day first when nothing tells, and it says so', async () => {
+    expect((await read(sheet('01/02/2027,8,16'))).dates).toEqual({
+      order: 'dayFirst',
+      settled: false,
+      example: { text: '01/02/2027', date: '2027-02-01' },
+    });
+  });
+
+  test('one date settles the whole file', async () => {
+    const [first] = await summary(sheet('01/02/2027,8,16', '01/13/2027,8,16'));
+    expect(first).toBe('2027-01-02 08:00 > 2027-01-02 16:00');
+  });
+
+  test('so does a weekday', async () => {
+    const { dates } = await read('day,date,in,out\nTue,01/05/2027,8,16');
+    expect(dates).toMatchObject({ order: 'monthFirst', settled: true });
+  });
+
+  test('the worker can switch the order', async () => {
+    const [first] = await summary(sheet('01/02/2027,8,16'), { dateOrder: 'monthFirst' });
+    expect(first).toBe('2027-01-02 08:00 > 2027-01-02 16:00');
+  });
+
+  test('a file in both orders has bad rows', async () => {
+    const file = sheet('13/01/2027,8,16', '01/14/2027,8,16');
+    expect(await summary(file)).toContain('line 3: notADate');
+  });
+});
+
+describe('times', () => {
+  test.each([
+    ['8:00 PM', '6:00 a.m.', '2027-01-05 20:00 > 2027-01-06 06:00'],
+    ['12:00 AM', '12:00 PM', '2027-01-05 00:00 > 2027-01-05 12:00'],
+    ['0800', '1630', '2027-01-05 08:00 > 2027-01-05 16:30'],
+    ['8.30', '16.45', '2027-01-05 08:30 > 2027-01-05 16:45'],
+    ['16:00', '24:00', '2027-01-05 16:00 > 2027-01-06 00:00'],
+    ['16', '0', '2027-01-05 16:00 > 2027-01-06 00:00'],
+    ['08:00:15', '*16:00:45', '2027-01-05 08:00:15 > 2027-01-05 16:00:45'],
+    ['0.333333333', '0.6875', '2027-01-05 08:00 > 2027-01-05 16:30'],
+    ['08:00', '2027-01-07 08:00', '2027-01-05 08:00 > 2027-01-07 08:00'],
+    ['08:00', '08:00', '2027-01-05 08:00 > 2027-01-06 08:00'],
+  ])('%s to %s', async (start, end, expected) => {
+    expect(await summary(sheet(`2027-01-05,${start},${end}`))).toEqual([expected]);
+  });
+
+  test('a night is as long as the time that passed when the clocks change', async () => {
+    const { shifts } = await read(sheet('2027-03-25,22:00,06:00', '2027-10-30,22:00,06:00'));
+    expect(shifts.map(({ start, end }) => (end - start) / 3600)).toEqual([7, 9]);
+  });
+
+  test('the repeated autumn hour is the first, with a notice', async () => {
+    const { shifts, notices } = await read(sheet('2027-10-31,01:30,08:00'));
+    expect(shifts[0]!.start).toBe(at('2027-10-31T01:30+03:00'));
+    expect(notices).toEqual([{ sheet: null, line: 2, code: 'repeatedHour', value: '01:30' }]);
+  });
+
+  test('a second pair of times is a second shift', async () => {
+    const file =
+      'תאריך,כניסה 1,יציאה 1,כניסה 2,יציאה 2\n5/1/27,7:00,12:00,13:00,18:00\n6/1/27,7,12,,';
+    expect(await summary(file)).toEqual([
+      '2027-01-05 07:00 > 2027-01-05 12:00',
+      '2027-01-05 13:00 > 2027-01-05 18:00',
+      '2027-01-06 07:00 > 2027-01-06 12:00',
+    ]);
+  });
+});
+
+describe('breaks', () => {
+  test.each([
+    ['break minutes', '30', 30],
+    ['Break (min)', '30.0', 30],
+    ['דקות הפסקה', '0:45', 45],
+    ['Break (hours)', '"0,33"', 20],
+    ['הפסקה', '0.5', 30],
+    ['הפסקה', '45', 45],
+    ['הפסקה ללא תשלום', "20 דק'", 20],
+    ['Paid break', '15', 0],
+    ['Hours excl. breaks', '8', 0],
+  ])('%s: %s', async (header, cell, minutes) => {
+    const { shifts } = await read(`date,start,end,${header}\n2027-01-05,8,16,${cell}`);
+    expect(shifts[0]!.breakMinutes).toBe(minutes);
+  });
+
+  test('a break with its own times keeps its place', async () => {
+    const { shifts } = await read('date,in,out,break start,break end\n2027-01-05,22,6,1:00,1:30');
+    expect(shifts[0]!.breaks).toEqual([
+      { start: at('2027-01-06T01:00+02:00'), end: at('2027-01-06T01:30+02:00'), paid: false },
+    ]);
+  });
+});
+
+describe('bad rows', () => {
+  test.each([
+    ['2027-02-30,8:00,16:00', 'notADate'],
+    ['soon,8:00,16:00', 'notADate'],
+    ['05/01,8:00,16:00', 'noYear'],
+    [',8:00,16:00', 'noDate'],
+    ['2012-12-31,8:00,16:00', 'dateOutOfRange'],
+    ['2027-01-05,,16:00', 'noStart'],
+    ['2027-01-05,8:00,', 'noEnd'],
+    ['2027-01-05,25:00,16:00', 'notATime'],
+    ['2027-01-05,8.5,16', 'notATime'],
+    ['2027-01-05,morning,evening', 'notATime'],
+    ['2027-03-26,02:30,08:00', 'skippedHour'],
+    ['2027-01-05,8:00,2027-01-04 16:00', 'endBeforeStart'],
+    ['2027-01-05,8:00,2027-03-04 16:00', 'tooLong'],
+    ['2027-01-05,8:00,16:00,-5', 'notABreak'],
+    ['2027-01-05,8:00,9:00,60', 'breakTooLong'],
+    [`2027-01-05,8:00,9:00,,,${'א'.repeat(501)}`, 'noteTooLong'],
+    ['2027-01-05;8:00;16:00', 'unreadableRow'],
+    ['2027-01-05,8:00,9:00,,,"open\n2027-01-07,8:00,9:00', 'unreadableRow'],
+  ])('%#: %s', async (row, code) => {
+    const file = sheet('2027-01-03,8:00,16:00,,,"two\nlines"', '', '2027-01-04,8:00,16:00', row);
+    expect((await summary(file)).slice(2)).toEqual([`line 6: ${code}`]);
+  });
+});
+
+describe('notices', () => {
+  test.each([
+    [['2027-01-05,8:00,16:00,30,5'], 'hoursDiffer', 1],
+    [['2027-01-05,,,,8'], 'hoursOnly', 0],
+    [['2027-01-05,8:00,8:00'], 'fullDay', 1],
+    [['2027-01-05,8:00,2027-01-09 8:00'], 'veryLong', 1],
+    [['2027-01-05,8:00,16:00', '5/1/27,8,16'], 'repeatedRow', 1],
+  ])('%j', async (rows, code, shiftCount) => {
+    const { shifts, notices } = await read(sheet(...rows));
+    expect(notices.map((notice) => notice.code)).toEqual([code]);
+    expect(shifts).toHaveLength(shiftCount);
+  });
+});
+
+describe('whole files', () => {
+  test.each([
+    ['nothing', '', 'empty'],
+    ['a PDF', '%PDF-1.7\n', 'notATable'],
+    ['a cut workbook', 'PK\x03\x04 and no more', 'unreadableWorkbook'],
+    ['past 20 MB', new Uint8Array(20 * 1024 * 1024 + 1), 'tooLarge'],
+    ['past 100,000 rows', sheet('2027-01-05,8,16\n'.repeat(100_200)), 'tooManyRows'],
+  ])('%s', async (_, file, problem) => {
+    expect(await outcome(file)).toBe(problem);
+  });
+
+  test('progress only goes up', async () => {
+    const shares: number[] = [];
+    await read(sheet('2027-01-05,,\n'.repeat(1200)), { onProgress: (at) => void shares.push(at) });
+    expect(shares.length).toBeGreaterThan(2);
+    expect(shares).toEqual([...shares].sort());
+  });
+});
