@@ -18,7 +18,9 @@ export function cellsOf({ cells, columns }: DataRow, role: ColumnRole): string[]
 }
 
 export function cellOf({ cells, columns }: DataRow, role: ColumnRole): string {
-  return cleanTyped(cells[columns.indexOf(role)] ?? '');
+  const index = columns.indexOf(role);
+  const cell = index < 0 ? '' : cells[index];
+  return cell ? cleanTyped(cell) : '';
 }
 
 function holdsTime(row: DataRow): boolean {

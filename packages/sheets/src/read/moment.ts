@@ -37,9 +37,7 @@ function offsetOf(zone: string | undefined): Seconds | null {
   return (sign === '-' ? -1 : 1) * (Number(hours) * HOUR + Number(minutes) * MINUTE);
 }
 
-/** Null for a cell that is neither a date nor a time. */
-export function readMoment(cell: string): Moment | null {
-  if (cell.length > MAX_LENGTH || !/[\d\u0660-\u0669]/.test(cell)) return null;
+function momentIn(cell: string): Moment | null {
   const text = cleanTyped(cell)
     .replace(/^(?:'|="?|")|"$/g, '')
     .replace(/לפנה["״]?צ/, 'am')
@@ -70,4 +68,20 @@ export function readMoment(cell: string): Moment | null {
   const offset = offsetOf(match?.[3]);
   // 08:00-09:00 is two times, not one time west of Greenwich.
   return !date && offset !== null && offset < 0 ? null : { date, time, offset };
+}
+
+/** A cell is asked about several times, and a timesheet repeats its dates and times. */
+const remembered = new Map<string, Moment | null>();
+const MAX_REMEMBERED = 10_000;
+
+/** Null for a cell that is neither a date nor a time. */
+export function readMoment(cell: string): Moment | null {
+  if (cell.length > MAX_LENGTH || !/[\d\u0660-\u0669]/.test(cell)) return null;
+  let moment = remembered.get(cell);
+  if (moment === undefined) {
+    if (remembered.size >= MAX_REMEMBERED) remembered.clear();
+    moment = momentIn(cell);
+    remembered.set(cell, moment);
+  }
+  return moment;
 }

@@ -11,8 +11,13 @@ export interface Table {
   rows: readonly TableRow[];
 }
 
-/** No timesheet is this wide, and the cut keeps a hostile row from filling the memory. */
 export const MAX_COLUMNS = 100;
+const MAX_CELL_LENGTH = 2000;
+
+/** No timesheet is this wide, and a cell this long is refused or unused even after the cut. */
+export function cutCells<Cell>(row: readonly Cell[], textOf: (cell: Cell) => string): string[] {
+  return row.slice(0, MAX_COLUMNS).map((cell) => textOf(cell).slice(0, MAX_CELL_LENGTH));
+}
 
 /** Room for a title, a header and totals, on top of the rows that the limit counts. */
 export const SPARE_ROWS = 100;

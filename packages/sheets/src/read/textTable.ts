@@ -6,7 +6,7 @@ import { fileLimits } from '../limits';
 import { roleOfHeader } from './headerNames';
 import { readMoment } from './moment';
 import type { FileProblem } from './problems';
-import { isBlank, MAX_COLUMNS, SPARE_ROWS, type Table, type TableRow } from './table';
+import { cutCells, isBlank, SPARE_ROWS, type Table, type TableRow } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SEP_LINE = /^"?sep=([^\n"])"?[,;\t ]*\n/i;
@@ -49,7 +49,7 @@ export function textTables(whole: string): Parsed<Table[], FileProblem> {
     delimiter: declared ?? delimiterOf(text),
     newline: '\n',
     step({ data, errors, meta }, parser) {
-      const cells = data.slice(0, MAX_COLUMNS).map(withoutFormulaGuard);
+      const cells = cutCells(data, withoutFormulaGuard);
       // A bare quote, as in "סה"כ", is an error to Papa, which still reads the cell rightly.
       const broken = errors.length > 0 && data.some((cell) => cell.includes('\n'));
       if (!cells.every(isBlank)) rows.push({ line, cells, broken });

@@ -4,7 +4,7 @@ import { readXls, readXlsx, type CellValue, type Sheet } from 'hucre/xlsx';
 
 import { fileLimits } from '../limits';
 import type { FileProblem } from './problems';
-import { isBlank, MAX_COLUMNS, SPARE_ROWS, type Table, type TableRow } from './table';
+import { cutCells, isBlank, MAX_COLUMNS, SPARE_ROWS, type Table, type TableRow } from './table';
 
 const MAX_ROWS = fileLimits.rows + SPARE_ROWS;
 /** Excel keeps a time of day as a date at the start of its calendar, in 1900 or 1904. */
@@ -48,7 +48,7 @@ function tableOf({ name, rows, merges = [] }: Sheet, named: boolean): Table {
   }
   const filled: TableRow[] = [];
   rows.forEach((row, index) => {
-    const cells = row.slice(0, MAX_COLUMNS).map(cellText);
+    const cells = cutCells(row, cellText);
     if (!cells.every(isBlank)) filled.push({ line: index + 1, cells });
   });
   return { name: named ? name : null, rows: filled };
