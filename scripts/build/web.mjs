@@ -20,6 +20,9 @@ export async function buildWeb(output) {
   const staging = 'apps/mobile/dist/web';
   expoExport(staging, ['--platform', 'web']);
   rmSync(join(staging, 'metadata.json'));
+  // Imported here because Workbox is slow to load, and most builds are skipped.
+  const { writeServiceWorker } = await import('./serviceWorker.mjs');
+  await writeServiceWorker(staging);
 
   const files = readdirSync(staging, { recursive: true }).map((name) => join(staging, name));
   await Promise.all(files.filter((file) => /\.(js|css|ttf)$/.test(file)).map(precompress));

@@ -1,0 +1,2 @@
+/** An installed phone app is already whole, and its store brings the updates. */
+export function keepOffline(): void {}
