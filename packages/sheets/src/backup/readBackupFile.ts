@@ -14,7 +14,7 @@ export interface Backup {
 
 const versioned = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
 const contents = z.object({
-  savedAt: z.iso.datetime(),
+  savedAt: z.string().pipe(z.coerce.date()),
   checksum: z.string(),
   records: z.array(z.looseObject({ schemaVersion: z.int() })),
 });
@@ -36,7 +36,7 @@ function readContents(file: unknown): Parsed<Backup, BackupProblem> {
   }
   const checked = records.map((record) => recordSchema.parse(record));
   if (new Set(checked.map(({ id }) => id)).size < checked.length) return refused('damagedBackup');
-  return parsed({ savedAt: new Date(savedAt), records: checked });
+  return parsed({ savedAt, records: checked });
 }
 
 /** Every record, or none. */

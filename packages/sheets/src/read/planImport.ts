@@ -1,6 +1,7 @@
 import { newShift, type Shift, type Workplace } from '@shiftpay/records';
 
 import type { ReadShift } from './readRow';
+import { plainName } from './workplaceName';
 
 export interface ImportPlan {
   /** Not saved yet. */
@@ -17,7 +18,6 @@ export function shiftOf(read: ReadShift, id: string, workplaceId: string): Shift
 }
 
 const timesOf = ({ start, end }: Pick<Shift, 'start' | 'end'>) => `${start} ${end}`;
-const plainName = (name: string) => name.trim().replace(/\s+/g, ' ').toLowerCase();
 
 /**
  * Each name in the file, with the workplace that it most likely means: the one of that name, the

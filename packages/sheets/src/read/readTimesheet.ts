@@ -8,6 +8,7 @@ import { BadRow, type RowNotice, type RowProblem, type RowRemark } from './probl
 import { readRow, type ReadShift } from './readRow';
 import { bareBreakUnit, type BreakUnit } from './rowBreak';
 import type { Table } from './table';
+import { plainName } from './workplaceName';
 import type { DateOrder } from './writtenDate';
 
 export interface Timesheet {
@@ -37,9 +38,15 @@ function remark<Code extends string>(row: DataRow, code: Code, text: string): Ro
   return { sheet: row.sheet, line: row.line, code, value };
 }
 
-/** A file that names one workplace often names it only once. */
-function fillOnlyWorkplace(shifts: readonly ReadShift[]): void {
-  const [only, other] = new Set(shifts.map(({ workplace }) => workplace).filter(Boolean));
+/** One spelling for each workplace. A file that has only one often names it only once. */
+function evenOutWorkplaces(shifts: readonly ReadShift[]): void {
+  const spellings = new Map<string, string>();
+  for (const shift of shifts.filter(({ workplace }) => workplace !== '')) {
+    const key = plainName(shift.workplace);
+    shift.workplace = spellings.get(key) ?? shift.workplace;
+    spellings.set(key, shift.workplace);
+  }
+  const [only, other] = spellings.values();
   if (only !== undefined && other === undefined) for (const shift of shifts) shift.workplace = only;
 }
 
@@ -98,6 +105,6 @@ export async function readTimesheet(
   });
   if (sheet.shifts.length + sheet.problems.length > fileLimits.rows) return refused('tooManyRows');
 
-  fillOnlyWorkplace(sheet.shifts);
+  evenOutWorkplaces(sheet.shifts);
   return parsed({ ...sheet, shifts: withoutRepeats(sheet) });
 }

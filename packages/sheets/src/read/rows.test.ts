@@ -172,3 +172,9 @@ describe('whole files', () => {
     expect(shares).toEqual([...shares].sort());
   });
 });
+
+test('one workplace stays one, however its name is typed or left out', async () => {
+  const rows = ['Cafe', 'cafe ', 'CAFE.', ''].map((name, day) => `${name},2027-01-1${day},8,16`);
+  const { shifts } = await read(['job,date,in,out', ...rows].join('\n'));
+  expect(shifts.map(({ workplace }) => workplace)).toEqual(Array(4).fill('Cafe'));
+});

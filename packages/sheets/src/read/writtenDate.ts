@@ -1,5 +1,6 @@
 import { dateOfDay, dayFrom, twoDigits, type Day } from '@shiftpay/engine';
 
+import { EXCEL_EPOCH } from '../xlsx/serialDates';
 import { monthNamed, weekdayNamed } from './dateWords';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
@@ -13,7 +14,6 @@ export interface WrittenDate {
   weekday: number | null;
 }
 
-const EXCEL_EPOCH = dayFrom(1899, 12, 30);
 const FILLER = /^(יום|of|st|nd|rd|th|at|בשעה)$/i;
 
 function fullYear(digits: string | undefined): number | null {
