@@ -2,8 +2,10 @@
 import './install.mjs';
 
 import { makeIfChanged } from './build/changes.mjs';
+import { buildCli } from './build/cli.mjs';
 import { buildWeb } from './build/web.mjs';
 
+await buildCli();
 await makeIfChanged(
   {
     output: 'dist/web',
