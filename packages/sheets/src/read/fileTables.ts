@@ -14,7 +14,7 @@ export async function fileTables(bytes: Uint8Array): Promise<Parsed<Table[], Fil
   const format = (['xlsx', 'xls'] as const).find((name) =>
     signatures[name].every((byte, index) => bytes[index] === byte),
   );
-  if (format) return (await import('./workbookTables')).workbookTables(bytes, format);
+  if (format) return (await import('../xlsx')).workbookTables(bytes, format);
   const text = decodeText(bytes);
   return text === null ? refused('notATable') : textTables(text);
 }
