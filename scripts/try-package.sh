@@ -16,6 +16,7 @@ try() {
   "$shiftpay" payslip hours.csv --rate 40 --city 5000 --json > payslip.json
   grep -q '"gross": "440.00"' payslip.json || fail 'the payslip is wrong'
 
+  : > serve.log
   PORT=0 SHIFTPAY_DATA=$(mktemp -d -p "$work") "$shiftpay" serve > serve.log 2>&1 &
   server=$!
   for _ in $(seq 150); do
