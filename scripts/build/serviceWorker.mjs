@@ -11,9 +11,13 @@ export async function writeServiceWorker(folder) {
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     // The app lives at "/" alone. Other paths belong to the server.
     ignoreURLParametersMatching: [/./],
+    skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,
-    importScripts: ['switch-release.js'],
+    importScripts: ['keep-earlier-code.js'],
+    runtimeCaching: [
+      { urlPattern: /\/_expo\//, handler: 'CacheFirst', options: { cacheName: 'earlier-code' } },
+    ],
     inlineWorkboxRuntime: true,
     sourcemap: false,
     mode: 'production',

@@ -41,7 +41,7 @@ const styles = `
   th { background: ${ink.tint}; color: ${ink.accent}; }
   td.muted { padding-top: 0; }
   .numeric { text-align: end; }
-  .total { font-weight: 700; border-top: 1pt solid ${ink.text}; border-bottom: 0; }`;
+  .total { font-weight: 700; border-top: 1.5pt solid ${ink.text}; border-bottom: 0; }`;
 
 const join = <Item>(items: Item[], html: (item: Item, index: number) => string): string =>
   items.map(html).join('');
