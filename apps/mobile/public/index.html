@@ -7,6 +7,7 @@
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
+    <script src="/register-worker.js" defer></script>
     <style>
       html,
       body,

@@ -1,2 +1,0 @@
-/** An installed phone app is already whole, and its store brings the updates. */
-export function keepOffline(): void {}
