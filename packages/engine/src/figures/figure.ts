@@ -27,4 +27,5 @@ export interface Figure {
   /** The worker's own name for an addition or deduction. */
   label?: string;
   shiftIds?: readonly string[];
+  absenceId?: string;
 }

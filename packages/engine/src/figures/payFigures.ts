@@ -29,5 +29,5 @@ export const payInputUnits = {
   wageFromTips: 'agorot',
   employerTopUp: 'agorot',
   serviceDays: 'count',
-  jobShare: 'basisPoints',
+  daysBeyondBalance: 'count',
 } as const;

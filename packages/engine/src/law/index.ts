@@ -1,1 +1,2 @@
-export {};
+export * from './settlements';
+export * from './sources';

@@ -1,25 +1,38 @@
-export type SourceId =
-  | 'agreement'
-  | 'dailyStandard'
-  | 'overtime'
-  | 'weeklyOvertime'
-  | 'nightWork'
-  | 'supplementInBase'
-  | 'restDayPay'
-  | 'restDayOvertime'
-  | 'weeklyRest36'
-  | 'holidayWork'
-  | 'independenceDay'
-  | 'travel'
-  | 'tips'
-  | 'sickPay'
-  | 'annualLeave'
-  | 'holidayPay'
-  | 'recuperation'
-  | 'reserveDuty'
-  | 'minimumWage'
-  | 'youthWage'
-  | 'youthHours'
-  | 'overtimePermit'
-  | 'restBetweenDays'
-  | 'nightLimit';
+/** The law behind each figure, by its Hebrew name. `settled` is false where it rests on practice or one source. */
+export const sources = {
+  agreement: { name: 'תנאי ההעסקה שהוזנו', settled: true },
+  dailyStandard: { name: 'חוק שעות עבודה ומנוחה, סעיף 2, וצו ההרחבה משנת 2018', settled: true },
+  overtime: { name: 'חוק שעות עבודה ומנוחה, סעיף 16', settled: true },
+  weeklyOvertime: { name: 'בית הדין הארצי לעבודה, ע״ע 188/06', settled: true },
+  nightWork: { name: 'חוק שעות עבודה ומנוחה, סעיפים 1 ו־2(ב)', settled: true },
+  supplementInBase: { name: 'חוק שעות עבודה ומנוחה, סעיף 18', settled: true },
+  restDayPay: { name: 'חוק שעות עבודה ומנוחה, סעיף 17', settled: true },
+  restDayOvertime: { name: 'בית הדין הארצי לעבודה, ע״ע 38313-03-18', settled: true },
+  weeklyRest36: { name: 'חוק שעות עבודה ומנוחה, סעיף 7', settled: true },
+  holidayWork: { name: 'פקודת סדרי השלטון והמשפט, סעיף 18א', settled: true },
+  independenceDay: { name: 'חוק יום העצמאות, והפרשנות המקובלת', settled: false },
+  travel: { name: 'צו ההרחבה בדבר הוצאות נסיעה', settled: true },
+  tips: { name: 'בית הדין הארצי לעבודה, ע״ע 44405-10-15', settled: true },
+  sickPay: { name: 'חוק דמי מחלה, סעיפים 2 ו־4', settled: true },
+  annualLeave: { name: 'חוק חופשה שנתית, סעיפים 3 ו־10', settled: true },
+  holidayPay: { name: 'צו ההרחבה בדבר דמי חגים', settled: false },
+  recuperation: { name: 'צו ההרחבה בדבר דמי הבראה', settled: true },
+  reserveDuty: { name: 'המוסד לביטוח לאומי, תגמולי מילואים', settled: false },
+  minimumWage: { name: 'חוק שכר מינימום', settled: true },
+  youthWage: { name: 'תקנות שכר מינימום לנוער', settled: true },
+  youthHours: { name: 'חוק עבודת הנוער', settled: true },
+  overtimePermit: { name: 'ההיתר הכללי לשעות נוספות, 2018', settled: true },
+  restBetweenDays: { name: 'חוק שעות עבודה ומנוחה, סעיף 21', settled: true },
+  nightLimit: { name: 'חוק שעות עבודה ומנוחה, עבודת לילה במשמרות', settled: true },
+  taxBrackets: { name: 'פקודת מס הכנסה, סעיף 121', settled: true },
+  creditPoints: { name: 'פקודת מס הכנסה, סעיף 33א', settled: true },
+  pensionCredit: { name: 'פקודת מס הכנסה, סעיף 45א', settled: true },
+  settlementCredit: { name: 'פקודת מס הכנסה, סעיף 11', settled: true },
+  shiftCredit: { name: 'פקודת מס הכנסה, סעיף 10', settled: false },
+  secondJob: { name: 'תקנות מס הכנסה (ניכוי ממשכורת), תקנה 5', settled: true },
+  nationalInsurance: { name: 'חוק הביטוח הלאומי, לוח י׳', settled: true },
+  healthTax: { name: 'חוק ביטוח בריאות ממלכתי, סעיף 14', settled: true },
+  pension: { name: 'צו ההרחבה לפנסיה חובה', settled: true },
+} as const;
+
+export type SourceId = keyof typeof sources;

@@ -41,3 +41,17 @@ export function least(a: Exact, b: Exact): Exact {
 export function greatest(a: Exact, b: Exact): Exact {
   return a > b ? a : b;
 }
+
+const PAY_UNIT = SCALE / (3600n * 4n * BIG_WHOLE * BIG_WHOLE);
+
+/**
+ * The pay for `agorotSeconds`, an hourly rate times its seconds, raised by a supplement and then
+ * by a pay rate. Stacked rates can end in a quarter of a basis point.
+ */
+export function payFor(
+  agorotSeconds: number,
+  supplement: BasisPoints,
+  payRate: BasisPoints,
+): Exact {
+  return BigInt(agorotSeconds) * BigInt((WHOLE + supplement) * payRate * 4) * PAY_UNIT;
+}

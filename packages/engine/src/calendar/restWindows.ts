@@ -1,0 +1,104 @@
+import type { BasisPoints, MarkedDate, Terms } from '@shiftpay/records';
+
+import { DAY, HOUR, SATURDAY, sundayOf, weekdayOf, type Day } from '../time/days';
+import { overlaps, type Interval } from '../time/interval';
+import { dayAt, instantOn } from '../time/jerusalem';
+import { holidayOn, type HolidayId } from './holidays';
+import type { Sky } from './sky';
+import { LAWFUL_WEEKLY_REST, fixedRestLength } from './weeklyRest';
+
+export interface RestWindow extends Interval {
+  reason: 'weeklyRest' | HolidayId | 'marked';
+  rate: BasisPoints;
+  /** The worker's name for a marked date. */
+  label: string | null;
+}
+
+/** What a workplace's windows depend on, besides its terms. */
+export interface RestCalendar {
+  sky: Sky | null;
+  marked: ReadonlyMap<Day, MarkedDate>;
+}
+
+const INDEPENDENCE_HOUR = 20 * HOUR;
+
+export function observedHoliday(day: Day, terms: Terms): HolidayId | undefined {
+  const holiday = holidayOn(day);
+  return terms.religiousHolidays || holiday === 'independence' ? holiday : undefined;
+}
+
+export function followsSky(day: Day, terms: Terms): boolean {
+  if (weekdayOf(day) === SATURDAY && terms.weeklyRest.mode !== 'fixed') return true;
+  const holiday = observedHoliday(day, terms);
+  return holiday === 'independence' ? terms.independenceDay === 'sky' : holiday !== undefined;
+}
+
+function skySpan(day: Day, terms: Terms, sky: Sky): Interval {
+  const entry = sky.entry(day) + terms.restEntryShift;
+  return {
+    // Moved edges must not open a gap between two rest days in a row.
+    start: followsSky(day - 1, terms)
+      ? Math.min(entry, sky.exit(day - 1) + terms.restExitShift)
+      : entry,
+    end: sky.exit(day) + terms.restExitShift,
+  };
+}
+
+function holidaySpan(day: Day, holiday: HolidayId, terms: Terms, sky: Sky | null): Interval | null {
+  if (sky && (holiday !== 'independence' || terms.independenceDay === 'sky')) {
+    return skySpan(day, terms, sky);
+  }
+  if (holiday !== 'independence') return null;
+  return terms.independenceDay === 'midnight'
+    ? wholeDay(day)
+    : { start: instantOn(day - 1, INDEPENDENCE_HOUR), end: instantOn(day, INDEPENDENCE_HOUR) };
+}
+
+function wholeDay(day: Day): Interval {
+  return { start: instantOn(day, 0), end: instantOn(day + 1, 0) };
+}
+
+/** The weekly rest that starts in the week of `sunday`. */
+function weeklySpan(sunday: Day, terms: Terms, sky: Sky | null): Interval | null {
+  const rest = terms.weeklyRest;
+  if (rest.mode === 'fixed') {
+    const at = (timeOfWeek: number) =>
+      instantOn(sunday + Math.floor(timeOfWeek / DAY), timeOfWeek % DAY);
+    return { start: at(rest.start), end: at(rest.start + fixedRestLength(rest)) };
+  }
+  if (!sky) return null;
+  const span = skySpan(sunday + SATURDAY, terms, sky);
+  if (rest.mode === '36h') {
+    span.end = sky.entry(sunday + SATURDAY) + terms.restEntryShift + LAWFUL_WEEKLY_REST;
+  }
+  return span;
+}
+
+/** The windows that touch `span`: holidays and marked dates, then weekly rests. They may overlap. */
+export function restWindowsIn(
+  span: Interval,
+  terms: Terms,
+  { sky, marked }: RestCalendar,
+): RestWindow[] {
+  const windows: RestWindow[] = [];
+  const add = (found: Interval | null, reason: RestWindow['reason'], mark?: MarkedDate): void => {
+    if (!found || !overlaps(found, span)) return;
+    const rate = mark?.rate ?? terms.restRate;
+    windows.push({ start: found.start, end: found.end, reason, rate, label: mark?.label ?? null });
+  };
+  const firstDay = dayAt(span.start);
+  const lastDay = dayAt(span.end);
+  for (let day = firstDay; day <= lastDay + 1; day++) {
+    const holiday = observedHoliday(day, terms);
+    if (holiday) add(holidaySpan(day, holiday, terms, sky), holiday);
+    const mark = marked.get(day);
+    if (mark) add(wholeDay(day), 'marked', mark);
+  }
+  // A sky window touches only Friday to Sunday, which spares most days the astronomy.
+  const fixed = terms.weeklyRest.mode === 'fixed';
+  const lastSunday = fixed ? lastDay : lastDay - 5;
+  for (let sunday = sundayOf(firstDay - (fixed ? 7 : 1)); sunday <= lastSunday; sunday += 7) {
+    add(weeklySpan(sunday, terms, sky), 'weeklyRest');
+  }
+  return windows;
+}

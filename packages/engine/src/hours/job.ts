@@ -1,0 +1,57 @@
+import type { Instant, IsoDate, RecordSet, Terms, Workplace } from '@shiftpay/records';
+
+import { restWindowsIn, type RestCalendar, type RestWindow } from '../calendar/restWindows';
+import { skyOver } from '../calendar/sky';
+import { termsTimeline } from '../terms/inForce';
+import { anniversary, dayOfDate, type Day } from '../time/days';
+import { instantOn } from '../time/jerusalem';
+
+/** One workplace with all that rating its hours needs, looked up once. */
+export interface Job {
+  workplace: Workplace;
+  termsOn: (day: Day) => Terms;
+  calendar: RestCalendar;
+  /** Youth rules hold before this day. */
+  adultFrom: Day;
+  now: Instant;
+}
+
+export function workplaceIn(
+  records: Pick<RecordSet, 'workplaces'>,
+  workplaceId: string,
+): Workplace {
+  const workplace = records.workplaces.find(({ id }) => id === workplaceId);
+  if (!workplace) throw new Error(`No workplace ${workplaceId}`);
+  return workplace;
+}
+
+export function jobOf(records: Omit<RecordSet, 'shifts'>, workplaceId: string, now: Instant): Job {
+  const workplace = workplaceIn(records, workplaceId);
+  const marks = records.markedDates
+    .filter((mark) => mark.workplaceId === workplaceId)
+    // Two phones may mark one date; the higher rate stands, whatever their order.
+    .sort((a, b) => a.rate - b.rate || (a.id < b.id ? -1 : 1));
+  const { birthDate } = records.taxProfile;
+  return {
+    workplace,
+    termsOn: termsTimeline(workplace.terms),
+    calendar: {
+      sky: skyOver(workplace.cityCode ?? records.settings.cityCode, records.settings),
+      marked: new Map(marks.map((mark) => [dayOfDate(mark.date), mark])),
+    },
+    adultFrom: birthDate === null ? -Infinity : anniversary(birthDate, 18),
+    now,
+  };
+}
+
+/** The rest windows that touch a date at a workplace, in order, for calendars. */
+export function restWindowsOn(
+  records: Omit<RecordSet, 'shifts'>,
+  workplaceId: string,
+  date: IsoDate,
+): RestWindow[] {
+  const day = dayOfDate(date);
+  const span = { start: instantOn(day, 0), end: instantOn(day + 1, 0) };
+  const job = jobOf(records, workplaceId, span.start);
+  return restWindowsIn(span, job.termsOn(day), job.calendar).sort((a, b) => a.start - b.start);
+}

@@ -1,0 +1,31 @@
+import type { Instant, Shift } from '@shiftpay/records';
+import { limits } from '@shiftpay/records/limits';
+
+import { MINUTE } from '../time/days';
+import type { Interval } from '../time/interval';
+
+/** A running shift ends now, but never before it began or past the limit. */
+export function shiftEnd(shift: Pick<Shift, 'start' | 'end'>, now: Instant): Instant {
+  return shift.end ?? Math.max(shift.start, Math.min(now, shift.start + limits.shiftSeconds));
+}
+
+/** The shift up to `end`, less its unpaid breaks. A break given as minutes sits in the middle. */
+export function paidSpans(shift: Shift, end: Instant, allBreaksPaid: boolean): Interval[] {
+  const spans: Interval[] = [];
+  let at = shift.start;
+  const skip = (from: Instant, to: Instant): void => {
+    const stop = Math.min(from, end);
+    if (stop > at) spans.push({ start: at, end: stop });
+    at = Math.max(at, to);
+  };
+  if (!allBreaksPaid) {
+    for (const pause of shift.breaks) if (!pause.paid) skip(pause.start, pause.end ?? end);
+    if (shift.breakMinutes > 0) {
+      const length = shift.breakMinutes * MINUTE;
+      const from = shift.start + Math.floor((end - shift.start - length) / 2);
+      skip(from, from + length);
+    }
+  }
+  skip(end, end);
+  return spans;
+}

@@ -1,0 +1,25 @@
+import type { Agorot, Terms } from '@shiftpay/records';
+
+import { WHOLE, exact, greatest, payFor, rounded, type Exact } from '../money/exact';
+import type { RatedShift, Segment } from './workDay';
+
+export function wageOf(segments: readonly Segment[]): Exact {
+  let wage = 0n;
+  for (const { start, end, hourlyRate, supplement, payRate } of segments) {
+    wage += payFor((end - start) * hourlyRate, supplement, payRate);
+  }
+  return wage;
+}
+
+/** Every paid second at the plain rate: the part that tips may fund. Premiums are owed on top. */
+export function plainWageOf({ shift, paidSeconds }: RatedShift, terms: Terms): Exact {
+  return payFor(paidSeconds * (shift.hourlyRate ?? terms.hourlyRate), 0, WHOLE);
+}
+
+/** One shift's wage, tips and additions. A month's total comes from its payslip, never from these. */
+export function shiftGross(rated: RatedShift, terms: Terms): Agorot {
+  const { tips, additions } = rated.shift;
+  const funded = terms.tipsMode === 'onTop' ? 0n : plainWageOf(rated, terms);
+  const added = additions.reduce((sum, { amount }) => sum + Math.max(0, amount), 0);
+  return rounded(wageOf(rated.segments) + greatest(0n, exact(tips) - funded)) + added;
+}

@@ -1,0 +1,32 @@
+import type { Agorot, BasisPoints, Month } from '@shiftpay/records';
+
+import { yearOf } from '../time/days';
+import data from './settlements.json';
+import { taxTableFor } from './taxTables';
+
+export interface Settlement {
+  key: string;
+  name: string;
+  rate: BasisPoints;
+  annualCeiling: Agorot;
+}
+
+const lists = new Map<number, Map<string, Settlement>>();
+
+/** By key, for the year whose rates apply in `month`. A place in two lists takes the first. */
+export function settlementsIn(month: Month): ReadonlyMap<string, Settlement> {
+  const year = yearOf(taxTableFor(month).from);
+  let list = lists.get(year);
+  if (!list) {
+    list = new Map();
+    const groups = Object.entries(data.years).find(([name]) => Number(name) === year)?.[1] ?? [];
+    for (const { places, rate, annualCeiling } of groups) {
+      for (const place of places.split('|')) {
+        const [key = '', name = ''] = place.split(/:(?=[^:]*$)/);
+        if (!list.has(key)) list.set(key, { key, name, rate, annualCeiling });
+      }
+    }
+    lists.set(year, list);
+  }
+  return list;
+}

@@ -1,0 +1,106 @@
+import type { Month } from '@shiftpay/records';
+
+import { followsSky } from '../calendar/restWindows';
+import type { WorkDay } from '../hours/workDay';
+import type { Exact } from '../money/exact';
+import { warningsFor } from '../rights/warnings';
+import type { DeductionInput, EarlierMonths } from '../tax/deductionInput';
+import { deductionsFor } from '../tax/deductions';
+import { taxTermsIn } from '../terms/inForce';
+import { HOUR, dayOfDate } from '../time/days';
+import { overlaps } from '../time/interval';
+import { dayAt, instantOn } from '../time/jerusalem';
+import { earningsIn, laterShiftPay, type Earnings } from './earnings';
+import type { Ledger } from './ledger';
+import { payDaysOf, periodOf } from './payMonth';
+import { totalOf, withheldLines, type Payslip } from './payslip';
+
+export interface TaxContext {
+  earlier: EarlierMonths | null;
+  mainJobGross: (month: Month) => Exact;
+}
+
+function pensionablePay(
+  ledger: Ledger,
+  month: Month,
+  whole: Earnings,
+): DeductionInput['pensionable'] {
+  const { workplace } = ledger.job;
+  const { first, end } = payDaysOf(workplace, month);
+  const from = workplace.pensionStart === null ? first : dayOfDate(workplace.pensionStart);
+  if (from >= end) return { gross: 0n, regularPay: 0n };
+  const { gross, regularPay } = from <= first ? whole : earningsIn(ledger, month, from);
+  return { gross, regularPay };
+}
+
+/** Anywhere in the country, a rest day lies between 15:00 on its eve and 22:00. */
+function mayTouchSkyWindow(workDay: WorkDay): boolean {
+  for (let day = workDay.day; day <= dayAt(workDay.end) + 1; day++) {
+    const widest = { start: instantOn(day - 1, 15 * HOUR), end: instantOn(day, 22 * HOUR) };
+    if (followsSky(day, workDay.terms) && overlaps(widest, workDay)) return true;
+  }
+  return workDay.terms.weeklyRest.mode === '36h' && followsSky(workDay.day - 1, workDay.terms);
+}
+
+export function assemblePayslip(ledger: Ledger, month: Month, context: TaxContext): Payslip {
+  const { job, records } = ledger;
+  const earnings = earningsIn(ledger, month);
+  const { terms, workDays, hours, absences, travel, additions, deductions } = earnings;
+  const coordinated = terms.taxRole !== 'main' && terms.insuranceCoordinated;
+  const basis: DeductionInput = {
+    month,
+    gross: earnings.gross,
+    regularPay: earnings.regularPay,
+    pensionable: pensionablePay(ledger, month, earnings),
+    shiftPay: terms.shiftCredit ? laterShiftPay(workDays) : 0n,
+    mainJobGross: coordinated ? context.mainJobGross(month) : 0n,
+    terms,
+    taxTerms: taxTermsIn(records.taxProfile, month),
+    birthDate: records.taxProfile.birthDate,
+    earlier: terms.yearToDateTax && !earnings.empty ? context.earlier : null,
+  };
+  const withheld = deductionsFor(basis);
+  const gross = totalOf(hours) + totalOf(absences) + totalOf(travel) + totalOf(additions);
+
+  let paidSeconds = 0;
+  let futureShifts = 0;
+  let hasRunningShift = false;
+  for (const workDay of workDays) {
+    paidSeconds += workDay.paidSeconds;
+    for (const { shift } of workDay.shifts) {
+      if (shift.end === null) hasRunningShift = true;
+      else if (shift.end > job.now) futureShifts++;
+    }
+  }
+  const payDays = payDaysOf(job.workplace, month);
+  return {
+    workplaceId: job.workplace.id,
+    workplaceName: job.workplace.name,
+    month,
+    period: periodOf(payDays),
+    terms,
+    empty: earnings.empty,
+    workDays,
+    paidSeconds,
+    daysWorked: earnings.daysWorked,
+    hours,
+    absences,
+    travel,
+    additions,
+    gross,
+    ratesYear: withheld.ratesYear,
+    taxablePay: withheld.taxablePay,
+    incomeTax: withheld.incomeTax,
+    nationalInsurance: withheld.nationalInsurance,
+    healthTax: withheld.healthTax,
+    pension: withheld.pension,
+    studyFund: withheld.studyFund,
+    deductions,
+    net: gross - totalOf(withheldLines(withheld)) - totalOf(deductions),
+    futureShifts,
+    hasRunningShift,
+    locationMissing: job.calendar.sky === null && workDays.some(mayTouchSkyWindow),
+    warnings: warningsFor(ledger, payDays),
+    basis,
+  };
+}

@@ -1,0 +1,128 @@
+import type { Instant, IsoDate, Month, RecordSet, Workplace } from '@shiftpay/records';
+
+import { workplaceIn } from '../hours/job';
+import { overlapsAmong } from '../hours/overlap';
+import { greatest, type Exact } from '../money/exact';
+import { addDays, addMonths } from '../time/days';
+import { dateAt } from '../time/jerusalem';
+import { assemblePayslip, type TaxContext } from './assemble';
+import { earningsIn } from './earnings';
+import { ledgerOf, type Ledger } from './ledger';
+import { payMonthOf } from './payMonth';
+import type { Payslip } from './payslip';
+import { firstMonthNeeded, payslipRange, usesYearToDate } from './range';
+import { earlierMonths } from './yearToDate';
+
+function mainJobGrossOf(
+  { records, job }: Ledger,
+  from: Month,
+  to: Month,
+): TaxContext['mainJobGross'] {
+  let others: Ledger[] | undefined;
+  return (month) => {
+    others ??= records.workplaces
+      .filter((workplace) => workplace !== job.workplace)
+      .map((workplace) =>
+        ledgerOf(
+          records,
+          workplace.id,
+          payslipRange(records, workplace, from, to),
+          job.now,
+          new Map(),
+        ),
+      );
+    return others
+      .map((ledger) => earningsIn(ledger, month))
+      .reduce(
+        (most: Exact, { terms, gross }) =>
+          terms.taxRole === 'main' ? greatest(most, gross) : most,
+        0n,
+      );
+  };
+}
+
+/** What a month's tax takes from other months and other jobs. */
+export interface PayslipRun {
+  slips: Payslip[];
+  lastContext: TaxContext;
+}
+
+export function runPayslips(ledger: Ledger, from: Month, to: Month): PayslipRun {
+  const { records, job } = ledger;
+  const first = firstMonthNeeded(job.workplace, from);
+  const cumulative = usesYearToDate(job.workplace);
+  const slips: Payslip[] = [];
+  let context: TaxContext = { earlier: null, mainJobGross: mainJobGrossOf(ledger, first, to) };
+  let slip: Payslip | null = null;
+  for (let month = first; month <= to; month = addMonths(month, 1)) {
+    if (cumulative) {
+      const previous = slip && context.earlier && { slip, earlier: context.earlier };
+      context = { ...context, earlier: earlierMonths(records, job.workplace, month, previous) };
+    }
+    slip = assemblePayslip(ledger, month, context);
+    if (month >= from) slips.push(slip);
+  }
+  return { slips, lastContext: context };
+}
+
+export function ledgerFor(
+  records: RecordSet,
+  workplaceId: string,
+  from: Month,
+  to: Month,
+  now: Instant,
+  overlapping?: Ledger['overlapping'],
+): Ledger {
+  const range = payslipRange(records, workplaceIn(records, workplaceId), from, to);
+  return ledgerOf(records, workplaceId, range, now, overlapping);
+}
+
+/** One payslip for each month from `from` to `to`, empty ones too. See `shiftRangeFor`. */
+export function payslipsOf(
+  records: RecordSet,
+  workplaceId: string,
+  from: Month,
+  to: Month,
+  now: Instant,
+): Payslip[] {
+  return runPayslips(ledgerFor(records, workplaceId, from, to, now), from, to).slips;
+}
+
+export function payslipOf(
+  records: RecordSet,
+  workplaceId: string,
+  month: Month,
+  now: Instant,
+): Payslip {
+  const [slip] = payslipsOf(records, workplaceId, month, month, now);
+  if (!slip) throw new Error(`Not a month: ${month}`);
+  return slip;
+}
+
+function loggedMonths(records: RecordSet, workplace: Workplace): { from: Month; to: Month } | null {
+  let first = Infinity;
+  let last = -Infinity;
+  for (const { workplaceId, start } of records.shifts) {
+    if (workplaceId !== workplace.id) continue;
+    if (start < first) first = start;
+    if (start > last) last = start;
+  }
+  // The last night may be paid in the month after it.
+  const dates: IsoDate[] = first > last ? [] : [dateAt(first), addDays(dateAt(last), 1)];
+  for (const absence of records.absences) {
+    if (absence.workplaceId === workplace.id) dates.push(absence.from, absence.to);
+  }
+  const [from, to] = [dates.sort()[0], dates[dates.length - 1]];
+  return from && to ? { from: payMonthOf(workplace, from), to: payMonthOf(workplace, to) } : null;
+}
+
+/** Every month with something logged, workplace by workplace. */
+export function allPayslips(records: RecordSet, now: Instant): Payslip[] {
+  const overlapping = overlapsAmong(records.shifts, now);
+  return records.workplaces.flatMap((workplace) => {
+    const months = loggedMonths(records, workplace);
+    if (!months) return [];
+    const ledger = ledgerFor(records, workplace.id, months.from, months.to, now, overlapping);
+    return runPayslips(ledger, months.from, months.to).slips.filter(({ empty }) => !empty);
+  });
+}
