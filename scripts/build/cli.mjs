@@ -24,7 +24,7 @@ async function bundle() {
     target: 'node20',
     minifyWhitespace: true,
     minifySyntax: true,
-    external: ['better-sqlite3', 'pg-native'],
+
     banner: { js: commonJs },
     logLevel: 'warning',
   });

@@ -102,7 +102,7 @@ const ranges = value.each(value.dateRange);
 const groups: Record<string, Row[]> = {
   'Needed with a timesheet:': [
     ['--rate <shekels>', 'hourly rate; again as 44@2027-01-15 for a raise', value.each(value.datedRate)],
-    ['--city <code-or-name>', 'the locality for Sabbath times, by CBS code or name'],
+    ['--city <code-or-name>', 'the locality for Sabbath times, by CBS code or name', value.city],
   ],
   'Reading the timesheet:': [
     ['--columns <list>', 'what each column holds, in order: date, start, end, start-end, end-date, break-minutes, break-hours, workplace, note or skip', columns],
@@ -143,7 +143,7 @@ const groups: Record<string, Row[]> = {
   ],
   'Tax and savings:': [
     ['--points <points>', 'credit points (default: 2.25)', value.creditPoints],
-    ['--settlement <key>', 'the settlement that earns a tax credit'],
+    ['--settlement <key>', 'the settlement that earns a tax credit', value.settlement],
     ['--born <date>', 'sets the rules by age', value.anyDate],
     ['--second-job', 'a second job with no tax coordination'],
     ['--coordinated-rate <percent>', 'a second job, at the rate on its certificate', value.share],

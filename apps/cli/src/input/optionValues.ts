@@ -2,6 +2,8 @@ import {
   amountText,
   DAY,
   HOUR,
+  localitiesNamed,
+  settlementsIn,
   parseHours,
   parseHundredths,
   parseTimeOfDay,
@@ -41,6 +43,20 @@ export function share(text: string): BasisPoints {
 
 export function payRate(text: string): BasisPoints {
   return hundredths(text, 10_000, 50_000, 'a percentage from 100 to 500');
+}
+
+export function city(text: string): string {
+  const [found, ...others] = localitiesNamed(text);
+  if (!found) expected('the CBS code or name of a locality in Israel, such as 5000 or Haifa');
+  const choices = [found, ...others.slice(0, 4)].map(({ code, nameEn }) => `${code} (${nameEn})`);
+  return others.length === 0 ? found.code : expected(`one locality, such as ${choices.join(', ')}`);
+}
+
+export function settlement(key: string): string {
+  const listed = [limits.firstDate, limits.lastDate].some((day) =>
+    settlementsIn(day.slice(0, 7)).has(key),
+  );
+  return listed ? key : expected("the CBS code of a settlement on the Tax Authority's list");
 }
 
 export function creditPoints(text: string): number {

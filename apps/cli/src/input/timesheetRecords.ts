@@ -1,9 +1,11 @@
+import { suggestSkipped } from '@shiftpay/engine';
 import {
   defaultSettings,
   defaultTaxProfile,
   newAbsence,
   newWorkplace,
   recordSchema,
+  toRecordSet,
   unsaved,
   type StoredRecord,
 } from '@shiftpay/records';
@@ -76,5 +78,8 @@ export function timesheetRecords(
     ...shiftOf(shift, `shift-${index}`, `workplace-${indexOf.get(shift.workplace)}`),
     tips: options.tips ?? 0,
   }));
-  return [...described, ...logged];
+  const records = toRecordSet([...described, ...logged]);
+  const onWorkDays = (record: StoredRecord): StoredRecord =>
+    record.kind === 'absence' ? { ...record, skipped: suggestSkipped(records, record) } : record;
+  return [...described.map(onWorkDays), ...logged];
 }

@@ -1,0 +1,87 @@
+import {
+  allPayslips,
+  amountText,
+  dateAt,
+  hoursText,
+  totalOf,
+  type Figure,
+  type Payslip,
+  type Warning,
+} from '@shiftpay/engine';
+import type { Month, RecordSet } from '@shiftpay/records';
+
+import type { Input } from '../input/loadRecords';
+import type { PrintedPayslip } from './payslipOutput';
+
+const warningTexts: Record<Warning['id'], string> = {
+  overlap: 'overlapping shifts both count in full',
+  absenceOnWorkDay: 'an absence falls on a day with a shift',
+  belowMinimumWage: 'the hourly rate is below the minimum wage',
+  longDay: 'the work day is longer than the legal limit',
+  shortRestBetweenDays: 'the rest between work days is too short',
+  weeklyOvertime: "the week's overtime passes the legal limit",
+  tooManyNights: 'too many nights in two weeks',
+  shortWeeklyRest: 'the weekly rest is shorter than the law gives',
+  youthLongDay: 'the day is too long for a worker under 18',
+  youthLongWeek: 'the week is too long for a worker under 18',
+  youthNight: 'night work under the age of 18',
+  youthRestDay: 'work in the weekly rest under the age of 18',
+};
+
+function warningText({ id, date, measure }: Warning): string {
+  if (!measure) return `${date}: ${warningTexts[id]}`;
+  const text = { agorot: amountText, seconds: hoursText, count: String }[measure.unit];
+  return `${date}: ${warningTexts[id]} (${text(measure.found)} against ${text(measure.limit)})`;
+}
+
+function notes(slip: Payslip, { shifts }: RecordSet): string[] {
+  const running = shifts.find(
+    ({ end, workplaceId }) => end === null && workplaceId === slip.workplaceId,
+  );
+  return [
+    ...(slip.locationMissing
+      ? ['no locality is set, so Sabbath and holiday rates are missing']
+      : []),
+    ...(slip.hasRunningShift && running
+      ? [`${dateAt(running.start)}: the clock still runs, and counts until now`]
+      : []),
+  ];
+}
+
+function printed(slip: Payslip, records: RecordSet): PrintedPayslip {
+  const isTips = ({ id }: Figure): boolean => id === 'tips' || id === 'tipsAboveWage';
+  const rates = [...new Set(slip.hours.map(({ payRate }) => payRate))].sort((a, b) => a - b);
+  return {
+    workplace: slip.workplaceName,
+    month: slip.month,
+    ratesYear: slip.ratesYear,
+    hours: rates.map((rate) => {
+      const lines = slip.hours.filter(({ payRate }) => payRate === rate);
+      return {
+        rate,
+        seconds: lines.reduce((sum, { seconds }) => sum + seconds, 0),
+        amount: totalOf(lines),
+      };
+    }),
+    absences: totalOf(slip.absences),
+    tips: totalOf(slip.additions.filter(isTips)),
+    travel: totalOf(slip.travel),
+    additions: totalOf(slip.additions.filter((line) => !isTips(line))),
+    gross: slip.gross,
+    incomeTax: slip.incomeTax.amount,
+    nationalInsurance: slip.nationalInsurance.amount,
+    healthTax: slip.healthTax.amount,
+    pension: slip.pension.amount,
+    studyFund: slip.studyFund.amount,
+    deductions: totalOf(slip.deductions),
+    net: slip.net,
+    warnings: [...notes(slip, records), ...slip.warnings.map(warningText)],
+  };
+}
+
+export function printedPayslips({ records, workplaces }: Input, month?: Month): PrintedPayslip[] {
+  return allPayslips(records, Math.floor(Date.now() / 1000))
+    .filter((slip) => (month ?? slip.month) === slip.month)
+    .filter((slip) => workplaces.some(({ id }) => id === slip.workplaceId))
+    .map((slip) => printed(slip, records));
+}
