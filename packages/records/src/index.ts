@@ -6,7 +6,6 @@ export { SCHEMA_VERSION } from './envelope';
 export * from './limits';
 export * from './markedDate';
 export * from './merge';
-export * from './protocol';
 export * from './record';
 export * from './recordSet';
 export * from './sample';
