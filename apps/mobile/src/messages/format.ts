@@ -1,0 +1,8 @@
+import { amountText, clockText, timeOfDayAt } from '@shiftpay/engine';
+import type { Agorot, Instant, IsoDate } from '@shiftpay/records';
+
+/** Keeps times, ranges and minus signs in order inside Hebrew text. */
+export const inOrder = (text: string): string => `\u2066${text}\u2069`;
+export const money = (amount: Agorot): string => inOrder(`₪${amountText(amount)}`);
+export const dateText = (date: IsoDate): string => date.split('-').reverse().join('.');
+export const timeText = (instant: Instant): string => clockText(timeOfDayAt(instant));

@@ -1,0 +1,1 @@
+export const rightToLeft = { props: {}, style: { direction: 'rtl' } } as const;
