@@ -65,7 +65,7 @@ test('a night across midnight, and its CSV @check3 @check10', async ({ page }) =
   await addShift(page, '5.1.2027', '20', '0600');
   await expect(page.getByTestId('month-gross')).toContainText('₪440.00');
   await tab(page, 'Shifts');
-  await expect(shown(page, /7:00 × 100%.*2:00 × 125%.*1:00 × 150%.*לילה/)).toBeVisible();
+  await expect(shown(page, /7:00\s×\s100%.*2:00\s×\s125%.*1:00\s×\s150%.*לילה/)).toBeVisible();
   const download = page.waitForEvent('download');
   await button(page, 'ייצוא CSV').click();
   const csv = readFileSync(await (await download).path(), 'utf8');
@@ -96,7 +96,7 @@ test('Independence Day is named and pays 150% @check6', async ({ page }) => {
   await onboard(page);
   await addShift(page, '12.5.2027', '7', '15');
   await tab(page, 'Shifts');
-  await expect(shown(page, /8:00 × 150%.*יום העצמאות/)).toBeVisible();
+  await expect(shown(page, /8:00\s×\s150%.*יום העצמאות/)).toBeVisible();
   await expect(shown(page, '₪480.00')).toBeVisible();
 });
 
@@ -156,4 +156,25 @@ test('a raise from a date leaves earlier shifts alone', async ({ page }) => {
   await button(page, 'שמירה').click();
   await tab(page, 'Payslip');
   await expect(page.getByTestId('gross')).toContainText('₪672.00');
+});
+
+test('a recurring addition counts, and deleting a workplace takes its shifts', async ({ page }) => {
+  await onboard(page);
+  await addShift(page, '14.1.2027', '8', '16');
+  await tab(page, 'Settings');
+  await button(page, 'קפה').click();
+  await button(page, 'הוספת פריט').click();
+  await field(page, 'שם הפריט').fill('ביגוד');
+  await field(page, 'סכום (₪)').fill('50');
+  await button(page, 'שמירת הפריט').click();
+  await expect(button(page, 'הוספת פריט')).toBeVisible();
+  await button(page, 'שמירה').click();
+  await tab(page, 'Payslip');
+  await expect(page.getByTestId('gross')).toContainText('₪370.00');
+  await tab(page, 'Settings');
+  await button(page, 'קפה').click();
+  await button(page, 'מחיקת מקום העבודה').click();
+  await expect(shown(page, 'המשמרות שלו (1)')).toBeVisible();
+  await button(page, 'כן, למחוק').click();
+  await expect(button(page, 'קראתי, אפשר להתחיל')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import type { Instant, RecordSet, StoredRecord, Workplace } from '@shiftpay/records';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useCallback, useSyncExternalStore } from 'react';
 
 export interface Books {
   records: RecordSet;
@@ -20,11 +20,14 @@ export function useBooks(): Books {
 
 export const currentInstant = (): Instant => Math.floor(Date.now() / 1000);
 
+/** Read afresh on every render, so that a shift just ended is never taken for a future one. */
 export function useNow(everySeconds: number): Instant {
-  const [now, setNow] = useState(currentInstant);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(currentInstant()), everySeconds * 1000);
-    return () => clearInterval(timer);
-  }, [everySeconds]);
-  return now;
+  const subscribe = useCallback(
+    (onTick: () => void) => {
+      const timer = setInterval(onTick, everySeconds * 1000);
+      return () => clearInterval(timer);
+    },
+    [everySeconds],
+  );
+  return useSyncExternalStore(subscribe, currentInstant);
 }

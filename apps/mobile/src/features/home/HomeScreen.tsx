@@ -3,7 +3,7 @@ import { newShift } from '@shiftpay/records';
 import { randomUUID } from 'expo-crypto';
 import type { ReactElement } from 'react';
 
-import { money } from '../../messages/format';
+import { money, ownText } from '../../messages/format';
 import { t } from '../../messages/he';
 import { useRoutes } from '../../navigation/routes';
 import { currentInstant, useBooks, useNow } from '../../pay/books';
@@ -34,7 +34,7 @@ export function HomeScreen(): ReactElement | null {
       ))}
       <Card hero={running.length === 0}>
         <Text color={running.length === 0 ? 'onHero' : 'text'}>
-          {workplace.name} · {t.month(month)} · {t.payslip.gross}
+          {ownText(workplace.name)} · {t.month(month)} · {t.payslip.gross}
         </Text>
         <Text variant="hero" color={running.length === 0 ? 'onHero' : 'text'} testID="month-gross">
           {money(slip.gross)}

@@ -9,6 +9,7 @@ import type { StackRoutes } from '../../navigation/routes';
 import { useBooks, useNow } from '../../pay/books';
 import { ShiftSummary } from '../../pay/ShiftSummary';
 import { WorkplaceSwitcher } from '../../pay/WorkplaceSwitcher';
+import { ConfirmedButton } from '../../ui/ConfirmedButton';
 import { Button, Choice, Field } from '../../ui/controls';
 import { Card, Screen } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -27,9 +28,12 @@ export function ShiftEditScreen({
       newShift({ id: randomUUID(), workplaceId: workplace?.id ?? '', start: now, end: null }),
   );
   const [form, setForm] = useState(() => ({ ...formOf(base), ...(!stored && { start: '' }) }));
-  const [stage, setStage] = useState<'typing' | 'tried' | 'doubt' | 'removing'>('typing');
+  const [stage, setStage] = useState<'typing' | 'tried' | 'doubt'>('typing');
   const { shift, errors } = readForm(form, base, stored?.end === null);
-  const preview = shift && previewShift(records, shift, now);
+  const preview =
+    shift &&
+    records.workplaces.some(({ id }) => id === shift.workplaceId) &&
+    previewShift(records, shift, now);
   const clashes = shift ? clashesWith(shift, records.shifts, now) : [];
   const doubts = [
     clashes.length > 0 &&
@@ -112,14 +116,11 @@ export function ShiftEditScreen({
         {field('note', 'text')}
       </Card>
       {stored ? (
-        <Button
-          quiet
-          label={stage === 'removing' ? t.cancel : t.shift.remove}
-          onPress={() => setStage(stage === 'removing' ? 'typing' : 'removing')}
+        <ConfirmedButton
+          label={t.shift.remove}
+          question={t.shift.removeQuestion}
+          onConfirm={() => write({ ...stored, deleted: true })}
         />
-      ) : null}
-      {stored && stage === 'removing' ? (
-        <Button label={t.shift.confirmRemove} onPress={() => write({ ...stored, deleted: true })} />
       ) : null}
     </Screen>
   );

@@ -9,7 +9,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { money } from '../../messages/format';
+import { money, ownText } from '../../messages/format';
 import { t } from '../../messages/he';
 import { useRoutes } from '../../navigation/routes';
 import { useBooks, useNow } from '../../pay/books';
@@ -83,7 +83,7 @@ export function ShiftsScreen(): ReactElement {
           ) : (
             <Row spread>
               <Text variant="strong">
-                {t.month(item.month)} · {item.workplaceName}
+                {t.month(item.month)} · {ownText(item.workplaceName)}
               </Text>
               <Text variant="strong">{money(item.gross)}</Text>
             </Row>

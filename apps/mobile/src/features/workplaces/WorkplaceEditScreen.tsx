@@ -18,6 +18,8 @@ import { typedDate } from '../../pay/typedDate';
 import { Button, Choice, Field } from '../../ui/controls';
 import { Card, Screen } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { RecurringItems } from './RecurringItems';
+import { RemoveWorkplace } from './RemoveWorkplace';
 import { readTerm, termText, type TypedTerm } from './termsForm';
 
 type ChosenTerm = keyof typeof t.workplace.choices;
@@ -104,6 +106,11 @@ export function WorkplaceEditScreen({
       {unfolded ? (
         <Card>
           {furtherFields.map(field)}
+          <Choice
+            options={t.workplace.capped}
+            value={(chosen.pensionCapped ?? terms.pensionCapped) ? 'capped' : 'whole'}
+            onChange={(value) => setChosen({ ...chosen, pensionCapped: value === 'capped' })}
+          />
           {(Object.keys(t.workplace.choices) as ChosenTerm[]).map((key) => (
             <Choice<string>
               key={key}
@@ -135,6 +142,13 @@ export function WorkplaceEditScreen({
         </Card>
       ) : null}
       <Button label={t.save} onPress={submit} />
+      {stored ? <RecurringItems workplaceId={stored.id} /> : null}
+      {stored ? (
+        <RemoveWorkplace
+          workplace={stored}
+          onRemoved={() => records.workplaces.length > 1 && navigation.goBack()}
+        />
+      ) : null}
     </Screen>
   );
 }

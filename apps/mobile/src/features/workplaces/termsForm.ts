@@ -1,4 +1,12 @@
-import { decimalText, hoursText, parseHours, parseHundredths, percentText } from '@shiftpay/engine';
+import {
+  clockText,
+  parseTimeOfDay,
+  decimalText,
+  hoursText,
+  parseHours,
+  parseHundredths,
+  percentText,
+} from '@shiftpay/engine';
 import { termsSchema, type Terms } from '@shiftpay/records';
 
 import { t } from '../../messages/he';
@@ -9,7 +17,11 @@ const amount = { show: decimalText, read: parseHundredths };
 const percent = { show: percentText, read: parseHundredths };
 const hours = { show: hoursText, read: parseHours };
 
+const time = { show: clockText, read: parseTimeOfDay };
+
 const notations = {
+  nightStart: time,
+  nightEnd: time,
   hourlyRate: amount,
   travelAmount: amount,
   dailyStandard: hours,
