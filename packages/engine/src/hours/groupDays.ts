@@ -56,7 +56,10 @@ export function groupDays(job: Job, shifts: readonly Shift[]): WorkDay[] {
     const paid = paidSpans(shift, end, current.terms.paidBreaks);
     let paidSeconds = 0;
     for (const span of paid) paidSeconds += span.end - span.start;
-    current.shifts.push({ shift, start, end, paid, paidSeconds, segments: [] });
+    const rated = { shift, start, end, paid, paidSeconds, segments: [] };
+    // A first push reserves room for 17 items, and nearly every day has one shift.
+    if (current.shifts.length === 0) current.shifts = [rated];
+    else current.shifts.push(rated);
     current.paidSeconds += paidSeconds;
     current.end = Math.max(current.end, end);
   }

@@ -11,6 +11,9 @@ export function shiftEnd(shift: Pick<Shift, 'start' | 'end'>, now: Instant): Ins
 
 /** The shift up to `end`, less its unpaid breaks. A break given as minutes sits in the middle. */
 export function paidSpans(shift: Shift, end: Instant, allBreaksPaid: boolean): Interval[] {
+  if (allBreaksPaid || (shift.breaks.length === 0 && shift.breakMinutes === 0)) {
+    return end > shift.start ? [{ start: shift.start, end }] : [];
+  }
   const spans: Interval[] = [];
   let at = shift.start;
   const skip = (from: Instant, to: Instant): void => {
@@ -18,13 +21,11 @@ export function paidSpans(shift: Shift, end: Instant, allBreaksPaid: boolean): I
     if (stop > at) spans.push({ start: at, end: stop });
     at = Math.max(at, to);
   };
-  if (!allBreaksPaid) {
-    for (const pause of shift.breaks) if (!pause.paid) skip(pause.start, pause.end ?? end);
-    if (shift.breakMinutes > 0) {
-      const length = shift.breakMinutes * MINUTE;
-      const from = shift.start + Math.floor((end - shift.start - length) / 2);
-      skip(from, from + length);
-    }
+  for (const pause of shift.breaks) if (!pause.paid) skip(pause.start, pause.end ?? end);
+  if (shift.breakMinutes > 0) {
+    const length = shift.breakMinutes * MINUTE;
+    const from = shift.start + Math.floor((end - shift.start - length) / 2);
+    skip(from, from + length);
   }
   skip(end, end);
   return spans;

@@ -22,6 +22,7 @@ function stacked(overtime: BasisPoints, rest: BasisPoints, terms: Terms): BasisP
 
 function supplementWindows(workDay: WorkDay): RatedWindow[] {
   const windows: RatedWindow[] = [];
+  if (!workDay.terms.eveningSupplement && !workDay.terms.nightSupplement) return windows;
   for (const supplement of [workDay.terms.eveningSupplement, workDay.terms.nightSupplement]) {
     if (!supplement) continue;
     for (const { start, end } of dailyWindows(workDay, supplement.start, supplement.end)) {

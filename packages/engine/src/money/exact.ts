@@ -27,6 +27,7 @@ export function fractionOf(amount: Exact, numerator: number, denominator: number
 
 /** Half away from zero. */
 export function rounded(amount: Exact): Agorot {
+  if (amount === 0n) return 0;
   return Number((amount < 0n ? amount - HALF : amount + HALF) / SCALE);
 }
 

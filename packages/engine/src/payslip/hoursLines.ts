@@ -16,7 +16,8 @@ interface OpenLine extends HoursLine {
 }
 
 function cite(line: OpenLine, source: SourceId): void {
-  if (!line.law.includes(source)) line.law.push(source);
+  for (const cited of line.law) if (cited === source) return;
+  line.law.push(source);
 }
 
 function citeSources(line: OpenLine, { tier, rest, supplement }: Segment, workDay: WorkDay): void {
@@ -31,7 +32,6 @@ function citeSources(line: OpenLine, { tier, rest, supplement }: Segment, workDa
     if (workDay.regularSeconds < workDay.standard) cite(line, 'weeklyOvertime');
     if (rest) cite(line, 'restDayOvertime');
   }
-  cite(line, standardSources[workDay.standardReason]);
   if (supplement > 0) cite(line, 'supplementInBase');
 }
 
@@ -84,12 +84,14 @@ export function hoursLines(workDays: readonly WorkDay[]): {
 } {
   const lines: OpenLine[] = [];
   for (const workDay of workDays) {
+    const standardSource = standardSources[workDay.standardReason];
     for (const { shift, segments } of workDay.shifts) {
       for (const segment of segments) {
         const line = lineFor(lines, segment);
         line.seconds += segment.end - segment.start;
         if (line.shiftIds[line.shiftIds.length - 1] !== shift.id) line.shiftIds.push(shift.id);
         citeSources(line, segment, workDay);
+        cite(line, standardSource);
       }
     }
   }

@@ -16,8 +16,10 @@ const LONGEST_DAY = 12 * HOUR;
 const WEEKLY_OVERTIME = 16 * HOUR;
 const NIGHTS = { limit: 7, inDays: 14 };
 
-function idsOf(...workDays: WorkDay[]): string[] {
-  return workDays.flatMap(({ shifts }) => shifts.map(({ shift }) => shift.id));
+function idsOf(workDays: readonly WorkDay[]): string[] {
+  const ids: string[] = [];
+  for (const { shifts } of workDays) for (const { shift } of shifts) ids.push(shift.id);
+  return ids;
 }
 
 function timeWarning(
@@ -31,7 +33,7 @@ function timeWarning(
     id,
     law,
     date: days[0].date,
-    shiftIds: idsOf(...days),
+    shiftIds: idsOf(days),
     measure: { unit: 'seconds', found, limit },
   };
 }
@@ -75,7 +77,7 @@ function logWarnings(
       warnings.push({
         id: 'absenceOnWorkDay',
         date,
-        shiftIds: idsOf(workDay),
+        shiftIds: idsOf([workDay]),
         measure: null,
         law: null,
       });
@@ -126,7 +128,7 @@ function youthWarnings(birthDate: IsoDate, workDay: WorkDay): Warning[] {
       id: 'youthRestDay',
       law,
       date: workDay.date,
-      shiftIds: idsOf(workDay),
+      shiftIds: idsOf([workDay]),
       measure: null,
     });
   }
@@ -179,7 +181,7 @@ function hourWarnings({ records, job, workDays: all }: Ledger, { first, end }: P
         id: 'tooManyNights',
         law: 'nightLimit',
         date: workDay.date,
-        shiftIds: nights.slice(oldestNight).flatMap((night) => idsOf(night)),
+        shiftIds: idsOf(nights.slice(oldestNight)),
         measure: { unit: 'count', found, limit: NIGHTS.limit },
       });
     }
