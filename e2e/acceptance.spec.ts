@@ -178,3 +178,32 @@ test('a recurring addition counts, and deleting a workplace takes its shifts', a
   await button(page, 'כן, למחוק').click();
   await expect(button(page, 'קראתי, אפשר להתחיל')).toBeVisible();
 });
+
+test('a timed break after midnight, and a named addition', async ({ page }) => {
+  await onboard(page);
+  await button(page, 'הוספת משמרת').click();
+  await field(page, 'תאריך').fill('5.1.2027');
+  await field(page, 'שעת התחלה').fill('22');
+  await field(page, 'שעת סיום').fill('6');
+  await button(page, 'הוספת הפסקה לפי שעות').click();
+  await field(page, 'תחילת ההפסקה').fill('1');
+  await field(page, 'סוף ההפסקה').fill('2');
+  await button(page, 'הוספת תוספת או ניכוי').click();
+  await field(page, 'תיאור').fill('בונוס');
+  await field(page, 'סכום (₪, מינוס לניכוי)').fill('50');
+  await button(page, 'שמירה').click();
+  await expect(page.getByTestId('month-gross')).toContainText('₪330.00');
+});
+
+test('a forgotten clock asks when the shift ended', async ({ page }) => {
+  await onboard(page, { time: '2027-01-05T08:00:00' });
+  await button(page, 'כניסה למשמרת').click();
+  await expect(button(page, 'יציאה')).toBeVisible();
+  await setTime(page, '2027-01-06T08:00:00');
+  await page.reload();
+  await expect(shown(page, 'מתי הסתיימה המשמרת')).toBeVisible();
+  await button(page, 'עריכת השעות').click();
+  await field(page, 'שעת סיום').fill('16');
+  await button(page, 'שמירה').click();
+  await expect(page.getByTestId('month-gross')).toContainText('₪320.00');
+});

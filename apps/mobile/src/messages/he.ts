@@ -62,8 +62,6 @@ export const t = {
     endDate: 'תאריך סיום (רק למשמרת של יותר מיממה)',
     breakMinutes: 'דקות הפסקה',
     note: 'הערה',
-    addition: 'תוספת למשמרת (₪)',
-    additionLabel: 'תוספת',
     night: 'לילה',
     overlap: 'חפיפה',
     sabbath: 'שבת',
@@ -81,7 +79,13 @@ export const t = {
     removeQuestion: 'למחוק את המשמרת?',
     exportCsv: 'ייצוא CSV',
     all: 'הכול',
-    clockedBreaks: 'ההפסקות שנרשמו בשעון נשמרות. דקות שיוקלדו כאן יחליפו אותן.',
+    addBreak: 'הוספת הפסקה לפי שעות',
+    addAddition: 'הוספת תוספת או ניכוי',
+    removeRow: 'הסרה',
+    rows: {
+      breaks: ['תחילת ההפסקה', 'סוף ההפסקה'],
+      additions: ['תיאור', 'סכום (₪, מינוס לניכוי)'],
+    },
   },
   problems: {
     date: 'יש להקליד תאריך כמו 5.1.2027, בין 2013 ל־2060',

@@ -13,7 +13,8 @@ import { ConfirmedButton } from '../../ui/ConfirmedButton';
 import { Button, Choice, Field } from '../../ui/controls';
 import { Card, Screen } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { formOf, readForm, type ShiftForm } from './shiftForm';
+import { formOf, readForm, type TextName } from './shiftForm';
+import { PairRows } from './PairRows';
 
 export function ShiftEditScreen({
   route,
@@ -47,7 +48,7 @@ export function ShiftEditScreen({
   const submit = (): unknown =>
     !shift ? setStage('tried') : doubts.length > 0 ? setStage('doubt') : write(shift);
   const field = (
-    name: Exclude<keyof ShiftForm, 'pass'>,
+    name: Exclude<TextName, 'pass'>,
     inputMode: 'decimal' | 'text' = 'decimal',
   ): ReactElement => (
     <Field
@@ -80,7 +81,14 @@ export function ShiftEditScreen({
           </>
         ) : null}
         {field('breakMinutes')}
-        {base.breaks.length > 0 ? <Text variant="small">{t.shift.clockedBreaks}</Text> : null}
+        <PairRows
+          labels={t.shift.rows.breaks}
+          addLabel={t.shift.addBreak}
+          limit={limits.breaksPerShift}
+          rows={form.breaks}
+          error={stage === 'tried' ? errors.breaks : undefined}
+          onChange={(breaks) => setForm({ ...form, breaks })}
+        />
       </Card>
       {preview ? (
         <Card>
@@ -112,7 +120,14 @@ export function ShiftEditScreen({
       )}
       <Card>
         {field('endDate', 'text')}
-        {field('addition', 'text')}
+        <PairRows
+          labels={t.shift.rows.additions}
+          addLabel={t.shift.addAddition}
+          limit={limits.additionsPerShift}
+          rows={form.additions}
+          error={stage === 'tried' ? errors.additions : undefined}
+          onChange={(additions) => setForm({ ...form, additions })}
+        />
         {field('note', 'text')}
       </Card>
       {stored ? (

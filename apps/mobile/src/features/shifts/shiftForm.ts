@@ -1,28 +1,23 @@
 import {
-  clockText,
   dateAt,
   dateOfNext,
   decimalText,
   instantsOf,
-  parseHundredths,
   parseTimeOfDay,
   timeOfDayAt,
 } from '@shiftpay/engine';
-import { limits, shiftProblem, type Instant, type IsoDate, type Shift } from '@shiftpay/records';
+import { shiftProblem, type Instant, type IsoDate, type Shift } from '@shiftpay/records';
 
 import { dateText } from '../../messages/format';
 import { t } from '../../messages/he';
 import { typedDate } from '../../pay/typedDate';
+import { readAdditions, readBreaks, typedTime, type PairRow } from './shiftRows';
 
-export type ShiftForm = Record<
-  'date' | 'start' | 'end' | 'endDate' | 'breakMinutes' | 'addition' | 'note' | 'pass',
-  string
->;
-export type FormErrors = Partial<ShiftForm>;
+export type TextName = 'date' | 'start' | 'end' | 'endDate' | 'breakMinutes' | 'note' | 'pass';
+export type ShiftForm = Record<TextName, string> & Record<'breaks' | 'additions', PairRow[]>;
+export type FormErrors = Partial<Record<keyof ShiftForm, string>>;
 
-const typedTime = (instant: Instant): string => clockText(timeOfDayAt(instant), { seconds: true });
-
-export function formOf({ start, end, breakMinutes, additions, note }: Shift): ShiftForm {
+export function formOf({ start, end, breakMinutes, breaks, additions, note }: Shift): ShiftForm {
   const inferred = end === null || dateOfNext(start, timeOfDayAt(end)) === dateAt(end);
   return {
     date: dateText(dateAt(start)),
@@ -30,7 +25,11 @@ export function formOf({ start, end, breakMinutes, additions, note }: Shift): Sh
     end: end === null ? '' : typedTime(end),
     endDate: inferred ? '' : dateText(dateAt(end)),
     breakMinutes: breakMinutes ? String(breakMinutes) : '',
-    addition: additions[0] ? decimalText(additions[0].amount) : '',
+    breaks: breaks.map((pause, index) => ({
+      texts: [typedTime(pause.start), pause.end === null ? '' : typedTime(pause.end)],
+      index,
+    })),
+    additions: additions.map(({ label, amount }) => ({ texts: [label, decimalText(amount)] })),
     note,
     pass: '',
   };
@@ -64,10 +63,12 @@ export function readForm(
     : dateOfNext(start, endTime.ok ? endTime.value : 0);
   if (!endDate) return { shift: null, errors: { endDate: t.problems.date } };
   const end = running && form.end.trim() === '' ? null : instant('end', endDate, start);
-  const addition = parseHundredths(form.addition.trim() || '0');
-  if (!addition.ok || Math.abs(addition.value) > limits.amount) errors.addition = t.problems.number;
+  const additions = readAdditions(form.additions);
+  if (!additions) errors.additions = t.problems.number;
+  const breaks = readBreaks(form.breaks, base, start, end ?? null);
+  if (!breaks) errors.breaks = t.problems.time;
   if (!/^\d{0,5}$/.test(form.breakMinutes.trim())) errors.breakMinutes = t.problems.number;
-  if (end === undefined || !addition.ok || Object.keys(errors).length > 0)
+  if (end === undefined || !additions || !breaks || Object.keys(errors).length > 0)
     return { shift: null, errors };
 
   const breakMinutes = Number(form.breakMinutes);
@@ -76,16 +77,20 @@ export function readForm(
     start,
     end,
     breakMinutes,
-    breaks:
-      breakMinutes > 0 ? [] : base.breaks.map((pause) => ({ ...pause, end: pause.end ?? end })),
-    additions:
-      addition.value === 0 ? [] : [{ label: t.shift.additionLabel, amount: addition.value }],
+    breaks,
+    additions,
     note: form.note,
   };
   const problem = shiftProblem(shift);
   if (!problem) return { shift, errors };
   return {
     shift: null,
-    errors: { [problem.startsWith('break') ? 'breakMinutes' : 'end']: t.problems[problem] },
+    errors: {
+      [problem === 'breakTooLong'
+        ? 'breakMinutes'
+        : problem.startsWith('break')
+          ? 'breaks'
+          : 'end']: t.problems[problem],
+    },
   };
 }
