@@ -1,1 +1,14 @@
-module.exports = [];
+const untranspiled =
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@hebcal|temporal-|@shopify|@noble|lucide|mingo';
+
+module.exports = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/src/**/*.test.tsx'],
+  transform: { '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${untranspiled}))`,
+    '/node_modules/@react-native/babel-preset/',
+  ],
+}));
