@@ -33,6 +33,19 @@ export function recuperationDays(serviceYear: number): number {
   return 5 + [2, 4, 11, 16, 20].filter((year) => serviceYear >= year).length;
 }
 
+/** In 2024 and 2025 the law withheld a day of recuperation, or half of one from low pay. */
+const withholdingPayLimits: Record<string, Agorot> = { 2024: 600_000, 2025: 615_000 };
+
+export function recuperationDaysWithheld(
+  date: IsoDate,
+  share: BasisPoints,
+  monthlyPay: Agorot,
+): number {
+  const limit = withholdingPayLimits[date.slice(0, 4)];
+  if (limit === undefined) return 0;
+  return (share / WHOLE) * (monthlyPay * WHOLE <= limit * share ? 0.5 : 1);
+}
+
 export function jobShare(monthlySeconds: Seconds): BasisPoints {
   return Math.min(WHOLE, Math.round((monthlySeconds * WHOLE) / (182 * HOUR)));
 }

@@ -1,5 +1,6 @@
 import type { Agorot, BasisPoints, Month } from '@shiftpay/records';
 
+import { plainPlaceName } from '../places/placeName';
 import { yearOf } from '../time/days';
 import data from './settlements.json';
 import { taxTableFor } from './taxTables';
@@ -9,6 +10,8 @@ export interface Settlement {
   name: string;
   rate: BasisPoints;
   annualCeiling: Agorot;
+  /** Eilat and the eastern line have laws, and conditions, of their own. */
+  list: 'listed' | 'eilat' | 'easternLine';
 }
 
 const lists = new Map<number, Map<string, Settlement>>();
@@ -20,13 +23,22 @@ export function settlementsIn(month: Month): ReadonlyMap<string, Settlement> {
   if (!list) {
     list = new Map();
     const groups = Object.entries(data.years).find(([name]) => Number(name) === year)?.[1] ?? [];
-    for (const { places, rate, annualCeiling } of groups) {
+    for (const { places, rate, annualCeiling, ...group } of groups) {
       for (const place of places.split('|')) {
         const [key = '', name = ''] = place.split(/:(?=[^:]*$)/);
-        if (!list.has(key)) list.set(key, { key, name, rate, annualCeiling });
+        if (!list.has(key))
+          list.set(key, { key, name, rate, annualCeiling, list: group.list as Settlement['list'] });
       }
     }
     lists.set(year, list);
   }
   return list;
+}
+
+export function searchSettlements(typed: string, month: Month): Settlement[] {
+  const wanted = plainPlaceName(typed);
+  const position = ({ name }: Settlement) => plainPlaceName(name).indexOf(wanted);
+  return [...settlementsIn(month).values()]
+    .filter((place) => position(place) >= 0)
+    .sort((a, b) => position(a) - position(b) || a.name.length - b.name.length);
 }

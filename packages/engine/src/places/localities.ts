@@ -1,4 +1,5 @@
 import data from './localities.json';
+import { plainPlaceName as plain } from './placeName';
 
 export interface Locality {
   code: string;
@@ -19,14 +20,6 @@ function all(): Locality[] {
 
 export function localityByCode(code: string): Locality | undefined {
   return all().find((locality) => locality.code === code);
-}
-
-/** People differ on hyphens, spaces, apostrophes and doubled letters. */
-function plain(name: string): string {
-  return name
-    .toLowerCase()
-    .replace(/[^a-z0-9א-ת]/g, '')
-    .replace(/([יוa-z])\1/g, '$1');
 }
 
 /** Whole names first, then beginnings, then the rest; within each, the largest place first. */

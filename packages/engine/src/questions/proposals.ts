@@ -7,11 +7,17 @@ import type { HolidayId } from '../calendar/holidays';
 import { observedHoliday } from '../calendar/restWindows';
 import { restWeekday } from '../calendar/weeklyRest';
 import { workplaceIn } from '../hours/job';
-import { jobShare, recuperationDayRate, recuperationDays } from '../law/labour';
+import {
+  jobShare,
+  recuperationDayRate,
+  recuperationDays,
+  recuperationDaysWithheld,
+} from '../law/labour';
+import { WHOLE } from '../money/exact';
 import { ledgerOf, type Ledger } from '../payslip/ledger';
 import { daysIn, payDaysOf } from '../payslip/payMonth';
 import { AVERAGED_MONTHS, isRecuperationSeason, proposalRange } from '../payslip/range';
-import { addMonths, dateOfDay, dayOfDate, fullYears, weekdayOf, yearOf } from '../time/days';
+import { HOUR, addMonths, dateOfDay, dayOfDate, fullYears, weekdayOf, yearOf } from '../time/days';
 import { dayAt } from '../time/jerusalem';
 
 /** Pay that depends on facts the app cannot see. Saving `absence` confirms it; `dismiss(key)` declines. */
@@ -77,10 +83,12 @@ function recuperationProposals({ job, workDays, absences }: Ledger, month: Month
     ),
   ).filter((seconds) => seconds > 0);
   if (monthlySeconds.length === 0) return [];
-  const share = jobShare(
-    Math.round(monthlySeconds.reduce((a, b) => a + b) / monthlySeconds.length),
-  );
-  const days = Math.round((recuperationDays(years) * share) / 100) / 100;
+  const average = Math.round(monthlySeconds.reduce((a, b) => a + b) / monthlySeconds.length);
+  const share = jobShare(average);
+  const monthlyPay = (average * job.termsOn(payDays.first).hourlyRate) / HOUR;
+  const owed =
+    (recuperationDays(years) * share) / WHOLE - recuperationDaysWithheld(date, share, monthlyPay);
+  const days = Math.round(owed * 100) / 100;
   return [
     {
       key: `recuperation:${yearOf(date)}`,

@@ -1,0 +1,159 @@
+import type { Instant, RecordSet } from '@shiftpay/records';
+
+import { workplaceIn } from '../hours/job';
+import { totalOf, type Payslip } from '../payslip/payslip';
+import { payslipOf } from '../payslip/payslips';
+import { allConfirmed, answersFor } from './doubts';
+import { HOURS_ROUNDING, evidenceOf, sameAmount } from './evidence';
+import { shiftsPaidIn } from './faults';
+import { judgeDeductions } from './judgeDeductions';
+import { judgeGross } from './judgeGross';
+import { lawfulRange } from './lawfulRange';
+import { recomputer, type Outcome } from './recompute';
+import type { Inquiry } from './searchCauses';
+import {
+  slipLines,
+  type ComparedLine,
+  type Finding,
+  type SlipCheck,
+  type TypedSlip,
+  type Verdict,
+} from './slipCheck';
+
+function blockOf(payslip: Payslip, now: Instant): SlipCheck['blocked'] {
+  const shifts = shiftsPaidIn(payslip);
+  const concerned = {
+    runningShift: shifts.filter(({ end }) => end === null).map(({ id }) => id),
+    overlap: payslip.warnings.flatMap(({ id, shiftIds }) => (id === 'overlap' ? shiftIds : [])),
+    futureShift: shifts.filter(({ end }) => end !== null && end > now).map(({ id }) => id),
+  };
+  for (const reason of ['runningShift', 'overlap', 'futureShift'] as const) {
+    if (concerned[reason].length > 0) return { reason, shiftIds: [...new Set(concerned[reason])] };
+  }
+  if (payslip.empty) return { reason: 'nothingLogged', shiftIds: [] };
+  return payslip.locationMissing ? { reason: 'noLocation', shiftIds: [] } : null;
+}
+
+function compareLines(payslip: Payslip, ours: Outcome, typed: TypedSlip): ComparedLine[] {
+  const { hours } = evidenceOf(typed);
+  const rates = hours
+    ? [...new Set([...ours.hours.keys(), ...hours.keys()])].sort((a, b) => a - b)
+    : [];
+  const amounts = {
+    travel: ours.travel,
+    additions: ours.additions,
+    gross: payslip.gross,
+    incomeTax: payslip.incomeTax.amount,
+    nationalInsurance: payslip.nationalInsurance.amount,
+    healthTax: payslip.healthTax.amount,
+    pension: payslip.pension.amount,
+    deductions: totalOf(payslip.deductions),
+    net: payslip.net,
+  };
+  return [
+    ...rates.map((rate): ComparedLine => {
+      const line = { ours: ours.hours.get(rate) ?? 0, theirs: hours?.get(rate) ?? 0 };
+      return {
+        line: 'hours',
+        rate,
+        ...line,
+        same: Math.abs(line.ours - line.theirs) <= HOURS_ROUNDING,
+      };
+    }),
+    ...(Object.keys(amounts) as (keyof typeof amounts)[]).flatMap((line) => {
+      const theirs = typed[line];
+      return theirs === null
+        ? []
+        : [{ line, ours: amounts[line], theirs, same: sameAmount(amounts[line], theirs) }];
+    }),
+  ];
+}
+
+function verdictOf(findings: readonly Finding[], shortfall: number, asking: boolean): Verdict {
+  if (shortfall > 0) return 'underpaid';
+  if (asking || findings.some(({ kind }) => kind === 'fault' || kind === 'open'))
+    return 'unexplained';
+  return findings.length > 0 ? 'explained' : 'matches';
+}
+
+function worthTyping(
+  typed: TypedSlip,
+  ours: Outcome,
+  ofGross: readonly Finding[],
+  ofDeductions: readonly Finding[],
+): SlipCheck['typeNext'] {
+  const unsure = (findings: readonly Finding[]) =>
+    findings.some(({ kind }) => kind === 'open' || kind === 'fault');
+  const blank = slipLines.filter((line) => typed[line] === null);
+  const earned = (line: string): line is 'travel' | 'additions' =>
+    line === 'travel' || line === 'additions';
+  const unknown = ofGross.some(({ kind }) => kind === 'open');
+  return [
+    ...(unsure(ofGross) && typed.hours.length === 0 ? (['hours'] as const) : []),
+    ...(unknown && typed.hourlyRate === null ? (['hourlyRate'] as const) : []),
+    ...blank.filter((line) =>
+      earned(line)
+        ? unknown && (line === 'travel' || ours[line] > 0)
+        : ofDeductions.some(({ kind }) => kind === 'open'),
+    ),
+  ];
+}
+
+/**
+ * Holds an employer's payslip against the log. With `logIsFact`, nothing is asked: the log and the
+ * terms, defaults included, are taken as they are.
+ */
+export function checkSlip(
+  records: RecordSet,
+  typed: TypedSlip,
+  now: Instant,
+  { logIsFact = false } = {},
+): SlipCheck {
+  const { workplaceId, month } = typed;
+  const workplace = workplaceIn(records, workplaceId);
+  const payslip = payslipOf(records, workplaceId, month, now);
+  const recompute = recomputer(records, workplaceId, month, now);
+  const lines = compareLines(payslip, recompute([]), typed);
+  const blocked = blockOf(payslip, now);
+  if (blocked) {
+    return {
+      payslip,
+      lines,
+      blocked,
+      verdict: null,
+      lowestLawful: 0,
+      shortfall: 0,
+      findings: [],
+      equallyLikely: [],
+      questions: [],
+      typeNext: [],
+    };
+  }
+
+  const inquiry: Inquiry = {
+    workplace,
+    payslip,
+    typed,
+    evidence: evidenceOf(typed),
+    recompute,
+    lawful: lawfulRange(records, payslip, recompute),
+  };
+  const answers = logIsFact ? allConfirmed : answersFor(records, typed, inquiry);
+  const { causes, findings: ofGross, questions, ...gross } = judgeGross(inquiry, answers);
+  const deducted = judgeDeductions(records, inquiry, recompute(causes), answers, now);
+  const waiting = deducted.flatMap(({ question }) =>
+    question && answers[question] === undefined ? [question] : [],
+  );
+  const ofDeductions = deducted.filter(({ question }) => !question || !waiting.includes(question));
+  const findings = [...ofGross, ...ofDeductions];
+  return {
+    ...gross,
+    payslip,
+    lines,
+    blocked,
+    verdict: verdictOf(findings, gross.shortfall, questions.length + waiting.length > 0),
+    findings,
+    questions: [...questions, ...waiting],
+    typeNext: worthTyping(typed, recompute([]), ofGross, ofDeductions),
+  };
+}
