@@ -17,7 +17,7 @@ try() {
   grep -q '"gross": "440.00"' payslip.json || fail 'the payslip is wrong'
 
   : > serve.log
-  PORT=0 "$shiftpay" serve > serve.log 2>&1 &
+  PORT=0 SHIFTPAY_DATA="$work/data" "$shiftpay" serve > serve.log 2>&1 &
   server=$!
   for _ in $(seq 150); do
     address=$(grep -om1 'http://127.0.0.1:[0-9]*' serve.log) && break

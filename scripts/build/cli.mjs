@@ -19,6 +19,8 @@ async function bundle() {
     outExtension: { '.js': '.mjs' },
     bundle: true,
     splitting: true,
+    // Native modules cannot be bundled.
+    external: ['better-sqlite3', 'pg-native'],
     format: 'esm',
     platform: 'node',
     target: 'node20',

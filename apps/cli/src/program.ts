@@ -1,6 +1,7 @@
 import { Command, CommanderError } from 'commander';
 
 import { version } from '../../../package.json';
+import { addCheckCommand } from './check/checkCommand';
 import { addPayslipCommand } from './payslip/payslipCommand';
 import { addServeCommand } from './serveCommand';
 import { harmlessLines, printMessages, Refusal, type Host } from './terminal';
@@ -9,6 +10,7 @@ const EXAMPLES = `
 Examples:
   shiftpay payslip hours.csv --rate 40 --city "Tel Aviv"
   shiftpay payslip shiftpay-backup.json --month 2027-01 --json
+  shiftpay check hours.csv --slip slip.json --rate 40 --city 5000
   PORT=8080 shiftpay serve
 
 Each command has its own --help. Every figure is an estimate, not an official payslip.`;
@@ -26,6 +28,7 @@ export async function run(args: readonly string[], host: Host): Promise<number> 
       outputError: (text, write) => write(harmlessLines(text.replace(/^error:/, 'shiftpay:'))),
     });
   addPayslipCommand(program, host);
+  addCheckCommand(program, host);
   addServeCommand(program, host);
 
   try {

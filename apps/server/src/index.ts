@@ -1,26 +1,46 @@
-import fastifyStatic from '@fastify/static';
-import Fastify from 'fastify';
+import { loadKeys } from './auth/keys';
+import { buildApi } from './buildApi';
+import { openDatabase } from './db/openDatabase';
+import { providerAddresses, readSettings, type Environment } from './settings';
+import { changeEpoch, startEpoch } from './sync/pull';
+
+export interface ServerOptions {
+  env: Environment;
+  /** The built web app. */
+  webRoot: string;
+  print: (line: string) => void;
+  addresses?: typeof providerAddresses;
+}
 
 export interface RunningServer {
   url: string;
   close: () => Promise<void>;
 }
 
-/** Serves the built web app. It stores nothing: a worker's records stay in their browser. */
+/** Serves the web app and the backup API on one port. */
 export async function startServer({
   env,
   webRoot,
-}: {
-  env: Record<string, string | undefined>;
-  webRoot: string;
-}): Promise<RunningServer> {
-  const port = Number(env.PORT || 8080);
-  if (!Number.isInteger(port) || port < 0 || port > 65_535) {
-    throw new Error(`PORT must be a number from 0 to 65535, not "${env.PORT}"`);
+  print,
+  addresses = providerAddresses,
+}: ServerOptions): Promise<RunningServer> {
+  const settings = readSettings(env);
+  const db = await openDatabase(settings);
+  try {
+    await startEpoch(db);
+    const api = await buildApi(
+      { settings, db, keys: await loadKeys(settings, db), addresses, print },
+      webRoot,
+    );
+    const url = await api.listen({ port: settings.PORT, host: settings.HOST });
+    return { url, close: () => api.close().then(() => db.destroy()) };
+  } catch (error) {
+    await db.destroy();
+    throw error;
   }
-  const server = Fastify({ forceCloseConnections: true });
-  server.get('/health', () => ({ status: 'ok' }));
-  await server.register(fastifyStatic, { root: webRoot, preCompressed: true });
-  const url = await server.listen({ port, host: env.HOST || '127.0.0.1' });
-  return { url, close: () => server.close() };
+}
+
+export async function markRestored(env: Environment): Promise<void> {
+  const db = await openDatabase(readSettings(env));
+  await changeEpoch(db).finally(() => db.destroy());
 }

@@ -1,3 +1,4 @@
+import { totalOf, type Figure, type Payslip } from '@shiftpay/engine';
 import type { Agorot, BasisPoints, Month, Seconds } from '@shiftpay/records';
 
 /** With the hours, these add up to gross. */
@@ -27,4 +28,34 @@ export interface PayslipRow extends Record<AmountLine, Agorot> {
   month: Month;
   ratesYear: number;
   hours: readonly (RatedHours & { amount: Agorot })[];
+}
+
+export function payslipRowOf(slip: Payslip): PayslipRow {
+  const isTips = ({ id }: Figure): boolean => id === 'tips' || id === 'tipsAboveWage';
+  const rates = [...new Set(slip.hours.map(({ payRate }) => payRate))].sort((a, b) => a - b);
+  return {
+    workplace: slip.workplaceName,
+    month: slip.month,
+    ratesYear: slip.ratesYear,
+    hours: rates.map((rate) => {
+      const lines = slip.hours.filter(({ payRate }) => payRate === rate);
+      return {
+        rate,
+        seconds: lines.reduce((sum, { seconds }) => sum + seconds, 0),
+        amount: totalOf(lines),
+      };
+    }),
+    absences: totalOf(slip.absences),
+    tips: totalOf(slip.additions.filter(isTips)),
+    travel: totalOf(slip.travel),
+    additions: totalOf(slip.additions.filter((line) => !isTips(line))),
+    gross: slip.gross,
+    incomeTax: slip.incomeTax.amount,
+    nationalInsurance: slip.nationalInsurance.amount,
+    healthTax: slip.healthTax.amount,
+    pension: slip.pension.amount,
+    studyFund: slip.studyFund.amount,
+    deductions: totalOf(slip.deductions),
+    net: slip.net,
+  };
 }

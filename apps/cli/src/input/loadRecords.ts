@@ -19,6 +19,7 @@ export interface Input {
   records: RecordSet;
   /** All of them, or those that `--workplace` names. Never empty. */
   workplaces: readonly Workplace[];
+  isTimesheet: boolean;
 }
 
 function refuse(file: string, problem: keyof typeof fileProblemText): never {
@@ -71,5 +72,5 @@ export async function loadRecords(file: string, command: Command, host: Host): P
     const names = records.workplaces.map(({ name }) => `"${name}"`).join(', ');
     throw new Refusal(`${file}: no workplace "${options.workplace}"; it has ${names}`);
   }
-  return { records, workplaces };
+  return { records, workplaces, isTimesheet: !looksLikeBackup(bytes) };
 }

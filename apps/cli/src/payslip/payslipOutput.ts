@@ -20,7 +20,7 @@ export interface PrintedPayslip extends PayslipRow {
   warnings: readonly string[];
 }
 
-const labels: Record<AmountLine, string> = {
+export const labels: Record<AmountLine, string> = {
   absences: 'Paid absences',
   tips: 'Tips',
   travel: 'Travel',
@@ -36,7 +36,7 @@ const labels: Record<AmountLine, string> = {
 };
 
 const shownWhenZero: AmountLine[] = ['incomeTax', 'nationalInsurance', 'healthTax', 'pension'];
-const DISCLAIMER = 'An estimate, not an official payslip or tax advice.';
+export const DISCLAIMER = 'An estimate, not an official payslip or tax advice.';
 const [LABEL_WIDTH, HOURS_WIDTH, AMOUNT_WIDTH] = [20, 18, 14];
 
 export function payslipJson(payslip: PrintedPayslip): object {

@@ -3,12 +3,11 @@ import {
   amountText,
   dateAt,
   hoursText,
-  totalOf,
-  type Figure,
   type Payslip,
   type Warning,
 } from '@shiftpay/engine';
 import type { Month, RecordSet } from '@shiftpay/records';
+import { payslipRowOf } from '@shiftpay/sheets/payslip-row';
 
 import type { Input } from '../input/loadRecords';
 import type { PrintedPayslip } from './payslipOutput';
@@ -48,40 +47,12 @@ function notes(slip: Payslip, { shifts }: RecordSet): string[] {
   ];
 }
 
-function printed(slip: Payslip, records: RecordSet): PrintedPayslip {
-  const isTips = ({ id }: Figure): boolean => id === 'tips' || id === 'tipsAboveWage';
-  const rates = [...new Set(slip.hours.map(({ payRate }) => payRate))].sort((a, b) => a - b);
-  return {
-    workplace: slip.workplaceName,
-    month: slip.month,
-    ratesYear: slip.ratesYear,
-    hours: rates.map((rate) => {
-      const lines = slip.hours.filter(({ payRate }) => payRate === rate);
-      return {
-        rate,
-        seconds: lines.reduce((sum, { seconds }) => sum + seconds, 0),
-        amount: totalOf(lines),
-      };
-    }),
-    absences: totalOf(slip.absences),
-    tips: totalOf(slip.additions.filter(isTips)),
-    travel: totalOf(slip.travel),
-    additions: totalOf(slip.additions.filter((line) => !isTips(line))),
-    gross: slip.gross,
-    incomeTax: slip.incomeTax.amount,
-    nationalInsurance: slip.nationalInsurance.amount,
-    healthTax: slip.healthTax.amount,
-    pension: slip.pension.amount,
-    studyFund: slip.studyFund.amount,
-    deductions: totalOf(slip.deductions),
-    net: slip.net,
-    warnings: [...notes(slip, records), ...slip.warnings.map(warningText)],
-  };
-}
-
 export function printedPayslips({ records, workplaces }: Input, month?: Month): PrintedPayslip[] {
   return allPayslips(records, Math.floor(Date.now() / 1000))
     .filter((slip) => (month ?? slip.month) === slip.month)
     .filter((slip) => workplaces.some(({ id }) => id === slip.workplaceId))
-    .map((slip) => printed(slip, records));
+    .map((slip) => ({
+      ...payslipRowOf(slip),
+      warnings: [...notes(slip, records), ...slip.warnings.map(warningText)],
+    }));
 }

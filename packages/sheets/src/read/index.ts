@@ -1,6 +1,7 @@
 export { looksLikeBackup, readBackupFile, type Backup } from '../backup/readBackupFile';
 export { givesTimes, surveyColumns, type Columns, type ColumnSurvey } from './columns';
 export type { DateReading } from './dateOrder';
+export { decodeText } from './decodeText';
 export { fileTables } from './fileTables';
 export { columnRoles, type ColumnRole } from './headerNames';
 export { matchWorkplaces, planImport, shiftOf, type ImportPlan } from './planImport';

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+import { collections, type Collection } from '@shiftpay/records';
+
+import { keptValue } from '../db/openDatabase';
+import type { Database } from '../db/tables';
+
+export function startEpoch(db: Database): Promise<string> {
+  return keptValue(db, 'epoch', randomUUID());
+}
+
+/** After a restore, so that every phone sends again what the server has lost. */
+export async function changeEpoch(db: Database): Promise<void> {
+  await db.updateTable('server').set({ value: randomUUID() }).where('name', '=', 'epoch').execute();
+}
+
+/** One statement reads every table, so that a page is of one moment. Tombstones are included. */
+export async function pull(
+  db: Database,
+  owner: string,
+  { since, limit, collection }: { since: number; limit: number; collection?: Collection },
+): Promise<{ docs: string[]; checkpoint: number; more: boolean; epoch: string }> {
+  const { value: epoch } = await db
+    .selectFrom('server')
+    .select('value')
+    .where('name', '=', 'epoch')
+    .executeTakeFirstOrThrow();
+  const rows = await (collection ? [collection] : collections)
+    .map((table) =>
+      db
+        .selectFrom(
+          db
+            .selectFrom(table)
+            .select(['seq', 'doc'])
+            .where('owner', '=', owner)
+            .where('seq', '>', since)
+            .orderBy('seq')
+            .limit(limit + 1)
+            .as('page'),
+        )
+        .select(['seq', 'doc']),
+    )
+    .reduce((all, one) => all.unionAll(one))
+    .orderBy('seq')
+    .limit(limit + 1)
+    .execute();
+  const page = rows.slice(0, limit);
+  return {
+    docs: page.map(({ doc }) => doc),
+    checkpoint: page[page.length - 1]?.seq ?? since,
+    more: rows.length > limit,
+    epoch,
+  };
+}

@@ -1,0 +1,161 @@
+import { execFileSync, spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { collectionOf, newShift } from '@shiftpay/records';
+import { syncLimits } from '@shiftpay/records/protocol';
+
+import { everyKind } from '../../../../packages/sheets/src/testing/everyKind';
+import { openDatabase } from '../db/openDatabase';
+import { readSettings } from '../settings';
+import { afterTest, clientOf, engines, freshData, serve, storedRows } from '../testing/servers';
+
+jest.setTimeout(60_000);
+const shift = (id, more = {}) =>
+  newShift({
+    id,
+    workplaceId: 'job',
+    start: 1_800_000_000,
+    end: 1_800_003_600,
+    updatedAt: 10,
+    ...more,
+  });
+const shifts = (prefix, length) =>
+  Array.from({ length }, (_, index) => shift(`${prefix}-${index}`));
+const idsOf = (docs) => docs.map(({ id }) => id).sort();
+
+async function pullEverything(server, token, since = 0) {
+  const { docs, checkpoint, more } = await server.pull(token, `since=${since}`);
+  return more ? [...docs, ...(await pullEverything(server, token, checkpoint))] : docs;
+}
+
+describe.each(engines)('on %s', (engine) => {
+  async function signedIn() {
+    const env = await freshData(engine);
+    const server = await serve(env);
+    return { env, server, token: (await server.signIn()).accessToken };
+  }
+
+  test('every kind of record comes back as it went', async () => {
+    const { server, token } = await signedIn();
+    const records = [...everyKind, shift('odd', { note: "\0 \ud83d '; DROP TABLE shift; --" })];
+    expect(new Set(records.map(({ kind }) => kind))).toEqual(new Set(Object.keys(collectionOf)));
+    expect(await server.push(token, records)).toEqual({ status: 200, conflicts: [], rejected: [] });
+    expect(new Set((await server.pull(token)).docs)).toEqual(new Set(records));
+    expect(await server.pull(token, 'collection=shift&limit=2')).toMatchObject({
+      docs: [{ kind: 'shift' }, { kind: 'shift' }],
+      more: true,
+    });
+  });
+
+  test('an edit is taken only on top of the stored version', async () => {
+    const { server, token } = await signedIn();
+    await server.push(token, [shift('a', { updatedAt: 9 }), shift('a')]);
+    expect((await server.push(token, [shift('a')])).conflicts).toEqual([]);
+    expect((await server.push(token, [shift('a', { updatedAt: 30 })], 5)).conflicts).toEqual([
+      shift('a'),
+    ]);
+    expect((await server.push(token, [shift('a', { note: 'tie' })], 10)).conflicts).toEqual([
+      shift('a'),
+    ]);
+    await server.push(token, [shift('a', { updatedAt: 11, deleted: true })], 10);
+    expect((await server.pull(token)).docs).toMatchObject([{ updatedAt: 11, deleted: true }]);
+  });
+
+  test("the same ids never reach another account's records", async () => {
+    const { server, token } = await signedIn();
+    const other = (await server.signIn('other@example.com')).accessToken;
+    await server.push(token, [shift('a', { note: 'mine' })]);
+    expect((await server.pull(other)).docs).toEqual([]);
+    expect(
+      (await server.push(other, [shift('a', { note: 'theirs', updatedAt: 11, owner: 'x' })], 10))
+        .conflicts,
+    ).toEqual([]);
+    await server.call('DELETE', '/account', undefined, other);
+    expect((await server.pull(token)).docs).toEqual([shift('a', { note: 'mine' })]);
+  });
+
+  test('a bad row is rejected alone, and so is one past the limit', async () => {
+    const { env, server, token } = await signedIn();
+    const db = await openDatabase(readSettings(env));
+    await db
+      .updateTable('account')
+      .set({ row_count: syncLimits.accountRows - 1 })
+      .execute()
+      .finally(() => db.destroy());
+    expect(
+      (await server.push(token, [shift('bad', { end: 5 }), shift('last'), shift('over')])).rejected,
+    ).toEqual([
+      { id: 'bad', reason: 'invalid' },
+      { id: 'over', reason: 'accountFull' },
+    ]);
+    expect((await server.push(token, [shift('last', { updatedAt: 11 })], 10)).rejected).toEqual([]);
+  });
+
+  test('two instances serve one database, and a reader misses no row of many writers', async () => {
+    const { env, server, token } = await signedIn();
+    const servers = [server, await serve(env)];
+    const batches = Array.from({ length: 48 }, (_, index) => shifts(`w${index}`, 10));
+    let writing = true;
+    const written = Promise.all(
+      batches.map((batch, index) => servers[index % 2].push(token, batch)),
+    ).finally(() => (writing = false));
+    const seen = [];
+    for (let since = 0, more = true; more;) {
+      const wasWriting = writing;
+      const page = await servers[since % 2].pull(token, `since=${since}&limit=25`);
+      seen.push(...page.docs);
+      [since, more] = [page.checkpoint, page.more || wasWriting];
+    }
+    await written;
+    expect(idsOf(seen)).toEqual(idsOf(batches.flat()));
+  });
+
+  test('a deletion that races pushes leaves no row, and can be asked for again', async () => {
+    const { env, server, token } = await signedIn();
+    await server.push(token, everyKind);
+    const remove = () => server.call('DELETE', '/account', undefined, token);
+    const replies = await Promise.all(
+      [0, 1, 2, 3, 4, 5, 6].map((index) =>
+        index === 3 ? remove() : server.push(token, shifts(`r${index}`, 50)),
+      ),
+    );
+    expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
+    expect(await storedRows(env)).toEqual({});
+    expect([(await remove()).status, (await server.pull(token)).error]).toEqual([
+      204,
+      'account_deleted',
+    ]);
+  });
+
+  test('a server killed in mid-push loses no row that it acknowledged', async () => {
+    const env = await freshData(engine);
+    execFileSync(process.execPath, ['scripts/shiftpay.mjs', '--version']);
+    const child = spawn(process.execPath, ['dist/cli/shiftpay.mjs', 'serve'], {
+      env: { ...process.env, ...env },
+    });
+    afterTest(() => child.kill('SIGKILL'));
+    const [url] = String((await once(child.stdout, 'data'))[0]).match(/http\S+/);
+    const code = new Promise((resolve) =>
+      child.stderr.on(
+        'data',
+        (text) => /code for/.test(text) && resolve(String(text).trim().slice(-6)),
+      ),
+    );
+    const doomed = clientOf(url, () => code);
+    const token = (await doomed.signIn()).accessToken;
+
+    const acknowledged = [];
+    const pushUntilKilled = async (writer) => {
+      for (let round = 0; ; round++) {
+        const batch = shifts(`${writer}-${round}`, 100);
+        expect((await doomed.push(token, batch)).status).toBe(200);
+        if (acknowledged.push(...batch) >= 1500) child.kill('SIGKILL');
+      }
+    };
+    await Promise.allSettled(['a', 'b', 'c'].map(pushUntilKilled));
+    const stored = idsOf(await pullEverything(await serve(env), token));
+    expect(acknowledged.length).toBeGreaterThanOrEqual(1500);
+    expect(stored).toEqual(expect.arrayContaining(idsOf(acknowledged)));
+    expect(stored.length % 100).toBe(0);
+  });
+});
