@@ -1,9 +1,43 @@
-import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { IsoDate, Month } from '@shiftpay/records';
+
+export type TabRoutes = Record<'Home' | 'Calendar' | 'Shifts' | 'Settings', undefined> & {
+  Payslip: { month: Month } | undefined;
+};
 
 /** Features reach each other only by these names. */
-export type StackRoutes = Record<'Onboarding' | 'Tabs', undefined> &
-  Record<'ShiftEdit' | 'WorkplaceEdit', { id?: string }>;
+export type StackRoutes = Record<
+  | 'Welcome'
+  | 'Setup'
+  | 'TaxProfile'
+  | 'Sabbath'
+  | 'Reminder'
+  | 'Account'
+  | 'Conflicts'
+  | 'Import'
+  | 'About',
+  undefined
+> &
+  Record<'SlipEdit' | 'Check', { workplaceId: string; month: Month }> &
+  Record<'ShiftEdit' | 'AbsenceEdit', { id?: string; date?: IsoDate }> & {
+    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+    Tips: { id: string };
+    WorkplaceEdit: { id?: string; name?: string; hourlyRate?: string };
+    RecurringItemEdit: { workplaceId: string; id?: string };
+    MarkedDates: { workplaceId: string };
+    UsualShiftEdit: { workplaceId: string; start?: number; end?: number };
+    Repeat: { workplaceId: string };
+    Year: { year: number };
+  };
 
-export function useRoutes(): NavigationProp<StackRoutes> {
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+export type Routes = NativeStackNavigationProp<StackRoutes>;
+
+export function useRoutes(): Routes {
   return useNavigation();
 }

@@ -1,62 +1,65 @@
-import { dateAt, dayNameOn, hourKindOf, type PricedShift } from '@shiftpay/engine';
+import { SATURDAY, dateAt, dayNameOn, restWeekday, type PricedShift } from '@shiftpay/engine';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { dateText, inOrder, money, timeText } from '../messages/format';
-import { t } from '../messages/he';
-import { ratesText } from './ratesText';
-import { Row } from '../ui/layout';
+import { t } from '../messages';
+import { hours, money, shortDayText, timeRange } from '../messages/format';
+import { Badge, Row, Stack } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { useTheme } from '../ui/theme';
+import type { Color } from '../ui/theme';
+import { ratesText } from './lineText';
+import { SegmentBar, restName } from './SegmentBar';
 
-/** A shift as its times, pay, badges and a bar of its segments. */
-export function ShiftSummary({
-  priced: { rated, workDay, gross },
-  overlap = false,
-}: {
-  priced: PricedShift;
+export interface ShiftMarks {
   overlap?: boolean;
-}): ReactElement {
-  const theme = useTheme();
+  planned?: boolean;
+  /** Where several workplaces are listed together. */
+  workplace?: string;
+}
+
+export function shiftBadges(
+  { rated, workDay }: PricedShift,
+  { overlap, planned, workplace }: ShiftMarks = {},
+): ReactElement[] {
+  const badges = new Map<string, Color>();
+  if (workplace) badges.set(workplace, 'ground');
+  if (rated.shift.end === null) badges.set(t('shift.running'), 'goodTint');
+  if (planned) badges.set(t('shift.planned'), 'ground');
+  if (workDay.night) badges.set(t('shift.night'), 'tint');
   const named = dayNameOn(workDay.date);
-  const badges = new Set([
-    workDay.night && t.shift.night,
-    overlap && t.shift.overlap,
-    rated.shift.end === null && t.shift.running,
-    named && t.days[named],
-  ]);
+  if (named) badges.set(t(`days.${named}`), 'ground');
   for (const { rest } of rated.segments) {
     if (rest)
-      badges.add(
-        rest.reason === 'weeklyRest'
-          ? t.shift.sabbath
-          : rest.reason === 'marked'
-            ? (rest.label ?? '')
-            : t.days[rest.reason],
-      );
+      badges.set(restName(rest, restWeekday(workDay.terms.weeklyRest) === SATURDAY), 'restTint');
   }
+  if (workDay.shifts.length > 1) badges.set(t('shift.joinedBadge'), 'ground');
+  if (overlap) badges.set(t('shift.overlap'), 'dangerTint');
+  return Array.from(badges, ([label, color]) => <Badge key={label} label={label} color={color} />);
+}
+
+/** A shift in a list: its day, times, pay, a bar of its segments, and badges. */
+export function ShiftSummary({
+  priced,
+  ...marks
+}: { priced: PricedShift } & ShiftMarks): ReactElement {
+  const { rated, gross } = priced;
+  const plain = rated.segments.every(({ payRate }) => payRate === 10_000);
   return (
-    <View style={{ gap: 6 }}>
+    <Stack>
       <Row spread>
-        <Text>
-          {dateText(dateAt(rated.start))} ·{' '}
-          {inOrder(`${timeText(rated.start)}–${timeText(rated.end)}`)}
-        </Text>
+        <Row gap={10}>
+          <Text variant="strong">{shortDayText(dateAt(rated.start))}</Text>
+          <Text>{timeRange(rated)}</Text>
+        </Row>
         <Text variant="strong">{money(gross)}</Text>
       </Row>
-      <View style={{ flexDirection: 'row', height: 8, gap: 2 }}>
-        {rated.segments.map((segment) => (
-          <View
-            key={segment.start}
-            style={{
-              flex: segment.end - segment.start,
-              borderRadius: 4,
-              backgroundColor: theme[hourKindOf(segment)],
-            }}
-          />
-        ))}
-      </View>
-      <Text variant="small">{[ratesText(rated), ...badges].filter(Boolean).join(' · ')}</Text>
-    </View>
+      <SegmentBar priced={priced} />
+      <Row wrap gap={6}>
+        <Text variant="small" grow>
+          {t('shift.hours', { hours: hours(rated.paidSeconds) })}
+          {plain ? '' : ` · ${ratesText(rated)}`}
+        </Text>
+        {shiftBadges(priced, marks)}
+      </Row>
+    </Stack>
   );
 }

@@ -1,19 +1,43 @@
+import type { Workplace } from '@shiftpay/records';
 import type { ReactElement } from 'react';
 
-import { Choice } from '../ui/controls';
-import { useBooks } from './books';
+import { attempt, useBooks } from '../books/books';
+import { ChoiceInput } from '../forms/inputs';
+import { t } from '../messages';
+import { ownText } from '../messages/format';
+import { Choice, type Options } from '../ui/Choice';
 
-export function WorkplaceSwitcher({
-  value,
-  onChange,
-}: {
-  value?: string;
-  onChange?: (id: string) => void;
-}): ReactElement | null {
-  const { records, workplace, select } = useBooks();
-  if (records.workplaces.length < 2) return null;
-  const options = Object.fromEntries(records.workplaces.map(({ id, name }) => [id, name]));
+export function workplaceOptions(workplaces: readonly Workplace[]): Options<string> {
+  return workplaces.map(({ id, name }) => [id, ownText(name)]);
+}
+
+/** Someone with one job sees neither of these. */
+export function WorkplaceSwitcher(): ReactElement | null {
+  const {
+    records: { workplaces },
+    workplace,
+    store,
+  } = useBooks();
+  if (workplaces.length < 2) return null;
   return (
-    <Choice options={options} value={value ?? workplace?.id ?? ''} onChange={onChange ?? select} />
+    <Choice
+      bare
+      label={t('screens.WorkplaceEdit')}
+      options={workplaceOptions(workplaces)}
+      value={workplace?.id ?? ''}
+      onChange={(workplaceId) => void attempt(store.setDevice({ workplaceId }))}
+    />
+  );
+}
+
+export function WorkplaceInput(): ReactElement | null {
+  const { workplaces } = useBooks().records;
+  return workplaces.length < 2 ? null : (
+    <ChoiceInput
+      bare
+      name="workplaceId"
+      label={t('screens.WorkplaceEdit')}
+      options={workplaceOptions(workplaces)}
+    />
   );
 }

@@ -1,14 +1,15 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { sqliteStorage } from '../store/sqliteStorage';
-import type { Database } from '../store/store';
+import type { Database } from '../store/rows';
+import { SQLITE_PRAGMAS, sqliteStorage } from '../store/sqliteStorage';
+import { lock } from './lock';
 
 export async function openDatabase(): Promise<Database> {
   const file = await openDatabaseAsync('shiftpay.db');
-  await file.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await file.execAsync(SQLITE_PRAGMAS);
   const storage = sqliteStorage({
     all: (sql, values) => file.getAllAsync<{ data: string }>(sql, values),
     run: (sql, values = []) => file.runAsync(sql, values),
   });
-  return { storage, multiInstance: false };
+  return { name: 'shiftpay', storage, multiInstance: false, inTurn: lock('store') };
 }

@@ -1,12 +1,13 @@
 import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
 
-import type { Database } from '../store/store';
+import type { Database } from '../store/rows';
+import { lock } from './lock';
 
 export function openDatabase(): Promise<Database> {
   // Without this the browser may evict the shifts. It exists only on secure origins.
   void (navigator.storage as StorageManager | undefined)?.persist();
-  return Promise.resolve({
-    storage: getRxStorageDexie() as Database['storage'],
-    multiInstance: true,
-  });
+  const storage = getRxStorageDexie({
+    chromeTransactionDurability: 'strict',
+  }) as Database['storage'];
+  return Promise.resolve({ name: 'shiftpay', storage, multiInstance: true, inTurn: lock('store') });
 }

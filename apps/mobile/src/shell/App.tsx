@@ -1,38 +1,55 @@
-import { Heebo_400Regular } from '@expo-google-fonts/heebo/400Regular';
-import { Heebo_700Bold } from '@expo-google-fonts/heebo/700Bold';
+import { randomUUID } from 'expo-crypto';
 import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { t } from '../messages/he';
+import { connectAccount } from '../backup/connect';
+import { t } from '../messages';
 import { openDatabase } from '../platform/database';
-import { openStore, type Store } from '../store/store';
-import { Notice } from '../ui/Notice';
-import { rightToLeft } from '../ui/rightToLeft';
-import { useTheme } from '../ui/theme';
-import { OpenApp } from './OpenApp';
+import { openStore } from '../store/store';
+import { fontFiles } from '../ui/fonts';
+import { Loading } from '../ui/Screen';
+import { ThemeContext, dark, light } from '../ui/theme';
+import { CrashGuard, Failure } from './CrashGuard';
+import { OpenApp, type Services } from './OpenApp';
 
-let opening: Promise<Store> | undefined;
+async function open(): Promise<Services> {
+  const store = await openStore(await openDatabase(), randomUUID);
+  return { store, account: connectAccount(store) };
+}
+
+/** Android can mount the app again in one process, and RxDB opens a database only once. */
+let opening: Promise<Services> | undefined;
 
 export function App(): ReactElement {
-  const [fontsLoaded, fontError] = useFonts({ Heebo: Heebo_400Regular, HeeboBold: Heebo_700Bold });
-  const [store, setStore] = useState<Store | 'failed'>();
+  const theme = useColorScheme() === 'dark' ? dark : light;
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const [services, setServices] = useState<Services | 'failed' | null>(null);
   useEffect(() => {
-    // Android can mount the app again in one process, and RxDB opens a database only once.
-    (opening ??= openDatabase().then(openStore)).then(setStore, () => setStore('failed'));
-  }, []);
-  let content = <ActivityIndicator style={{ flex: 1 }} />;
-  if (store === 'failed') content = <Notice text={t.openFailed} />;
-  else if (store && (fontsLoaded || fontError)) content = <OpenApp store={store} />;
+    if (services !== null) return;
+    (opening ??= open()).then(setServices, () => {
+      opening = undefined;
+      setServices('failed');
+    });
+  }, [services]);
+
+  let content = <Loading />;
+  if (services === 'failed')
+    content = <Failure text={t('openFailed')} onRetry={() => setServices(null)} />;
+  else if (services && (fontsLoaded || fontError))
+    content = (
+      <CrashGuard store={services.store}>
+        <OpenApp {...services} />
+      </CrashGuard>
+    );
   return (
-    <SafeAreaProvider style={{ backgroundColor: useTheme().ground }}>
-      <View
-        {...rightToLeft.props}
-        style={[{ flex: 1, width: '100%', maxWidth: 560, alignSelf: 'center' }, rightToLeft.style]}
-      >
+    <ThemeContext value={theme}>
+      <SafeAreaProvider style={{ backgroundColor: theme.ground }}>
+        <StatusBar style="auto" />
         {content}
-      </View>
-    </SafeAreaProvider>
+      </SafeAreaProvider>
+    </ThemeContext>
   );
 }

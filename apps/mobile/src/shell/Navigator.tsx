@@ -1,99 +1,146 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  createNavigationContainerRef,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import Clock from 'lucide-react-native/icons/clock';
-import List from 'lucide-react-native/icons/list';
-import Receipt from 'lucide-react-native/icons/receipt-text';
-import Cog from 'lucide-react-native/icons/settings';
-import type { ReactElement } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { memo, useState, type ComponentType, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 
-import { HomeScreen } from '../features/home/HomeScreen';
-import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
-import { PayslipScreen } from '../features/payslip/PayslipScreen';
-import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { AbsenceEditScreen } from '../features/absences/AbsenceEditScreen';
+import { AccountScreen } from '../features/account/AccountScreen';
+import { ConflictsScreen } from '../features/account/ConflictsScreen';
+import { RepeatScreen } from '../features/calendar/RepeatScreen';
+import { UsualShiftEditScreen } from '../features/calendar/UsualShiftEditScreen';
+import { CheckScreen } from '../features/check/CheckScreen';
+import { SlipEditScreen } from '../features/check/SlipEditScreen';
+import { ReminderScreen } from '../features/clock/ReminderScreen';
+import { useClockOutsideApp } from '../features/clock/useClockOutsideApp';
+import { ImportScreen } from '../features/importing/ImportScreen';
+import { SetupScreen } from '../features/onboarding/SetupScreen';
+import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
+import { AboutScreen } from '../features/settings/AboutScreen';
+import { SabbathScreen } from '../features/settings/SabbathScreen';
 import { ShiftEditScreen } from '../features/shifts/ShiftEditScreen';
-import { ShiftsScreen } from '../features/shifts/ShiftsScreen';
+import { TipsScreen } from '../features/shifts/TipsScreen';
+import { TaxProfileScreen } from '../features/tax/TaxProfileScreen';
+import { MarkedDatesScreen } from '../features/workplaces/MarkedDatesScreen';
+import { RecurringItemEditScreen } from '../features/workplaces/RecurringItemEditScreen';
 import { WorkplaceEditScreen } from '../features/workplaces/WorkplaceEditScreen';
-import { t } from '../messages/he';
+import { YearScreen } from '../features/year/YearScreen';
+import { direction, t } from '../messages';
 import type { StackRoutes } from '../navigation/routes';
-import { useBooks } from '../pay/books';
-import { useTheme } from '../ui/theme';
+import { dark, useTheme } from '../ui/theme';
+import { headerLook } from './headerLook';
+import { Tabs } from './Tabs';
+import { whileFocused } from './WhileFocused';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
-const Tab = createBottomTabNavigator();
-const headerTitleStyle = { fontFamily: 'HeeboBold', fontWeight: 'normal' } as const;
+const navigation = createNavigationContainerRef<StackRoutes>();
 
-const tabs = [
-  ['Home', HomeScreen, Clock],
-  ['Shifts', ShiftsScreen, List],
-  ['Payslip', PayslipScreen, Receipt],
-  ['Settings', SettingsScreen, Cog],
-] as const;
+const screens = {
+  ShiftEdit: ShiftEditScreen,
+  Tips: TipsScreen,
+  AbsenceEdit: AbsenceEditScreen,
+  UsualShiftEdit: UsualShiftEditScreen,
+  Repeat: RepeatScreen,
+  WorkplaceEdit: WorkplaceEditScreen,
+  RecurringItemEdit: RecurringItemEditScreen,
+  MarkedDates: MarkedDatesScreen,
+  SlipEdit: SlipEditScreen,
+  Check: CheckScreen,
+  Year: YearScreen,
+  TaxProfile: TaxProfileScreen,
+  Sabbath: SabbathScreen,
+  Reminder: ReminderScreen,
+  Account: AccountScreen,
+  Conflicts: ConflictsScreen,
+  Import: ImportScreen,
+  About: AboutScreen,
+} satisfies Record<Exclude<keyof StackRoutes, 'Tabs' | 'Welcome' | 'Setup'>, ComponentType<never>>;
 
-function Tabs(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
-  return (
-    <Tab.Navigator
-      screenOptions={{
-        headerTitleStyle,
-        tabBarInactiveTintColor: useTheme().muted,
-        tabBarStyle: { height: 62 + bottom },
-        tabBarLabelStyle: { fontFamily: 'Heebo', fontSize: 12, lineHeight: 18 },
-      }}
-    >
-      {tabs.map(([name, component, Icon]) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={component}
-          options={{
-            title: t.screens[name],
-            tabBarButtonTestID: `tab-${name}`,
-            tabBarIcon: ({ color }) => <Icon color={color} />,
-          }}
-        />
-      ))}
-    </Tab.Navigator>
-  );
+/** Every screen has the one address, and still its own history entry, so a browser's Back goes back a screen. */
+const linking =
+  Platform.OS === 'web'
+    ? { prefixes: [], getPathFromState: () => '/', getStateFromPath: () => undefined }
+    : undefined;
+
+function ClockOutsideApp(): null {
+  useClockOutsideApp((id) => navigation.navigate('Tips', { id }));
+  return null;
 }
 
-export function Navigator(): ReactElement {
-  const { workplace } = useBooks();
-  const { accent, ground, card, text, line } = useTheme();
+export const Navigator = memo(function Navigator({
+  language,
+  working,
+  accepted,
+}: {
+  language: string;
+  working: boolean;
+  accepted: boolean;
+}): ReactElement {
+  const theme = useTheme();
+  // A new language draws every screen afresh, at the place where the worker was.
+  const [drawn, setDrawn] = useState<{ language: string; state?: NavigationState }>({ language });
+  if (drawn.language !== language) setDrawn({ language, state: navigation.getRootState() });
+  const base = theme === dark ? DarkTheme : DefaultTheme;
   const colors = {
-    ...DefaultTheme.colors,
-    primary: accent,
-    background: ground,
-    card,
-    text,
-    border: line,
+    ...base.colors,
+    primary: theme.accent,
+    background: theme.ground,
+    card: theme.card,
+    text: theme.text,
+    border: theme.line,
   };
   return (
-    <NavigationContainer direction="rtl" theme={{ ...DefaultTheme, colors }}>
-      <Stack.Navigator screenOptions={{ headerTitleStyle }}>
-        {workplace ? (
-          <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
+    <NavigationContainer
+      key={drawn.language}
+      ref={navigation}
+      initialState={drawn.state}
+      linking={linking}
+      direction={direction()}
+      theme={{ ...base, colors }}
+    >
+      <Stack.Navigator
+        initialRouteName={!working && accepted && !drawn.state ? 'Setup' : undefined}
+        screenLayout={whileFocused}
+        screenOptions={{ ...headerLook(theme), headerBackButtonDisplayMode: 'minimal' }}
+      >
+        {working ? (
+          <Stack.Screen
+            name="Tabs"
+            component={Tabs}
+            options={{ headerShown: false, title: t('screens.Home') }}
+            layout={({ children }) => children}
+          />
         ) : (
-          <Stack.Screen
-            name="Onboarding"
-            component={OnboardingScreen}
-            options={{ title: t.screens.Onboarding }}
-          />
+          <>
+            <Stack.Screen
+              name="Welcome"
+              component={WelcomeScreen}
+              options={{ headerShown: false, title: t('welcome.title') }}
+            />
+            <Stack.Screen
+              name="Setup"
+              component={SetupScreen}
+              options={{ title: t('screens.Setup') }}
+            />
+          </>
         )}
-        <Stack.Group navigationKey={workplace ? 'working' : 'new'}>
-          <Stack.Screen
-            name="ShiftEdit"
-            component={ShiftEditScreen}
-            options={{ title: t.screens.ShiftEdit }}
-          />
-          <Stack.Screen
-            name="WorkplaceEdit"
-            component={WorkplaceEditScreen}
-            options={{ title: t.screens.WorkplaceEdit }}
-          />
+        <Stack.Group navigationKey={String(working)}>
+          {(Object.keys(screens) as (keyof typeof screens)[]).map((name) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={screens[name] as ComponentType}
+              options={{ title: t(`screens.${name}`) }}
+            />
+          ))}
         </Stack.Group>
       </Stack.Navigator>
+      <ClockOutsideApp />
     </NavigationContainer>
   );
-}
+});

@@ -1,40 +1,60 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 
-import { t } from '../messages/he';
-import { BooksContext, type Books } from '../pay/books';
-import type { Store } from '../store/store';
-import { Notice } from '../ui/Notice';
+import { BooksContext, type Books } from '../books/books';
+import { useBackupInBackground } from '../features/account/BackupRows';
+import { setLanguage, t } from '../messages';
+import { currentInstant } from '../platform/clock';
+import { onForeground } from '../platform/foreground';
+import { DialogHost } from '../ui/dialog';
+import { showFailure } from '../ui/toast';
+import { Column } from './Column';
 import { Navigator } from './Navigator';
 
-export function OpenApp({ store }: { store: Store }): ReactElement {
-  const [{ records, unreadable }, setContents] = useState(store.contents.value);
-  const [selected, select] = useState('');
-  const [failed, setFailed] = useState(false);
+export type Services = Pick<Books, 'store' | 'account'>;
+
+const MINUTE_MS = 60_000;
+
+function snapshotOf({ contents }: Services['store']) {
+  setLanguage(contents.value.device.language);
+  return { ...contents.value, now: currentInstant() };
+}
+
+export function OpenApp({ store, account }: Services): ReactElement {
+  const [snapshot, setSnapshot] = useState(() => snapshotOf(store));
   useEffect(() => {
-    const subscription = store.contents.subscribe(setContents);
-    return () => subscription.unsubscribe();
+    const refresh = (): void => setSnapshot(snapshotOf(store));
+    const subscription = store.contents.subscribe(refresh);
+    const timer = setInterval(refresh, MINUTE_MS);
+    const stopListening = onForeground(refresh);
+    store.whole().catch(() => showFailure(t('openFailed')));
+    return () => {
+      subscription.unsubscribe();
+      clearInterval(timer);
+      stopListening();
+    };
   }, [store]);
-  const books = useMemo(
-    (): Books => ({
-      records,
-      workplace: records.workplaces.find(({ id }) => id === selected) ?? records.workplaces[0],
-      select,
-      save: async (record) => {
-        const saved = await store.save(record).then(
-          () => true,
-          () => false,
-        );
-        setFailed(!saved);
-        return saved;
-      },
-    }),
-    [records, selected, store],
-  );
+  useBackupInBackground(account);
+
+  const books = useMemo((): Books => {
+    const { workplaces } = snapshot.records;
+    return {
+      ...snapshot,
+      store,
+      account,
+      workplace: workplaces.find(({ id }) => id === snapshot.device.workplaceId) ?? workplaces[0],
+    };
+  }, [snapshot, store, account]);
+
   return (
-    <BooksContext.Provider value={books}>
-      {failed ? <Notice text={t.saveFailed} /> : null}
-      {unreadable > 0 ? <Notice text={t.unreadable(unreadable)} /> : null}
-      <Navigator />
-    </BooksContext.Provider>
+    <BooksContext value={books}>
+      <Column>
+        <Navigator
+          language={snapshot.device.language}
+          working={books.workplace !== undefined}
+          accepted={snapshot.device.disclaimerAcceptedAt !== null}
+        />
+        <DialogHost />
+      </Column>
+    </BooksContext>
   );
 }

@@ -1,92 +1,109 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import {
-  collectionOf,
-  collections,
-  nextStamp,
-  recordSchema,
-  toRecordSet,
-  type Collection,
-  type RecordSet,
-  type StoredRecord,
-} from '@shiftpay/records';
-import {
-  createRxDatabase,
-  type RxCollection,
-  type RxJsonSchema,
-  type RxStorage,
-} from 'rxdb/plugins/core';
-import { BehaviorSubject, combineLatest, firstValueFrom, map } from 'rxjs';
+import { nextStamp, type StoredRecord } from '@shiftpay/records';
+import { Subject, type Observable } from 'rxjs';
 
-interface Row {
-  id: string;
-  record: StoredRecord;
-}
+import { liveContents, type LiveContents } from './contents';
+import { DEVICE_ID, deviceOf, deviceRow, type Device } from './device';
+import { mergeFromFile, type KeptCopy } from './merge';
+import { editedRow, holdsRecord, readable, valid, type Row } from './row';
+import { openRows, type Database, type Rows } from './rows';
 
-/** The record's own schema is checked by zod, so it can grow without an RxDB migration. */
-const schema: RxJsonSchema<Row> = {
-  version: 0,
-  primaryKey: 'id',
-  type: 'object',
-  properties: { id: { type: 'string', maxLength: 64 }, record: { type: 'object' } },
-  required: ['id', 'record'],
-};
+export type Undo = () => Promise<unknown>;
 
-export interface Contents {
-  records: RecordSet;
-  /** Rows that fail their schema. They stay stored, and are left out of every figure. */
-  unreadable: number;
-}
-
-export interface Store {
-  contents: BehaviorSubject<Contents>;
-  /** Checks, stamps and writes one record. Deleting is saving with `deleted`. Throws on failure. */
-  save: (record: StoredRecord) => Promise<void>;
+/** Every write is all or nothing, and throws when it fails. */
+export interface Store extends Omit<LiveContents, 'stop'> {
+  rows: Rows;
+  newId: () => string;
+  /** Fires after each write that the server has yet to get. */
+  edits: Observable<void>;
+  /** Checks, stamps and writes. Deleting is saving with `deleted`. */
+  save: (records: readonly StoredRecord[]) => Promise<Undo>;
+  /** Saves a first choice that any version from a backup outranks. */
+  saveAsDefault: (record: StoredRecord) => Promise<void>;
+  /** Gives how many records the file added or changed. */
+  restoreFile: (records: readonly StoredRecord[]) => Promise<number>;
+  settleCopy: (copy: KeptCopy, choice: 'take' | 'drop') => Promise<void>;
+  setDevice: (changed: Partial<Device>) => Promise<void>;
+  /** Tombstones too. */
+  everyRecord: () => Promise<StoredRecord[]>;
+  /** Erases all but the language. */
+  wipe: () => Promise<void>;
   close: () => Promise<unknown>;
 }
 
-export interface Database {
-  storage: RxStorage<object, unknown>;
-  /** Whether several tabs may have it open. */
-  multiInstance: boolean;
-}
+export async function openStore(
+  database: Database,
+  newId: () => string,
+  nowMs = () => Date.now(),
+): Promise<Store> {
+  const rows = await openRows(database);
+  const { contents, whole, stop } = await liveContents(rows, Math.floor(nowMs() / 1000));
+  const edits = new Subject<void>();
+  const edit: Rows['change'] = (ids, decide) => rows.change(ids, decide).then(() => edits.next());
+  const idsOf = (records: readonly StoredRecord[]) => records.map(({ id }) => id);
 
-const checked = new WeakMap<object, StoredRecord | null>();
+  function stamped(draft: StoredRecord, stored: Row | undefined): Row {
+    const previous = {
+      updatedAt: Math.max(readable(stored?.body)?.updatedAt ?? 0, stored?.base ?? 0),
+    };
+    return editedRow(
+      valid({ ...draft, updatedAt: nextStamp(nowMs(), previous) }),
+      stored?.base ?? null,
+    );
+  }
 
-function readable(row: Row): StoredRecord | null {
-  if (!checked.has(row)) checked.set(row, recordSchema.safeParse(row.record).data ?? null);
-  return checked.get(row) ?? null;
-}
+  async function save(records: readonly StoredRecord[]): Promise<Undo> {
+    let before: StoredRecord[] = [];
+    await edit(idsOf(records), (stored) => {
+      before = records.map(
+        (record) => readable(stored.get(record.id)?.body) ?? { ...record, deleted: true },
+      );
+      return { put: records.map((record) => stamped(record, stored.get(record.id))) };
+    });
+    return () => save(before);
+  }
 
-export async function openStore({ storage, multiInstance }: Database): Promise<Store> {
-  const database = await createRxDatabase<Record<Collection, RxCollection<Row>>>({
-    name: 'shiftpay',
-    storage,
-    multiInstance,
-    // Hermes has no crypto.subtle.
-    hashFunction: (input) => Promise.resolve(bytesToHex(sha256(utf8ToBytes(input as string)))),
-  });
-  await database.addCollections(Object.fromEntries(collections.map((name) => [name, { schema }])));
-  const live = combineLatest(collections.map((name) => database[name].find().$)).pipe(
-    map((found): Contents => {
-      const rows = found.flat().map((document) => readable(document._data));
-      const records = rows.filter((record) => record !== null);
-      return { records: toRecordSet(records), unreadable: rows.length - records.length };
-    }),
-  );
-  const contents = new BehaviorSubject(await firstValueFrom(live));
-  const subscription = live.subscribe((next) => contents.next(next));
   return {
     contents,
-    save: async (draft) => {
-      const collection = database[collectionOf[draft.kind]];
-      const previous = (await collection.findOne(draft.id).exec())?._data.record;
-      const record = recordSchema.parse({ ...draft, updatedAt: nextStamp(Date.now(), previous) });
-      await collection.upsert({ id: record.id, record });
+    whole,
+    rows,
+    newId,
+    edits,
+    save,
+    saveAsDefault: (record) =>
+      edit([record.id], (stored) => {
+        const row = stored.get(record.id);
+        const isFirst = !row || (row.base === null && readable(row.body)?.updatedAt === 0);
+        return {
+          put: [
+            isFirst ? editedRow(valid({ ...record, updatedAt: 0 }), null) : stamped(record, row),
+          ],
+        };
+      }),
+    async restoreFile(records) {
+      let put: Row[] = [];
+      await edit(idsOf(records), (stored) => {
+        put = records.flatMap((record) => mergeFromFile(stored.get(record.id), record, newId));
+        return { put };
+      });
+      return put.filter(holdsRecord).length;
     },
-    close: () => {
-      subscription.unsubscribe();
-      return database.close();
+    settleCopy: ({ id, record }, choice) =>
+      edit([id, record.id], (stored) => ({
+        put: choice === 'take' ? [stamped(record, stored.get(record.id))] : [],
+        erase: [id],
+      })),
+    setDevice: (changed) =>
+      rows.change([DEVICE_ID], (stored) => ({ put: [deviceRow(stored, changed)] })),
+    everyRecord: async () =>
+      (await rows.find({})).filter(holdsRecord).flatMap(({ body }) => readable(body) ?? []),
+    wipe: () =>
+      rows.change(null, (stored) => ({
+        put: [deviceRow(new Map(), { language: deviceOf(stored.get(DEVICE_ID)).language })],
+        erase: [...stored.keys()].filter((id) => id !== DEVICE_ID),
+      })),
+    close() {
+      stop();
+      return rows.close();
     },
   };
 }

@@ -30,6 +30,10 @@ export function periodOf({ first, end }: PayDays): { from: IsoDate; to: IsoDate 
   return { from: dateOfDay(first), to: dateOfDay(end - 1) };
 }
 
+export function payPeriodOf(cycle: PayCycle, month: Month): { from: IsoDate; to: IsoDate } {
+  return periodOf(payDaysOf(cycle, month));
+}
+
 export function daysIn(workDays: readonly WorkDay[], { first, end }: PayDays): WorkDay[] {
   return workDays.slice(
     firstIndex(workDays, ({ day }) => day >= first),

@@ -99,7 +99,10 @@ export function payslipOf(
   return slip;
 }
 
-function loggedMonths(records: RecordSet, workplace: Workplace): { from: Month; to: Month } | null {
+export function loggedMonths(
+  records: RecordSet,
+  workplace: Workplace,
+): { from: Month; to: Month } | null {
   let first = Infinity;
   let last = -Infinity;
   for (const { workplaceId, start } of records.shifts) {

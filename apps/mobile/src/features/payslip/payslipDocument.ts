@@ -1,98 +1,147 @@
 import {
   dateAt,
-  hoursText,
+  dayNameOn,
   pricedShifts,
+  totalOf,
   type Figure,
   type Payslip,
-  type PricedShift,
 } from '@shiftpay/engine';
 
-import type { DocumentModel, Row, Table } from '../../documents';
-import { dateText, inOrder, money, timeText } from '../../messages/format';
-import { t } from '../../messages/he';
-import { ratesText } from '../../pay/ratesText';
-import { deductedLines, earnedLines, inputsText, lineLabel } from './lineText';
+import type { DocumentModel, Sheet, Table } from '../../documents';
+import { direction, language, t } from '../../messages';
+import {
+  dateRange,
+  dateText,
+  hours,
+  joined,
+  money,
+  monthText,
+  ownText,
+  percent,
+  shortDayText,
+  timeRange,
+} from '../../messages/format';
+import {
+  deductedLines,
+  earnedLines,
+  hoursByRate,
+  lineLabel,
+  warningText,
+  workingText,
+} from '../../pay/lineText';
 
-function linesTable(
-  title: string,
-  figures: Figure[],
-  total: [label: string, amount: number],
-): Table {
+function linesTable(title: string, figures: Figure[], total: string): Table {
   return {
     kind: 'table',
     columns: [
-      { label: title, width: 4 },
-      { label: t.pdf.amount, width: 1, numeric: true },
+      { label: title, width: 3 },
+      { label: t('pdf.working'), width: 4 },
+      { label: t('item.amount'), width: 1.6, numeric: true },
     ],
     rows: [
       ...figures.map((figure) => ({
-        cells: [lineLabel(figure), money(figure.amount)],
-        note: inputsText(figure) || undefined,
+        cells: [lineLabel(figure), workingText(figure), money(figure.amount)],
       })),
-      { cells: [total[0], money(total[1])], total: true },
+      { cells: [total, '', money(totalOf(figures))], total: true },
     ],
   };
 }
 
-function attendanceRow({ rated }: PricedShift): Row {
-  const times = inOrder(`${timeText(rated.start)}–${timeText(rated.end)}`);
+/** What a payslip says of itself, on screen and on paper. */
+export function slipNotes(slip: Payslip): string[] {
+  return [
+    slip.futureShifts > 0 && t('payslip.future', { count: slip.futureShifts }),
+    slip.hasRunningShift && t('payslip.running'),
+    t('payslip.rates', { year: slip.ratesYear }),
+    t(`payslip.taxedAs.${slip.terms.taxRole}`),
+  ].filter((note) => note !== false);
+}
+
+function attendance(slip: Payslip, subtitle: string): Sheet {
+  const shifts = pricedShifts(slip.workDays);
+  const rates = [...new Set(slip.hours.map(({ payRate }) => payRate))].sort((a, b) => a - b);
+  const cell = (seconds = 0) => (seconds === 0 ? '' : hours(seconds));
+  const atRate = (rate: number) =>
+    slip.hours.reduce((sum, line) => sum + (line.payRate === rate ? line.seconds : 0), 0);
+  const rows = shifts.map(({ rated, workDay }) => {
+    const byRate = hoursByRate(rated);
+    const named = dayNameOn(workDay.date);
+    const remarks = joined(workDay.night && t('shift.night'), named && t(`days.${named}`));
+    return {
+      cells: [
+        shortDayText(dateAt(rated.start)),
+        timeRange(rated),
+        remarks,
+        cell(rated.end - rated.start - rated.paidSeconds),
+        ...rates.map((rate) => cell(byRate.find((line) => line.rate === rate)?.seconds)),
+        hours(rated.paidSeconds),
+      ],
+    };
+  });
+  const columns = [
+    { label: t('date'), width: 1.3 },
+    { label: t('pdf.times'), width: 1.8 },
+    { label: '', width: 1.6 },
+    ...[t('pdf.break'), ...rates.map(percent), t('pdf.total')].map((label) => ({
+      label,
+      width: 1.1,
+      numeric: true,
+    })),
+  ];
+  const total = {
+    cells: [
+      t('pdf.total'),
+      t('count.shifts', { count: shifts.length }),
+      '',
+      '',
+      ...rates.map((rate) => cell(atRate(rate))),
+      hours(slip.paidSeconds),
+    ],
+    total: true,
+  };
   return {
-    cells: [dateText(dateAt(rated.start)), times, ratesText(rated), hoursText(rated.paidSeconds)],
+    title: t('pdf.attendance'),
+    subtitle,
+    blocks: [{ kind: 'table', columns, rows: [...rows, total] }],
   };
 }
 
 export function payslipDocument(slip: Payslip): DocumentModel {
-  const subtitle = `${slip.workplaceName} · ${t.month(slip.month)}`;
+  const subtitle = joined(
+    ownText(slip.workplaceName),
+    monthText(slip.month),
+    dateRange(slip.period.from, slip.period.to),
+  );
+  const overlaps = slip.warnings
+    .filter(({ id }) => id === 'overlap')
+    .map((warning) => `${dateText(warning.date)}: ${warningText(warning)}.`);
   const notes = [
-    slip.locationMissing && t.location.missing,
-    slip.futureShifts > 0 && t.payslip.future(slip.futureShifts),
-    slip.hasRunningShift && t.shift.running,
-    ...slip.warnings
-      .filter(({ id }) => id === 'overlap')
-      .map(({ date }) => `${dateText(date)}: ${t.warnings.overlap}`),
-    t.disclaimer,
+    ...(slip.locationMissing ? [t('location.missing')] : []),
+    ...overlaps,
+    ...slipNotes(slip),
   ];
-  return {
-    fileName: `${t.pdf.payslip} ${slip.month}`,
-    language: 'he',
-    direction: 'rtl',
-    footer: t.payslip.rates(slip.ratesYear),
-    sheets: [
-      {
-        title: t.pdf.payslip,
-        subtitle,
-        blocks: [
-          {
-            kind: 'figures',
-            items: [
-              { label: t.payslip.hours, value: hoursText(slip.paidSeconds) },
-              { label: t.payslip.gross, value: money(slip.gross) },
-              { label: t.payslip.net, value: money(slip.net), emphasis: true },
-            ],
-          },
-          linesTable(t.pdf.earned, earnedLines(slip), [t.payslip.gross, slip.gross]),
-          linesTable(t.pdf.deducted, deductedLines(slip), [t.payslip.net, slip.net]),
-          ...notes
-            .filter((text) => text !== false)
-            .map((text) => ({ kind: 'paragraph' as const, text, muted: true })),
-        ],
-      },
-      {
-        title: t.pdf.attendance,
-        subtitle,
-        blocks: [
-          {
-            kind: 'table',
-            columns: [
-              { label: t.shift.date, width: 2 },
-              { label: t.pdf.times, width: 2 },
-              { label: t.pdf.byRate, width: 6 },
-              { label: t.payslip.hours, width: 1, numeric: true },
-            ],
-            rows: pricedShifts(slip.workDays).map(attendanceRow),
-          },
-        ],
-      },
+  const figures = [
+    { label: t('pdf.daysWorked'), value: String(slip.daysWorked) },
+    { label: t('payslip.hours'), value: hours(slip.paidSeconds) },
+    { label: t('payslip.gross'), value: money(slip.gross) },
+    { label: t('payslip.net'), value: money(slip.net), emphasis: true },
+  ];
+  const payslip: Sheet = {
+    title: t('pdf.payslip'),
+    subtitle,
+    blocks: [
+      { kind: 'figures', items: figures },
+      linesTable(t('payslip.earned'), earnedLines(slip), t('payslip.gross')),
+      linesTable(t('payslip.deducted'), deductedLines(slip), t('payslip.allDeducted')),
+      { kind: 'paragraph', text: notes.join(' '), muted: true },
+      { kind: 'paragraph', text: t('disclaimer'), muted: true },
     ],
+  };
+  return {
+    fileName: `${t('pdf.payslip')} ${slip.month} ${slip.workplaceName}`,
+    language: language(),
+    direction: direction(),
+    footer: t('pdf.footer', { year: slip.ratesYear }),
+    sheets: slip.workDays.length > 0 ? [payslip, attendance(slip, subtitle)] : [payslip],
   };
 }

@@ -1,86 +1,109 @@
-import {
-  changeFrom,
-  dateAt,
-  monthOf,
-  parseHundredths,
-  taxTermsIn,
-  wasEntered,
-} from '@shiftpay/engine';
-import { taxTermsSchema } from '@shiftpay/records';
-import { useState, type ReactElement } from 'react';
+import { dateAt, taxTermsIn, termsOn } from '@shiftpay/engine';
+import type { ReactElement, ReactNode } from 'react';
 
-import { t } from '../../messages/he';
+import { currentMonth, useBooks } from '../../books/books';
+import { eraseEverything } from '../../files/eraseEverything';
+import { restoreBackupFile, saveBackupFile } from '../../files/backupFile';
+import { t } from '../../messages';
+import { joined, money, ownText } from '../../messages/format';
 import { useRoutes } from '../../navigation/routes';
-import { useBooks, useNow } from '../../pay/books';
-import { LocalityPicker } from '../../pay/LocalityPicker';
-import { Button, Choice, Field } from '../../ui/controls';
-import { Card, Screen } from '../../ui/layout';
+import { LanguageChoice } from '../../pay/LanguageChoice';
+import { localityText } from '../../pay/LocalityPicker';
+import { Heading, List } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 
-function CreditPoints(): ReactElement {
+/** `backup` is the account feature's rows, which the shell puts in. */
+export function SettingsScreen({ backup }: { backup: ReactNode }): ReactElement {
+  const books = useBooks();
   const {
-    records: { taxProfile },
-    save,
-  } = useBooks();
-  const month = monthOf(dateAt(useNow(60)));
-  const [text, setText] = useState<string | null>(null);
-  const typed = parseHundredths(text ?? '');
-  const creditPoints = typed.ok
-    ? taxTermsSchema.shape.creditPoints.safeParse(typed.value / 100).data
-    : undefined;
-  const dated = wasEntered(taxProfile.terms, 'creditPoints');
-  const submit = async (): Promise<void> => {
-    const terms = changeFrom(taxProfile.terms, { creditPoints }, dated ? `${month}-01` : null);
-    if (await save({ ...taxProfile, terms })) setText(null);
-  };
-  return (
-    <Card>
-      <Field
-        label={t.settings.points}
-        inputMode="decimal"
-        value={text ?? String(taxTermsIn(taxProfile, month).creditPoints)}
-        onChangeText={setText}
-        error={text !== null && creditPoints === undefined ? t.problems.points : undefined}
-      />
-      {creditPoints === undefined ? null : (
-        <Button label={dated ? t.settings.pointsFrom(t.month(month)) : t.save} onPress={submit} />
-      )}
-    </Card>
-  );
-}
-
-export function SettingsScreen(): ReactElement {
-  const {
-    records: { workplaces, settings },
-    save,
-  } = useBooks();
+    records: { workplaces, settings, taxProfile },
+    store,
+    account,
+    now,
+  } = books;
   const routes = useRoutes();
+  const erase = () =>
+    account?.state.value.user ? routes.navigate('Account') : eraseEverything(store);
   return (
     <Screen>
-      <Card>
-        <Text variant="title">{t.workplace.title}</Text>
-        {workplaces.map(({ id, name }) => (
-          <Button
-            key={id}
-            quiet
-            label={name}
-            onPress={() => routes.navigate('WorkplaceEdit', { id })}
+      <List title={t('settings.workplaces')}>
+        {workplaces.map((workplace) => (
+          <ListRow
+            key={workplace.id}
+            icon="work"
+            title={ownText(workplace.name)}
+            subtitle={t('settings.anHour', {
+              rate: money(termsOn(workplace, dateAt(now)).hourlyRate),
+            })}
+            onPress={() => routes.navigate('WorkplaceEdit', { id: workplace.id })}
           />
         ))}
-        <Button label={t.workplace.add} onPress={() => routes.navigate('WorkplaceEdit', {})} />
-      </Card>
-      <Card>
-        <Text variant="title">{t.settings.sabbathEnd}</Text>
-        <Choice
-          options={t.settings.ends}
-          value={settings.sabbathEnd}
-          onChange={(sabbathEnd) => void save({ ...settings, sabbathEnd })}
+        <ListRow
+          icon="add"
+          color="accent"
+          end={null}
+          title={t('workplace.add')}
+          onPress={() => routes.navigate('WorkplaceEdit', {})}
         />
-      </Card>
-      <LocalityPicker />
-      <CreditPoints />
-      <Text variant="small">{t.disclaimer}</Text>
-      <Text variant="small">{t.settings.credits}</Text>
+      </List>
+      <List title={t('settings.calculation')}>
+        <ListRow
+          icon="tax"
+          title={t('screens.TaxProfile')}
+          subtitle={`${t('tax.points')}: ${taxTermsIn(taxProfile, currentMonth(books)).creditPoints}`}
+          onPress={() => routes.navigate('TaxProfile')}
+        />
+        <ListRow
+          icon="place"
+          title={t('screens.Sabbath')}
+          subtitle={joined(
+            localityText(settings.cityCode) || t('location.unset'),
+            t(`sabbath.${settings.sabbathEnd}`),
+          )}
+          onPress={() => routes.navigate('Sabbath')}
+        />
+        <ListRow
+          icon="bell"
+          title={t('screens.Reminder')}
+          subtitle={
+            settings.reminderHours === null
+              ? t('off')
+              : t('reminder.after', { hours: settings.reminderHours })
+          }
+          onPress={() => routes.navigate('Reminder')}
+        />
+      </List>
+      {backup}
+      <List title={t('settings.files')}>
+        <ListRow
+          icon="sheet"
+          title={t('screens.Import')}
+          subtitle={t('import.summary')}
+          onPress={() => routes.navigate('Import')}
+        />
+        <ListRow
+          icon="download"
+          end={null}
+          title={t('backupFile.save')}
+          subtitle={t('backupFile.summary')}
+          onPress={() => saveBackupFile(store)}
+        />
+        <ListRow
+          icon="upload"
+          end={null}
+          title={t('backupFile.restore')}
+          onPress={() => restoreBackupFile(store)}
+        />
+      </List>
+      <Heading>{t('settings.language')}</Heading>
+      <LanguageChoice />
+      <List>
+        <ListRow icon="info" title={t('screens.About')} onPress={() => routes.navigate('About')} />
+        <ListRow icon="trash" color="danger" end={null} title={t('erase.action')} onPress={erase} />
+      </List>
+      <Text variant="small">{t('disclaimer')}</Text>
     </Screen>
   );
 }

@@ -1,142 +1,189 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { clashesWith, previewShift } from '@shiftpay/engine';
+import {
+  addDays,
+  clashesWith,
+  dateAt,
+  dayOfDate,
+  instantOn,
+  shiftEnd,
+  usualShiftsOf,
+  type Usual,
+} from '@shiftpay/engine';
 import { limits, newShift, type Shift } from '@shiftpay/records';
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { t } from '../../messages/he';
-import type { StackRoutes } from '../../navigation/routes';
-import { useBooks, useNow } from '../../pay/books';
-import { ShiftSummary } from '../../pay/ShiftSummary';
-import { WorkplaceSwitcher } from '../../pay/WorkplaceSwitcher';
-import { ConfirmedButton } from '../../ui/ConfirmedButton';
-import { Button, Choice, Field } from '../../ui/controls';
-import { Card, Screen } from '../../ui/layout';
-import { Text } from '../../ui/Text';
-import { formOf, readForm, type TextName } from './shiftForm';
-import { PairRows } from './PairRows';
+import { remove, save, useBooks } from '../../books/books';
+import { earnsTips } from '../../books/clocking';
+import { ChoiceInput, FormScreen, TextInput } from '../../forms/inputs';
+import { date, shown, timeOfDay } from '../../forms/notations';
+import { useDraft } from '../../forms/useDraft';
+import { t } from '../../messages';
+import { dayText, shortDayText, timeRange } from '../../messages/format';
+import type { ScreenProps } from '../../navigation/routes';
+import { usualText } from '../../pay/usuals';
+import { WorkplaceInput } from '../../pay/WorkplaceSwitcher';
+import { currentInstant } from '../../platform/clock';
+import type { Store } from '../../store/store';
+import { Button, IconButton } from '../../ui/Button';
+import { Chip, chipRow } from '../../ui/Choice';
+import { ask, confirmDelete } from '../../ui/dialog';
+import { Card, Columns, Row, Stack } from '../../ui/layout';
+import { ShiftDetails } from './ShiftDetails';
+import { breakLength, formOf, readShift, typedRange } from './shiftForm';
+import { ShiftPreview } from './ShiftPreview';
 
-export function ShiftEditScreen({
-  route,
-  navigation,
-}: NativeStackScreenProps<StackRoutes, 'ShiftEdit'>): ReactElement {
-  const { records, workplace, save } = useBooks();
-  const now = useNow(10);
-  const stored = records.shifts.find(({ id }) => id === route.params.id);
-  const [base, setBase] = useState(
+/** The shift to save, or null if the worker goes back to editing. */
+async function confirmed(
+  store: Store,
+  shift: Shift,
+  stored: Shift | undefined,
+): Promise<Shift | null> {
+  const now = currentInstant();
+  const { records, loadedFrom } = store.contents.value;
+  const { shifts } = shift.start - limits.shiftSeconds > loadedFrom ? records : await store.whole();
+  const clashes = clashesWith(shift, shifts, now);
+  const moved = shift.start !== stored?.start || shift.end !== stored.end;
+  const veryLong = moved && shiftEnd(shift, now) - shift.start > limits.usualShiftSeconds;
+  const checked = { ...shift, overlapAcknowledged: clashes.length > 0 };
+  if (!veryLong && (clashes.length === 0 || (!moved && stored.overlapAcknowledged))) return checked;
+
+  const others = clashes
+    .slice(0, 5)
+    .map(
+      ({ shift: other }) =>
+        `${shortDayText(dateAt(other.start))} ${timeRange({ start: other.start, end: shiftEnd(other, now) })}`,
+    );
+  const title = t(
+    clashes.some(({ duplicate }) => duplicate)
+      ? 'shift.duplicate'
+      : clashes.length > 0
+        ? 'shift.overlaps'
+        : 'shift.veryLong',
+  );
+  const body =
+    clashes.length > 0
+      ? [...others, t('shift.bothCount'), veryLong ? t('shift.veryLong') : ''].join('\n').trim()
+      : undefined;
+  return (
+    (await ask({ title, body, choices: [['save', t('shift.saveAnyway')]], cancel: t('edit') })) &&
+    checked
+  );
+}
+
+export function ShiftEditScreen({ route: { params } }: ScreenProps<'ShiftEdit'>): ReactElement {
+  const { records, workplace, store, now } = useBooks();
+  const [stored] = useState(() => records.shifts.find(({ id }) => id === params.id));
+  const [base] = useState(
     () =>
       stored ??
-      newShift({ id: randomUUID(), workplaceId: workplace?.id ?? '', start: now, end: null }),
+      newShift({
+        id: store.newId(),
+        workplaceId: workplace?.id ?? '',
+        start: params.date ? instantOn(dayOfDate(params.date), 0) : now,
+        end: null,
+      }),
   );
-  const [form, setForm] = useState(() => ({ ...formOf(base), ...(!stored && { start: '' }) }));
-  const [stage, setStage] = useState<'typing' | 'tried' | 'doubt'>('typing');
-  const { shift, errors } = readForm(form, base, stored?.end === null);
-  const preview =
-    shift &&
-    records.workplaces.some(({ id }) => id === shift.workplaceId) &&
-    previewShift(records, shift, now);
-  const clashes = shift ? clashesWith(shift, records.shifts, now) : [];
-  const doubts = [
-    clashes.length > 0 &&
-      (clashes.some(({ duplicate }) => duplicate) ? t.shift.duplicate : t.shift.overlaps),
-    shift?.end && shift.end - shift.start > limits.usualShiftSeconds && t.shift.veryLong,
-  ].filter(Boolean);
+  const draft = useDraft({ ...formOf(base), ...(!stored && { start: '' }) }, (form, fields) =>
+    readShift(form, fields, base, stored, now),
+  );
+  const { form, values, result, errors } = draft;
+  const usuals = useMemo(
+    () => (stored ? [] : usualShiftsOf(records, values.workplaceId, now)),
+    [stored, records, values.workplaceId, now],
+  );
 
-  const write = async (record: Shift): Promise<void> => {
-    if (await save(record)) navigation.goBack();
+  const fill = (name: 'date' | 'start' | 'end' | 'breakMinutes', text: string) =>
+    form.setValue(name, text, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+  const fillTimes = (times: Pick<Usual, 'start' | 'end'> | null): void => {
+    for (const edge of ['start', 'end'] as const)
+      if (times) fill(edge, timeOfDay.show(times[edge]));
   };
-  const submit = (): unknown =>
-    !shift ? setStage('tried') : doubts.length > 0 ? setStage('doubt') : write(shift);
-  const field = (
-    name: Exclude<TextName, 'pass'>,
-    inputMode: 'decimal' | 'text' = 'decimal',
-  ): ReactElement => (
-    <Field
-      label={t.shift[name]}
-      value={form[name]}
-      inputMode={inputMode}
-      maxLength={limits.noteLength}
-      error={stage === 'tried' ? errors[name] : undefined}
-      onChangeText={(text) => setForm({ ...form, [name]: text })}
-    />
-  );
+  const fillUsual = (usual: Usual): void => {
+    fillTimes(usual);
+    fill('breakMinutes', shown(breakLength, usual.breakMinutes || null));
+  };
+  const typedDay = date.read(values.date);
+  const day = 'value' in typedDay ? typedDay.value : null;
+  const step = (days: number) => fill('date', date.show(addDays(day ?? dateAt(now), days)));
+
+  const submit = draft.submit(async (typed) => {
+    const shift = await confirmed(store, typed, stored);
+    if (shift && (await save(store, [shift], t('shift.saved')))) draft.leave();
+  });
+  const removeShift = async (): Promise<void> => {
+    if (
+      (await confirmDelete(t('shift.removeQuestion'))) &&
+      (await remove(store, [base], t('shift.removed')))
+    )
+      draft.leave();
+  };
+
   return (
-    <Screen>
-      <WorkplaceSwitcher
-        value={base.workplaceId}
-        onChange={(workplaceId) => setBase({ ...base, workplaceId })}
-      />
+    <FormScreen draft={draft} footer={<Button label={t('save')} onPress={submit} />}>
+      <WorkplaceInput />
       <Card>
-        {field('date', 'text')}
-        {field('start')}
-        {field('end')}
-        {errors.pass || form.pass ? (
-          <>
-            <Text color="danger">{t.shift.repeated}</Text>
-            <Choice
-              options={t.shift.passes}
-              value={form.pass}
-              onChange={(pass) => setForm({ ...form, pass })}
+        <Row gap={0}>
+          <Stack grow>
+            <TextInput
+              name="date"
+              label={t('date')}
+              hint={day ? dayText(day) : undefined}
+              notation={date}
             />
-          </>
+          </Stack>
+          <IconButton icon="back" label={t('dates.previous.day')} onPress={() => step(-1)} />
+          <IconButton icon="forward" label={t('dates.next.day')} onPress={() => step(1)} />
+        </Row>
+        {usuals.length > 0 ? (
+          <View style={chipRow}>
+            {usuals.map((usual, index) => (
+              <Chip key={index} label={usualText(usual)} onPress={() => fillUsual(usual)} />
+            ))}
+          </View>
         ) : null}
-        {field('breakMinutes')}
-        <PairRows
-          labels={t.shift.rows.breaks}
-          addLabel={t.shift.addBreak}
-          limit={limits.breaksPerShift}
-          rows={form.breaks}
-          error={stage === 'tried' ? errors.breaks : undefined}
-          onChange={(breaks) => setForm({ ...form, breaks })}
-        />
-      </Card>
-      {preview ? (
-        <Card>
-          <ShiftSummary priced={preview} />
-          {preview.workDay.shifts.length > 1 ? <Text variant="small">{t.shift.joined}</Text> : null}
-          {preview.workDay.shifts.length > 1 || base.workDay !== 'auto' ? (
-            <Choice
-              options={t.shift.workDay}
-              value={base.workDay}
-              onChange={(workDay) => setBase({ ...base, workDay })}
-            />
-          ) : null}
-          {records.settings.cityCode === null ? (
-            <Text color="danger">{t.location.missing}</Text>
-          ) : null}
-        </Card>
-      ) : null}
-      {stage === 'doubt' && shift && doubts.length > 0 ? (
-        <Card>
-          <Text color="danger">{doubts.join(' ')}</Text>
-          <Button
-            label={t.shift.saveAnyway}
-            onPress={() => write({ ...shift, overlapAcknowledged: clashes.length > 0 })}
+        <Columns>
+          <TextInput
+            name="start"
+            label={t('shift.start')}
+            hint={stored ? undefined : t('shift.rangeHint')}
+            notation={timeOfDay}
+            autoFocus={!stored && usuals.length === 0}
+            onBlur={() => fillTimes(typedRange(values.start))}
           />
-          <Button quiet label={t.shift.keepEditing} onPress={() => setStage('tried')} />
-        </Card>
-      ) : (
-        <Button label={t.save} onPress={submit} />
-      )}
-      <Card>
-        {field('endDate', 'text')}
-        <PairRows
-          labels={t.shift.rows.additions}
-          addLabel={t.shift.addAddition}
-          limit={limits.additionsPerShift}
-          rows={form.additions}
-          error={stage === 'tried' ? errors.additions : undefined}
-          onChange={(additions) => setForm({ ...form, additions })}
-        />
-        {field('note', 'text')}
+          <TextInput
+            name="end"
+            label={t('shift.end')}
+            hint={stored?.end === null ? t('shift.keepsRunning') : undefined}
+            notation={timeOfDay}
+          />
+        </Columns>
+        {(['start', 'end'] as const).map((edge) =>
+          errors[`${edge}Pass`] || values[`${edge}Pass`] ? (
+            <ChoiceInput
+              key={edge}
+              name={`${edge}Pass`}
+              label={`${t(`shift.${edge}`)}: ${t('shift.repeated')}`}
+              options={[
+                ['first', t('shift.firstPass')],
+                ['second', t('shift.secondPass')],
+              ]}
+            />
+          ) : null,
+        )}
+        {values.breaks.length === 0 || values.breakMinutes ? (
+          <TextInput
+            name="breakMinutes"
+            label={t('shift.breakMinutes')}
+            notation={breakLength}
+            keypad="whole"
+          />
+        ) : null}
       </Card>
+      {result ? <ShiftPreview shift={result} /> : null}
+      <ShiftDetails draft={draft} tipped={earnsTips(records, base)} />
       {stored ? (
-        <ConfirmedButton
-          label={t.shift.remove}
-          question={t.shift.removeQuestion}
-          onConfirm={() => write({ ...stored, deleted: true })}
-        />
+        <Button tone="danger" icon="trash" label={t('shift.remove')} onPress={removeShift} />
       ) : null}
-    </Screen>
+    </FormScreen>
   );
 }

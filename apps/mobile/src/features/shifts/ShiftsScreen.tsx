@@ -1,95 +1,166 @@
-import {
-  allPayslips,
-  overlapsAmong,
-  pricedShifts,
-  type Payslip,
-  type PricedShift,
-} from '@shiftpay/engine';
+import { allPayslips } from '@shiftpay/engine';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { money, ownText } from '../../messages/format';
-import { t } from '../../messages/he';
-import { useRoutes } from '../../navigation/routes';
-import { useBooks, useNow } from '../../pay/books';
-import { ExportButton } from '../../pay/ExportButton';
+import { isLoaded, useBooks } from '../../books/books';
+import { shareCsv, sharing } from '../../files/sharing';
+import { t } from '../../messages';
+import { dateRange, hours, joined, money, monthText, ownText } from '../../messages/format';
+import { useRoutes, type Routes } from '../../navigation/routes';
+import { LocationNotice } from '../../pay/LocationNotice';
 import { ShiftSummary } from '../../pay/ShiftSummary';
-import { shareFile } from '../../platform/share';
-import { Choice, Tappable } from '../../ui/controls';
-import { Card, Row } from '../../ui/layout';
+import { workplaceOptions } from '../../pay/WorkplaceSwitcher';
+import { Button } from '../../ui/Button';
+import { Choice } from '../../ui/Choice';
+import { Columns, Row, Stack } from '../../ui/layout';
+import { ListRow, Tappable } from '../../ui/ListRow';
+import { Empty } from '../../ui/notices';
+import { Loading, Screen, contentPadding } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { listOf, type ListItem } from './listItems';
 
-async function exportCsv(slips: Payslip[]): Promise<void> {
-  const { shiftsCsv } = await import('@shiftpay/sheets/csv');
-  const rows = slips.flatMap(({ workplaceName: workplace, workDays }) =>
-    pricedShifts(workDays).map(({ rated: { shift, paidSeconds }, gross }) => ({
-      workplace,
-      shift,
-      paidSeconds,
-      gross,
-    })),
+const ROWS_A_STEP = 40;
+
+const Item = memo(function Item({
+  item,
+  named,
+  planned,
+  routes,
+}: {
+  item: ListItem;
+  named: boolean;
+  planned: boolean;
+  routes: Routes;
+}): ReactElement {
+  const { card } = useTheme();
+  if (item.kind === 'month') {
+    return (
+      <View style={{ paddingTop: 14, paddingBottom: 8, paddingHorizontal: 4 }}>
+        <Row spread>
+          <Text variant="title" role="heading">
+            {monthText(item.month)}
+          </Text>
+          <Text color="muted">
+            {joined(t('shift.hours', { hours: hours(item.paidSeconds) }), money(item.gross))}
+          </Text>
+        </Row>
+      </View>
+    );
+  }
+  const workplace = named ? ownText(item.workplace) : undefined;
+  return (
+    <View style={{ marginBottom: 6, borderRadius: 14, overflow: 'hidden', backgroundColor: card }}>
+      {item.kind === 'shift' ? (
+        <Tappable
+          testID="shift-row"
+          onPress={() => routes.navigate('ShiftEdit', { id: item.priced.rated.shift.id })}
+        >
+          <ShiftSummary
+            priced={item.priced}
+            overlap={item.overlap}
+            planned={planned}
+            workplace={workplace}
+          />
+        </Tappable>
+      ) : (
+        <ListRow
+          strong
+          icon="absence"
+          end={null}
+          title={t(`absence.${item.absence.type}`)}
+          value={money(item.line.amount)}
+          subtitle={joined(dateRange(item.absence.from, item.absence.to), workplace)}
+          onPress={() => routes.navigate('AbsenceEdit', { id: item.absence.id })}
+        />
+      )}
+    </View>
   );
-  await shareFile({ name: t.screens.Shifts, type: 'csv', content: shiftsCsv(rows) });
-}
+});
 
 export function ShiftsScreen(): ReactElement {
-  const { records } = useBooks();
+  const { records, loadedFrom, store, now } = useBooks();
   const routes = useRoutes();
-  const now = useNow(60);
-  const [filter, setFilter] = useState('all');
-  const { slips, items, overlapping } = useMemo(() => {
-    const slips = allPayslips(records, now)
-      .filter(({ workplaceId }) => filter === 'all' || workplaceId === filter)
-      .sort((a, b) => b.month.localeCompare(a.month));
-    const items = slips.flatMap((slip): (Payslip | PricedShift)[] => [
-      slip,
-      ...pricedShifts(slip.workDays).reverse(),
-    ]);
-    return { slips, items, overlapping: overlapsAmong(records.shifts, now) };
-  }, [records, now, filter]);
-  const filters = Object.fromEntries([
-    ['all', t.shift.all],
-    ...records.workplaces.map(({ id, name }) => [id, name] as const),
-  ]);
+  const [chosen, setChosen] = useState('');
+  const [rows, setRows] = useState(ROWS_A_STEP);
+  const filter = records.workplaces.some(({ id }) => id === chosen) ? chosen : '';
+  // Only a running shift's pay moves with the time.
+  const pricedAt = useMemo(() => records.shifts.some(({ end }) => end === null), [records])
+    ? now
+    : 0;
+  const list = useMemo(
+    () =>
+      listOf(
+        records,
+        records.workplaces.filter(({ id }) => filter === '' || id === filter),
+        pricedAt,
+        (month) => isLoaded({ records, loadedFrom }, month),
+      ),
+    [records, loadedFrom, filter, pricedAt],
+  );
+  const items = list(rows);
+  const several = records.workplaces.length > 1;
+
+  const choose = (workplaceId: string): void => {
+    setChosen(workplaceId);
+    setRows(ROWS_A_STEP);
+  };
+  const exportCsv = () =>
+    sharing(async () =>
+      shareCsv(
+        allPayslips(await store.whole(), now).filter(
+          ({ workplaceId }) => filter === '' || workplaceId === filter,
+        ),
+      ),
+    );
+  const footer = (
+    <Columns align="stretch">
+      <Button icon="add" label={t('shift.add')} onPress={() => routes.navigate('ShiftEdit', {})} />
+      {items.length > 0 ? (
+        <Button tone="quiet" icon="share" label={t('shift.exportCsv')} onPress={exportCsv} />
+      ) : null}
+    </Columns>
+  );
+
   return (
-    <FlashList
-      data={items}
-      contentContainerStyle={{ padding: 16 }}
-      maintainVisibleContentPosition={{ disabled: true }}
-      getItemType={(item) => ('rated' in item ? 'shift' : 'month')}
-      ListEmptyComponent={<Text>{t.home.empty}</Text>}
-      ListHeaderComponent={
-        <View style={{ gap: 8 }}>
-          {records.workplaces.length > 1 ? (
-            <Choice options={filters} value={filter} onChange={setFilter} />
-          ) : null}
-          {slips.some((slip) => slip.locationMissing) ? (
-            <Text color="danger">{t.location.missing}</Text>
-          ) : null}
-          {items.length > 0 ? (
-            <ExportButton label={t.shift.exportCsv} make={() => exportCsv(slips)} />
-          ) : null}
-        </View>
-      }
-      renderItem={({ item }) => (
-        <View style={{ paddingTop: 'rated' in item ? 8 : 20 }}>
-          {'rated' in item ? (
-            <Tappable onPress={() => routes.navigate('ShiftEdit', { id: item.rated.shift.id })}>
-              <Card>
-                <ShiftSummary priced={item} overlap={overlapping.has(item.rated.shift.id)} />
-              </Card>
-            </Tappable>
-          ) : (
-            <Row spread>
-              <Text variant="strong">
-                {t.month(item.month)} · {ownText(item.workplaceName)}
-              </Text>
-              <Text variant="strong">{money(item.gross)}</Text>
-            </Row>
-          )}
-        </View>
-      )}
-    />
+    <Screen fixed footer={footer}>
+      <FlashList
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        contentContainerStyle={contentPadding}
+        maintainVisibleContentPosition={{ disabled: true }}
+        onEndReached={() => setRows(items.length + ROWS_A_STEP)}
+        onEndReachedThreshold={2}
+        ListEmptyComponent={
+          loadedFrom === 0 ? <Empty icon="list" text={t('home.empty')} /> : <Loading />
+        }
+        ListHeaderComponent={
+          <Stack gap={8}>
+            {several ? (
+              <Choice
+                bare
+                label={t('shift.filter')}
+                options={[['', t('shift.all')], ...workplaceOptions(records.workplaces)]}
+                value={filter}
+                onChange={choose}
+              />
+            ) : null}
+            {items.some((item) => item.kind === 'month' && item.locationMissing) ? (
+              <LocationNotice />
+            ) : null}
+          </Stack>
+        }
+        renderItem={({ item }) => (
+          <Item
+            item={item}
+            routes={routes}
+            named={several && filter === ''}
+            planned={item.kind === 'shift' && (item.priced.rated.shift.end ?? 0) > now}
+          />
+        )}
+      />
+    </Screen>
   );
 }

@@ -1,154 +1,170 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import {
-  changeFrom,
   dateAt,
   defaultTerms,
-  isFirstSetting,
-  monthOf,
+  payMonthOf,
+  payPeriodOf,
+  startingPoints,
   termsOn,
+  type StartingPoint,
 } from '@shiftpay/engine';
-import { limits, newWorkplace, type Terms } from '@shiftpay/records';
-import { randomUUID } from 'expo-crypto';
+import { newWorkplace, type IsoDate, type Workplace } from '@shiftpay/records';
 import { useState, type ReactElement } from 'react';
 
-import { t } from '../../messages/he';
-import type { StackRoutes } from '../../navigation/routes';
-import { currentInstant, useBooks } from '../../pay/books';
-import { typedDate } from '../../pay/typedDate';
-import { Button, Choice, Field } from '../../ui/controls';
-import { Card, Screen } from '../../ui/layout';
+import { attempt, remove, save, useBooks } from '../../books/books';
+import { FormScreen, TextInput } from '../../forms/inputs';
+import { name } from '../../forms/notations';
+import { useDraft } from '../../forms/useDraft';
+import { t } from '../../messages';
+import { dateText } from '../../messages/format';
+import type { ScreenProps } from '../../navigation/routes';
+import { LocalityPicker } from '../../pay/LocalityPicker';
+import { recordsOfWorkplace } from '../../store/workplaces';
+import { Button } from '../../ui/Button';
+import { Choice } from '../../ui/Choice';
+import { confirmDelete } from '../../ui/dialog';
+import { Card } from '../../ui/layout';
 import { Text } from '../../ui/Text';
-import { RecurringItems } from './RecurringItems';
-import { RemoveWorkplace } from './RemoveWorkplace';
-import { readTerm, termText, type TypedTerm } from './termsForm';
+import { flatten } from './flatWorkplace';
+import { FromWhenSheet } from './FromWhenSheet';
+import { TermGroups, TermInput } from './TermGroups';
+import { rateField, type FieldName } from './workplaceFields';
+import { changesTo, readTerms, textsOf, withChanges } from './workplaceForm';
+import { WorkplaceRecords } from './WorkplaceRecords';
 
-type ChosenTerm = keyof typeof t.workplace.choices;
-
-const [, ...furtherFields] = Object.keys(t.workplace.fields) as TypedTerm[];
+const starts = Object.keys(startingPoints) as StartingPoint[];
+const startingFields: FieldName[] = [
+  'workWeek',
+  'dailyStandard',
+  'tipsMode',
+  'restMode',
+  'restStartDay',
+  'restStartTime',
+  'restEndDay',
+  'restEndTime',
+];
 
 export function WorkplaceEditScreen({
-  route,
-  navigation,
-}: NativeStackScreenProps<StackRoutes, 'WorkplaceEdit'>): ReactElement {
-  const { records, save, select } = useBooks();
-  const stored = records.workplaces.find(({ id }) => id === route.params.id);
-  const [today] = useState(() => dateAt(currentInstant()));
-  const terms = stored ? termsOn(stored, today) : defaultTerms;
-  const [name, setName] = useState(stored?.name ?? '');
-  const [texts, setTexts] = useState<Partial<Record<TypedTerm, string>>>(
-    stored ? {} : { hourlyRate: '' },
-  );
-  const [chosen, setChosen] = useState<Partial<Terms>>({});
-  const [when, setWhen] = useState({ mode: 'month', date: '' });
-  const [unfolded, setUnfolded] = useState(Boolean(stored));
-  const [tried, setTried] = useState(false);
-
-  const typed = Object.entries(texts).map(
-    ([key, text]) => [key, readTerm(key as TypedTerm, text)] as const,
-  );
-  const changed = [...typed, ...Object.entries(chosen)].filter(
-    ([key, value]) => value !== terms[key as keyof Terms],
-  );
-  const asksWhen =
-    stored && changed.some(([key]) => !isFirstSetting(stored.terms, key as keyof Terms));
-  const from =
-    !asksWhen || when.mode === 'always'
-      ? null
-      : when.mode === 'month'
-        ? `${monthOf(today)}-01`
-        : (typedDate(when.date) ?? undefined);
-
-  const submit = async (): Promise<void> => {
-    setTried(true);
-    if (name.trim() === '' || from === undefined || typed.some(([, value]) => value === undefined))
-      return;
-    const base =
-      stored ??
-      newWorkplace({ id: randomUUID(), name, createdAt: currentInstant() * 1000, terms: [] });
-    if (
-      !(await save({
+  route: { params },
+}: ScreenProps<'WorkplaceEdit'>): ReactElement {
+  const { records, store, now } = useBooks();
+  const today = dateAt(now);
+  const stored = records.workplaces.find(({ id }) => id === params.id);
+  const [{ blank, before }] = useState(() => ({
+    blank: newWorkplace({ id: store.newId(), name: '', createdAt: now * 1000, terms: [] }),
+    before: stored ? termsOn(stored, today) : defaultTerms,
+  }));
+  const base = stored ?? blank;
+  const initial = {
+    ...textsOf(base, before),
+    ...(!stored && { hourlyRate: params.hourlyRate ?? '' }),
+    name: params.name ?? base.name,
+    cityCode: base.cityCode,
+  };
+  const draft = useDraft(initial, (values, fields) => {
+    const { undated, terms } = readTerms(values, fields, flatten(base, before));
+    return {
+      workplace: {
         ...base,
-        name: name.trim(),
-        terms: changeFrom<Terms>(base.terms, Object.fromEntries(changed), from),
-      }))
-    )
-      return;
-    select(base.id);
-    // The first workplace replaces onboarding, and this screen with it.
-    if (records.workplaces.length > 0) navigation.goBack();
+        ...undated,
+        name: fields.read('name', name) ?? '',
+        cityCode: values.cityCode,
+      },
+      changes: changesTo(base, before, terms),
+    };
+  });
+  const { form, values, result } = draft;
+  const [askingWhen, setAskingWhen] = useState(false);
+
+  // The first workplace replaces onboarding, and the last one brings it back: there is then no screen to return to.
+  const leaveUnless = (alone: boolean) => draft.leave(alone ? () => undefined : undefined);
+  const write = async (workplace: Workplace): Promise<void> => {
+    setAskingWhen(false);
+    if (!(await save(store, [workplace], stored && t('workplace.saved')))) return;
+    leaveUnless(records.workplaces.length === 0);
+    if (!stored) await attempt(store.setDevice({ workplaceId: workplace.id }));
   };
-  const field = (key: TypedTerm): ReactElement => {
-    const text = texts[key] ?? termText(terms, key);
-    const error = tried && readTerm(key, text) === undefined ? t.problems.number : undefined;
-    return (
-      <Field
-        key={key}
-        label={t.workplace.fields[key]}
-        inputMode="decimal"
-        value={text}
-        error={error}
-        onChangeText={(next) => setTexts({ ...texts, [key]: next })}
-      />
+  const submit = draft.submit(({ workplace, changes }) =>
+    Object.keys(changes.dated).length > 0
+      ? setAskingWhen(true)
+      : write(withChanges(workplace, changes, null)),
+  );
+  const removeWorkplace = async (): Promise<void> => {
+    const all = await recordsOfWorkplace(store, base.id);
+    const count = all.filter(({ kind }) => kind === 'shift').length;
+    const agreed = await confirmDelete(
+      t('workplace.removeQuestion'),
+      count > 0 ? t('workplace.removeShifts', { count }) : undefined,
     );
+    if (agreed && (await remove(store, all, t('workplace.removed'))))
+      leaveUnless(records.workplaces.length === 1);
   };
+  const removeChange = async (from: IsoDate): Promise<void> => {
+    const agreed = await confirmDelete(t('workplace.removeChange', { date: dateText(from) }));
+    if (
+      agreed &&
+      (await save(
+        store,
+        [{ ...base, terms: base.terms.filter((change) => change.from !== from) }],
+        t('workplace.saved'),
+      ))
+    )
+      draft.leave();
+  };
+
+  const textsAt = (start: StartingPoint) =>
+    textsOf(blank, { ...defaultTerms, ...startingPoints[start] });
+  const startFrom = (start: StartingPoint): void => {
+    for (const field of startingFields)
+      form.setValue(field, textsAt(start)[field], { shouldDirty: true });
+  };
+  const setCity = (cityCode: string | null) =>
+    form.setValue('cityCode', cityCode, { shouldDirty: true });
+  const ownLocation = (
+    <>
+      <Text variant="small">{t('workplace.ownLocation')}</Text>
+      <LocalityPicker cityCode={values.cityCode} onChange={setCity} onClear={() => setCity(null)} />
+    </>
+  );
+
   return (
-    <Screen>
+    <FormScreen draft={draft} footer={<Button label={t('save')} onPress={submit} />}>
       <Card>
-        <Field
-          label={t.workplace.name}
-          value={name}
-          onChangeText={setName}
-          maxLength={limits.nameLength}
-          error={tried && !name.trim() ? t.problems.name : undefined}
+        <TextInput name="name" label={t('workplace.name')} />
+        <TermInput name="hourlyRate" field={rateField} />
+        <Choice
+          label={t('workplace.kind')}
+          options={starts.map((start) => [start, t(`starts.${start}`)])}
+          onChange={startFrom}
+          value={
+            starts.find((start) =>
+              startingFields.every((field) => values[field] === textsAt(start)[field]),
+            ) ?? ''
+          }
         />
-        {field('hourlyRate')}
       </Card>
-      {unfolded ? (
-        <Card>
-          {furtherFields.map(field)}
-          <Choice
-            options={t.workplace.capped}
-            value={(chosen.pensionCapped ?? terms.pensionCapped) ? 'capped' : 'whole'}
-            onChange={(value) => setChosen({ ...chosen, pensionCapped: value === 'capped' })}
-          />
-          {(Object.keys(t.workplace.choices) as ChosenTerm[]).map((key) => (
-            <Choice<string>
-              key={key}
-              options={t.workplace.choices[key]}
-              value={chosen[key] ?? terms[key]}
-              onChange={(value) => setChosen({ ...chosen, [key]: value })}
-            />
-          ))}
-        </Card>
-      ) : (
-        <Button quiet label={t.workplace.more} onPress={() => setUnfolded(true)} />
-      )}
-      {asksWhen ? (
-        <Card>
-          <Text variant="strong">{t.workplace.from}</Text>
-          <Choice
-            options={t.workplace.when}
-            value={when.mode}
-            onChange={(mode) => setWhen({ ...when, mode })}
-          />
-          {when.mode === 'date' ? (
-            <Field
-              label={t.shift.date}
-              value={when.date}
-              onChangeText={(date) => setWhen({ ...when, date })}
-              error={tried && from === undefined ? t.problems.date : undefined}
-            />
-          ) : null}
-        </Card>
-      ) : null}
-      <Button label={t.save} onPress={submit} />
-      {stored ? <RecurringItems workplaceId={stored.id} /> : null}
+      <TermGroups
+        texts={values}
+        usual={textsAt('general')}
+        showsError={draft.showsError}
+        extras={{ rest: ownLocation }}
+      />
+      {stored ? <WorkplaceRecords workplace={stored} onRemoveChange={removeChange} /> : null}
       {stored ? (
-        <RemoveWorkplace
-          workplace={stored}
-          onRemoved={() => records.workplaces.length > 1 && navigation.goBack()}
+        <Button
+          tone="danger"
+          icon="trash"
+          label={t('workplace.remove')}
+          onPress={removeWorkplace}
         />
       ) : null}
-    </Screen>
+      {askingWhen && result ? (
+        <FromWhenSheet
+          today={today}
+          monthStart={payPeriodOf(result.workplace, payMonthOf(result.workplace, today)).from}
+          onChoose={(from) => write(withChanges(result.workplace, result.changes, from))}
+          onClose={() => setAskingWhen(false)}
+        />
+      ) : null}
+    </FormScreen>
   );
 }

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { attempt, useBooks } from '../../books/books';
+import { t } from '../../messages';
+import { useRoutes } from '../../navigation/routes';
+import { LanguageChoice } from '../../pay/LanguageChoice';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Card, Row, Stack } from '../../ui/layout';
+import { Notice } from '../../ui/notices';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+
+const promises = [
+  ['clock', 'welcome.log'],
+  ['receipt', 'welcome.know'],
+  ['search', 'welcome.check'],
+] as const;
+
+export function WelcomeScreen(): ReactElement {
+  const { store } = useBooks();
+  const routes = useRoutes();
+  const accept = async () =>
+    (await attempt(store.setDevice({ disclaimerAcceptedAt: Date.now() }))) &&
+    routes.navigate('Setup');
+  return (
+    <Screen footer={<Button label={t('welcome.accept')} onPress={accept} />}>
+      <View style={{ height: useSafeAreaInsets().top + 4 }} />
+      <LanguageChoice />
+      <Card color="hero">
+        <Stack>
+          <Text variant="figure" color="onHero" role="heading">
+            {t('welcome.title')}
+          </Text>
+          <Text color="heroMuted">{t('welcome.private')}</Text>
+        </Stack>
+        <View style={{ gap: 16, paddingVertical: 12 }}>
+          {promises.map(([icon, id]) => (
+            <Row key={id} gap={14}>
+              <Icon name={icon} color="onHero" size={26} />
+              <Text color="onHero">{t(id)}</Text>
+            </Row>
+          ))}
+        </View>
+      </Card>
+      <Notice title={t('welcome.estimate')} text={t('disclaimer')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+// Loaded on demand, through `loadReader`.
+import '../platform/textDecoder';
+
+export * from '@shiftpay/sheets/read';

@@ -1,0 +1,96 @@
+import { clockText, dateAt } from '@shiftpay/engine';
+import { limits } from '@shiftpay/records';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  FormProvider,
+  useController,
+  useFormContext,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+
+import { currentInstant } from '../platform/clock';
+import { Choice, type ChoiceProps } from '../ui/Choice';
+import { Field, type FieldProps } from '../ui/Field';
+import { PickerButton } from '../ui/PickerButton';
+import { Screen } from '../ui/Screen';
+import { Toggle, type ToggleProps } from '../ui/Toggle';
+import type { Notation } from './notations';
+
+export function FormScreen<Values extends FieldValues>({
+  draft,
+  footer,
+  children,
+}: {
+  draft: { form: UseFormReturn<Values> };
+  footer: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <FormProvider {...draft.form}>
+      <Screen footer={footer}>{children}</Screen>
+    </FormProvider>
+  );
+}
+
+/** One field can put another right, so after a failed save each change checks them all. */
+function useInput<Value>(name: string) {
+  const { trigger } = useFormContext();
+  const {
+    field: { value, onChange, ref },
+    fieldState,
+    formState,
+  } = useController({ name });
+  const change = (next: Value): void => {
+    onChange(next);
+    if (formState.isSubmitted) void trigger();
+  };
+  return { value: value as Value, change, focusable: ref, error: fieldState.error?.message };
+}
+
+export function TextInput<Value>({
+  name,
+  notation,
+  ...props
+}: FieldProps & { name: string; notation?: Notation<Value> }): ReactElement {
+  const { value, change, focusable, error } = useInput<string>(name);
+  let end: ReactNode = notation?.unit;
+  if (notation?.picker) {
+    const typed = notation.read(value);
+    const known = 'value' in typed ? typed.value : null;
+    const face =
+      notation.picker === 'time'
+        ? clockText(Number(known ?? 8 * 3600))
+        : String(known ?? dateAt(currentInstant()));
+    const pick = (picked: string): void => {
+      const read = notation.read(picked);
+      change('value' in read ? notation.show(read.value) : picked);
+    };
+    end = <PickerButton mode={notation.picker} label={props.label} value={face} onPick={pick} />;
+  }
+  return (
+    <Field
+      maxLength={limits.nameLength}
+      keypad={notation?.keypad}
+      end={end}
+      {...props}
+      ref={focusable}
+      value={value}
+      onChangeText={change}
+      error={error}
+    />
+  );
+}
+
+export function ChoiceInput<Value extends string>({
+  name,
+  ...props
+}: ChoiceProps<Value> & { name: string }): ReactElement {
+  const { value, change } = useInput<Value>(name);
+  return <Choice {...props} value={value} onChange={change} />;
+}
+
+export function ToggleInput({ name, ...props }: ToggleProps & { name: string }): ReactElement {
+  const { value, change } = useInput<boolean>(name);
+  return <Toggle {...props} value={value} onChange={change} />;
+}

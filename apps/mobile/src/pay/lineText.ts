@@ -1,0 +1,101 @@
+import {
+  decimalHoursText,
+  hourKindOf,
+  hoursText,
+  inputUnits,
+  sources,
+  withheldLines,
+  type Figure,
+  type HoursLine,
+  type InputName,
+  type Payslip,
+  type RatedShift,
+  type SourceId,
+  type Warning,
+} from '@shiftpay/engine';
+import type { BasisPoints, Seconds } from '@shiftpay/records';
+
+import { t } from '../messages';
+import { inOrder, joined, money, ownText, percent } from '../messages/format';
+
+/** Employers print decimal hours, so both are shown. */
+export const bothHours = (seconds: Seconds): string =>
+  inOrder(`${hoursText(seconds)} (${decimalHoursText(seconds)})`);
+
+const unitTexts = { agorot: money, seconds: bothHours, basisPoints: percent, count: String };
+
+export const isHours = (figure: Figure): figure is HoursLine => figure.id === 'hours';
+
+export function lineLabel(figure: Figure): string {
+  if (!isHours(figure)) return figure.label ? ownText(figure.label) : t(`figures.${figure.id}`);
+  return `${t(`kinds.${hourKindOf(figure)}`)} ${percent(figure.payRate)}`;
+}
+
+export function inputsOf({ inputs }: Figure): [label: string, value: string][] {
+  return (Object.entries(inputs) as [InputName, number][]).map(([name, value]) => [
+    t(`inputs.${name}`),
+    unitTexts[inputUnits[name]](value),
+  ]);
+}
+
+/** A line's arithmetic in a few words, where it has any. */
+export function workingText(figure: Figure): string {
+  const { days, dayAmount, base, rate, payRate, points, pointValue } = figure.inputs;
+  if (isHours(figure)) {
+    return joined(
+      t('working.hours', { hours: bothHours(figure.seconds), rate: money(figure.hourlyRate) }),
+      figure.supplement > 0 && t('working.supplement', { rate: percent(figure.supplement) }),
+    );
+  }
+  if (days !== undefined && dayAmount !== undefined) {
+    return joined(
+      t('working.days', { count: days, amount: money(dayAmount) }),
+      payRate !== undefined && percent(payRate),
+    );
+  }
+  if (points !== undefined && pointValue !== undefined)
+    return inOrder(`${points} × ${money(pointValue)}`);
+  return base !== undefined && rate !== undefined
+    ? t('working.share', { rate: percent(rate), base: money(base) })
+    : '';
+}
+
+export function earnedLines({ hours, absences, travel, additions }: Payslip): Figure[] {
+  return [...hours, ...absences, ...travel, ...additions];
+}
+
+export function deductedLines(slip: Payslip): Figure[] {
+  return [
+    ...withheldLines(slip).filter(({ id, amount }) => id !== 'studyFund' || amount > 0),
+    ...slip.deductions,
+  ];
+}
+
+export function lawText(id: SourceId): string {
+  return sources[id].settled ? t(`law.${id}`) : t('law.unsettled', { source: t(`law.${id}`) });
+}
+
+export function warningText({ id, measure }: Warning): string {
+  const text: (value: number) => string =
+    measure?.unit === 'seconds' ? hoursText : unitTexts[measure?.unit ?? 'count'];
+  return t(`warnings.${id}`, {
+    found: text(measure?.found ?? 0),
+    limit: text(measure?.limit ?? 0),
+  });
+}
+
+/** A shift's hours at each percentage, in the order worked. */
+export function hoursByRate({ segments }: RatedShift): { rate: BasisPoints; seconds: Seconds }[] {
+  const byRate = new Map<BasisPoints, Seconds>();
+  for (const { start, end, payRate } of segments)
+    byRate.set(payRate, (byRate.get(payRate) ?? 0) + end - start);
+  return Array.from(byRate, ([rate, seconds]) => ({ rate, seconds }));
+}
+
+export function ratesText(rated: RatedShift): string {
+  return joined(
+    ...hoursByRate(rated).map(({ rate, seconds }) =>
+      inOrder(`${hoursText(seconds)} × ${percent(rate)}`),
+    ),
+  );
+}

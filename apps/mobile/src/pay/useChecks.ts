@@ -1,0 +1,56 @@
+import { checkSlip, type SlipCheck } from '@shiftpay/engine';
+import type { EmployerSlip, Month, RecordSet } from '@shiftpay/records';
+import { useEffect, useState } from 'react';
+
+import { useBooks } from '../books/books';
+import { t } from '../messages';
+import { money } from '../messages/format';
+import { currentInstant, nextTask } from '../platform/clock';
+import type { Mood } from '../ui/notices';
+
+/** Two phones that type one month write one record. */
+export const slipIdOf = (workplaceId: string, month: Month): string =>
+  `${workplaceId.slice(0, 56)}-${month}`;
+
+export function slipFor(
+  { employerSlips }: RecordSet,
+  workplaceId: string,
+  month: Month,
+): EmployerSlip | undefined {
+  return employerSlips.find((slip) => slip.workplaceId === workplaceId && slip.month === month);
+}
+
+/** The checks of the slips whose month starts so, by id. They run after the screen has drawn, one at a time. */
+export function useChecks(monthOrYear: string): ReadonlyMap<string, SlipCheck> {
+  const { records, loadedFrom } = useBooks();
+  const [done, setDone] = useState({ records, checks: new Map<string, SlipCheck>() });
+  useEffect(() => {
+    let current = loadedFrom === 0;
+    const slips = records.employerSlips.filter(
+      ({ month, workplaceId }) =>
+        month.startsWith(monthOrYear) && records.workplaces.some(({ id }) => id === workplaceId),
+    );
+    const checks = new Map<string, SlipCheck>();
+    void (async () => {
+      for (const slip of slips) {
+        await nextTask();
+        if (!current) return;
+        checks.set(slip.id, checkSlip(records, slip, currentInstant()));
+      }
+      if (slips.length > 0) setDone({ records, checks });
+    })();
+    return () => void (current = false);
+  }, [records, loadedFrom, monthOrYear]);
+  return done.records === records ? done.checks : new Map();
+}
+
+export function verdictOf({ verdict, questions, shortfall }: SlipCheck): {
+  mood: Mood;
+  title: string;
+} {
+  if (verdict === null) return { mood: 'info', title: t('verdicts.blocked') };
+  if (verdict === 'underpaid')
+    return { mood: 'bad', title: t('verdicts.underpaid', { amount: money(shortfall) }) };
+  if (questions.length > 0) return { mood: 'ask', title: t('verdicts.asking') };
+  return { mood: verdict === 'unexplained' ? 'warn' : 'good', title: t(`verdicts.${verdict}`) };
+}

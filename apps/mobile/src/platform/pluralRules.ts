@@ -1,0 +1,2 @@
+// Hermes has no Intl.PluralRules, which plural messages need.
+import 'intl-pluralrules';

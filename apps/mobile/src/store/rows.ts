@@ -1,0 +1,126 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import {
+  createRxDatabase,
+  normalizeMangoQuery,
+  prepareQuery,
+  type MangoQuerySelector,
+  type RxCollection,
+  type RxDocumentData,
+  type RxJsonSchema,
+  type RxStorage,
+} from 'rxdb/plugins/core';
+import { map, type Observable } from 'rxjs';
+
+import type { Row } from './row';
+
+export interface Database {
+  name: string;
+  storage: RxStorage<object, unknown>;
+  /** Whether several tabs may have it open. */
+  multiInstance: boolean;
+  /** Runs jobs one at a time, across tabs too. */
+  inTurn: <Result>(job: () => Promise<Result>) => Promise<Result>;
+}
+
+export interface Change {
+  put?: readonly Row[];
+  erase?: readonly string[];
+}
+
+export interface Rows {
+  find: (selector: MangoQuerySelector<Row>) => Promise<Row[]>;
+  /** Reads these rows, and writes what `decide` makes of them: all of it or none. `null` reads every row. */
+  change: (
+    ids: readonly string[] | null,
+    decide: (stored: ReadonlyMap<string, Row>) => Change,
+  ) => Promise<void>;
+  /** Each write's rows by id, from any tab. Null is an erased row. */
+  changes: Observable<[id: string, row: Row | null][]>;
+  close: () => Promise<unknown>;
+}
+
+const schema: RxJsonSchema<Row> = {
+  version: 0,
+  primaryKey: 'id',
+  type: 'object',
+  properties: {
+    id: { type: 'string', maxLength: 100 },
+    shelf: { type: 'string', maxLength: 7 },
+    pending: { type: 'integer', minimum: 0, maximum: 1, multipleOf: 1 },
+    base: { type: ['integer', 'null'] },
+    body: {},
+  },
+  required: ['id', 'shelf', 'pending'],
+  indexes: ['shelf', 'pending'],
+};
+
+const emptyRow = (id: string): Row => ({ id, shelf: '', pending: 0, base: null, body: null });
+
+/** Works on RxDB's storage instance: a reactive document for each of years of shifts would slow every tap. */
+export async function openRows({ name, storage, multiInstance, inTurn }: Database): Promise<Rows> {
+  const database = await createRxDatabase<{ rows: RxCollection<Row> }>({
+    name,
+    storage,
+    multiInstance,
+    // Hermes has no crypto.subtle.
+    hashFunction: (input) => Promise.resolve(bytesToHex(sha256(utf8ToBytes(input as string)))),
+  });
+  const { storageInstance: instance } = (await database.addCollections({ rows: { schema } })).rows;
+
+  const filledSchema = instance.schema as RxJsonSchema<RxDocumentData<Row>>;
+
+  const find = async (selector: MangoQuerySelector<Row>): Promise<RxDocumentData<Row>[]> => {
+    const index = 'pending' in selector ? 'pending' : 'shelf';
+    const query = normalizeMangoQuery<RxDocumentData<Row>>(filledSchema, {
+      selector: { ...selector, _deleted: { $eq: false } },
+      index: ['_deleted', index, 'id'],
+    });
+    return (await instance.query(prepareQuery(filledSchema, query))).documents;
+  };
+
+  const change: Rows['change'] = (ids, decide) =>
+    inTurn(async () => {
+      const found = await (ids ? instance.findDocumentsById([...ids], false) : find({}));
+      const stored = new Map(found.map((row) => [row.id, row]));
+      const { put = [], erase = [] } = decide(stored);
+      const write = ({ id, shelf, pending, base, body }: Row, _deleted: boolean) => ({
+        previous: stored.get(id),
+        document: {
+          id,
+          shelf,
+          pending,
+          base,
+          body,
+          _deleted,
+          _attachments: {},
+          _meta: { lwt: 1 },
+          _rev: '',
+        },
+      });
+      const writes = [
+        ...put.map((row) => write(row, false)),
+        ...erase.filter((id) => stored.has(id)).map((id) => write(emptyRow(id), true)),
+      ];
+      if (writes.length === 0) return;
+      const [refused] = (await instance.bulkWrite(writes, 'shiftpay')).error;
+      if (refused) throw new Error(`The write was refused: ${refused.status}`);
+      if (erase.length > 0) await instance.cleanup(0);
+    });
+
+  return {
+    find,
+    change,
+    changes: instance
+      .changeStream()
+      .pipe(
+        map(({ events }) =>
+          events.map(({ documentId, documentData: row }) => [
+            documentId,
+            row._deleted ? null : row,
+          ]),
+        ),
+      ),
+    close: () => database.close(),
+  };
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Stack } from './layout';
+import { Text } from './Text';
+import { useTheme } from './theme';
+
+export interface ToggleProps {
+  label: string;
+  hint?: string;
+}
+
+/** The whole row is the switch, so that it is easy to hit and is read as one thing. */
+export function Toggle({
+  label,
+  hint,
+  value,
+  onChange,
+}: ToggleProps & { value: boolean; onChange: (value: boolean) => void }): ReactElement {
+  const theme = useTheme();
+  return (
+    <Pressable
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={({ pressed }) => ({
+        minHeight: 44,
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 12,
+        opacity: pressed ? 0.7 : 1,
+      })}
+    >
+      <Stack grow gap={0}>
+        <Text>{label}</Text>
+        {hint ? <Text variant="small">{hint}</Text> : null}
+      </Stack>
+      <View
+        style={{
+          width: 50,
+          padding: 3,
+          borderRadius: 15,
+          alignItems: value ? 'flex-end' : 'flex-start',
+          backgroundColor: value ? theme.accent : theme.outline,
+        }}
+      >
+        <View style={{ width: 24, height: 24, borderRadius: 12, backgroundColor: theme.card }} />
+      </View>
+    </Pressable>
+  );
+}

@@ -1,1 +1,0 @@
-export const rightToLeft = { props: {}, style: { direction: 'rtl' } } as const;
