@@ -1,17 +1,22 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
+
+import { launchOptions } from './e2e/chromium';
 
 const port = process.env.E2E_PORT ?? '8199';
 
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
+  timeout: 120_000,
+  // The screenshots are a script, and assert nothing.
+  ...(process.env.npm_lifecycle_event === 'screenshots'
+    ? { testMatch: 'screenshots.spec.ts' }
+    : { testIgnore: 'screenshots.spec.ts' }),
   forbidOnly: true,
   webServer: {
     command: 'node dist/cli/shiftpay.mjs serve',
-    env: { PORT: port },
+    env: { PORT: port, SHIFTPAY_DATA: '.cache/e2e-server', SHIFTPAY_RATE_LIMIT: '100000' },
     url: `http://127.0.0.1:${port}/health`,
   },
   use: {
@@ -21,17 +26,6 @@ export default defineConfig({
     timezoneId: 'Asia/Jerusalem',
     serviceWorkers: 'block',
     actionTimeout: 10_000,
-    launchOptions: {
-      executablePath: execSync('command -v chromium || command -v chromium-browser', {
-        encoding: 'utf8',
-      }).trim(),
-      args: [
-        '--disable-quic',
-        '--disable-background-networking',
-        '--disable-component-update',
-        '--disable-sync',
-        '--host-resolver-rules=MAP * ~NOTFOUND , EXCLUDE 127.0.0.1 , EXCLUDE localhost',
-      ],
-    },
+    launchOptions: launchOptions(),
   },
 });

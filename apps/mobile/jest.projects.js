@@ -6,6 +6,7 @@ module.exports = ['ios', 'android'].map((platform) => ({
   preset: `jest-expo/${platform}`,
   rootDir: __dirname,
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/src/platform/testing/installStandIns.ts'],
   transform: { '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${untranspiled}))`,

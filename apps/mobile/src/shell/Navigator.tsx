@@ -33,6 +33,7 @@ import { YearScreen } from '../features/year/YearScreen';
 import { direction, t } from '../messages';
 import type { StackRoutes } from '../navigation/routes';
 import { dark, useTheme } from '../ui/theme';
+import { clearFailure } from '../ui/toast';
 import { headerLook } from './headerLook';
 import { Tabs } from './Tabs';
 import { whileFocused } from './WhileFocused';
@@ -100,11 +101,11 @@ export const Navigator = memo(function Navigator({
       ref={navigation}
       initialState={drawn.state}
       linking={linking}
+      onStateChange={clearFailure}
       direction={direction()}
       theme={{ ...base, colors }}
     >
       <Stack.Navigator
-        initialRouteName={!working && accepted && !drawn.state ? 'Setup' : undefined}
         screenLayout={whileFocused}
         screenOptions={{ ...headerLook(theme), headerBackButtonDisplayMode: 'minimal' }}
       >
@@ -115,19 +116,18 @@ export const Navigator = memo(function Navigator({
             options={{ headerShown: false, title: t('screens.Home') }}
             layout={({ children }) => children}
           />
+        ) : accepted ? (
+          <Stack.Screen
+            name="Setup"
+            component={SetupScreen}
+            options={{ title: t('screens.Setup') }}
+          />
         ) : (
-          <>
-            <Stack.Screen
-              name="Welcome"
-              component={WelcomeScreen}
-              options={{ headerShown: false, title: t('welcome.title') }}
-            />
-            <Stack.Screen
-              name="Setup"
-              component={SetupScreen}
-              options={{ title: t('screens.Setup') }}
-            />
-          </>
+          <Stack.Screen
+            name="Welcome"
+            component={WelcomeScreen}
+            options={{ headerShown: false, title: t('welcome.title') }}
+          />
         )}
         <Stack.Group navigationKey={String(working)}>
           {(Object.keys(screens) as (keyof typeof screens)[]).map((name) => (

@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { dateAt } from '@shiftpay/engine';
 import type { ComponentType, ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBooks } from '../books/books';
 import { BackupRows } from '../features/account/BackupRows';
 import { HomeScreen } from '../features/home/HomeScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -9,6 +11,7 @@ import { CalendarScreen } from '../features/calendar/CalendarScreen';
 import { PayslipScreen } from '../features/payslip/PayslipScreen';
 import { ShiftsScreen } from '../features/shifts/ShiftsScreen';
 import { t } from '../messages';
+import { dayText } from '../messages/format';
 import type { TabRoutes } from '../navigation/routes';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -18,6 +21,14 @@ import { whileFocused } from './WhileFocused';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const Settings = (): ReactElement => <SettingsScreen backup={<BackupRows />} />;
+
+function Today(): ReactElement {
+  return (
+    <Text variant="title" role="heading" maxScale={1.2}>
+      {dayText(dateAt(useBooks().now))}
+    </Text>
+  );
+}
 
 const tabs: Record<keyof TabRoutes, [IconName, ComponentType<never>]> = {
   Home: ['home', HomeScreen],
@@ -48,6 +59,7 @@ export function Tabs(): ReactElement {
           component={tabs[name][1] as ComponentType}
           options={{
             title: t(`screens.${name}`),
+            headerTitle: name === 'Home' ? () => <Today /> : undefined,
             tabBarButtonTestID: `tab-${name}`,
             tabBarIcon: ({ focused }) => (
               <Icon name={tabs[name][0]} color={focused ? 'accent' : 'muted'} size={24} />

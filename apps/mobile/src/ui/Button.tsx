@@ -55,7 +55,7 @@ export function Button({
 }: Props): ReactElement {
   const theme = useTheme();
   const { press, slow } = usePress(onPress);
-  const [ground, ink] = tones[tone];
+  const [ground, ink] = disabled ? (['line', 'muted'] as const) : tones[tone];
   return (
     <Pressable
       role="button"
@@ -71,7 +71,7 @@ export function Button({
         paddingHorizontal: 10,
         paddingVertical: 6,
         borderRadius: 14,
-        opacity: disabled ? 0.5 : pressed ? 0.7 : 1,
+        opacity: pressed ? 0.7 : 1,
         backgroundColor: ground ? theme[ground] : undefined,
       })}
     >

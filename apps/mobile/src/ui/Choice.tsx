@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, ScrollView, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -8,6 +8,21 @@ import { useTheme } from './theme';
 export type Options<Value extends string> = readonly (readonly [value: Value, label: string])[];
 
 export const chipRow = { flexDirection: 'row', flexWrap: 'wrap', gap: 8 } as const;
+
+/** Chips on one line, which scrolls. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={{ gap: 8 }}
+      style={{ flexGrow: 0 }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 /** With `chosen` it is one of a set, and shows a tick as well as its colour. */
 export function Chip({

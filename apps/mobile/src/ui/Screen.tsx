@@ -52,7 +52,9 @@ export function Screen({ children, footer, fixed = false }: Props): ReactElement
         style={{
           gap: 8,
           paddingHorizontal: 16,
-          paddingTop: footer ? 8 : 0,
+          paddingTop: footer ? 10 : 0,
+          borderTopWidth: footer ? 1 : 0,
+          borderColor: theme.line,
           paddingBottom: (footer ? 10 : 0) + (inTabs ? 0 : bottom),
         }}
       >

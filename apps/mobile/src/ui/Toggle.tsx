@@ -38,13 +38,22 @@ export function Toggle({
       <View
         style={{
           width: 50,
-          padding: 3,
+          padding: value ? 2 : 5,
           borderRadius: 15,
+          borderWidth: 2,
+          borderColor: value ? theme.accent : theme.outline,
           alignItems: value ? 'flex-end' : 'flex-start',
-          backgroundColor: value ? theme.accent : theme.outline,
+          backgroundColor: value ? theme.accent : theme.ground,
         }}
       >
-        <View style={{ width: 24, height: 24, borderRadius: 12, backgroundColor: theme.card }} />
+        <View
+          style={{
+            width: value ? 22 : 16,
+            aspectRatio: 1,
+            borderRadius: 11,
+            backgroundColor: value ? theme.onAccent : theme.outline,
+          }}
+        />
       </View>
     </Pressable>
   );

@@ -33,7 +33,7 @@ export type Color = keyof Theme;
 export const dark: Theme = {
   ground: '#0C1122',
   card: '#171E36',
-  line: '#2A3354',
+  line: '#303B60',
   outline: '#6F7BA3',
   text: '#EEF1FA',
   muted: '#A7B0CB',

@@ -1,7 +1,7 @@
 import { clashesWith, dateAt, monthOf, placeOn, usualShiftsOf, type Usual } from '@shiftpay/engine';
 import type { IsoDate, Shift } from '@shiftpay/records';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { isLoaded, remove, save, useBooks } from '../../books/books';
 import { t } from '../../messages';
@@ -13,7 +13,7 @@ import { haptic } from '../../platform/haptics';
 import { queue } from '../../store/queue';
 import type { Store } from '../../store/store';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Choice';
+import { Chip, ChipStrip } from '../../ui/Choice';
 import { List, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { MonthSwitcher } from '../../ui/MonthSwitcher';
@@ -97,12 +97,7 @@ export function CalendarScreen(): ReactElement {
           </View>
         ) : null}
       </Row>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ gap: 8 }}
-        style={{ flexGrow: 0 }}
-      >
+      <ChipStrip>
         <View
           role="radiogroup"
           aria-label={t('calendar.usuals')}
@@ -121,7 +116,7 @@ export function CalendarScreen(): ReactElement {
           })}
         </View>
         <Chip icon="add" label={t('calendar.newUsual')} onPress={() => edit()} />
-      </ScrollView>
+      </ChipStrip>
     </>
   );
 

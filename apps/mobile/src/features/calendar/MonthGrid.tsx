@@ -60,14 +60,24 @@ const Cell = memo(function Cell({
         backgroundColor: pressed ? theme.tint : resting ? theme.restTint : theme.card,
       })}
     >
-      <Text
-        variant={today ? 'label' : 'small'}
-        color={today ? 'accent' : 'text'}
-        align="center"
-        maxScale={CELL_SCALE}
+      <View
+        style={{
+          alignSelf: 'center',
+          minWidth: 24,
+          marginBottom: 1,
+          borderRadius: 12,
+          backgroundColor: today ? theme.text : undefined,
+        }}
       >
-        {today ? `•${Number(date.slice(8))}•` : Number(date.slice(8))}
-      </Text>
+        <Text
+          variant={today ? 'label' : 'small'}
+          color={today ? 'card' : 'text'}
+          align="center"
+          maxScale={CELL_SCALE}
+        >
+          {Number(date.slice(8))}
+        </Text>
+      </View>
       {mark ? (
         <View style={{ borderRadius: 6, backgroundColor: theme[ground] }}>
           <Text variant="tiny" color={ink} align="center" maxScale={CELL_SCALE}>

@@ -6,7 +6,7 @@ import { save, useBooks } from '../../books/books';
 import { shareDocument } from '../../documents';
 import { sharing } from '../../files/sharing';
 import { inHebrew, t } from '../../messages';
-import { joined, money, monthText, ownText } from '../../messages/format';
+import { inOrder, joined, money, monthText, ownText } from '../../messages/format';
 import { useRoutes, type ScreenProps } from '../../navigation/routes';
 import { slipFor, useChecks, verdictOf } from '../../pay/useChecks';
 import { shareText } from '../../platform/share';
@@ -85,7 +85,7 @@ function Comparison({ lines }: Pick<SlipCheck, 'lines'>): ReactElement {
                 variant={line.same ? 'body' : 'strong'}
                 color={line.same ? 'text' : 'danger'}
               >
-                {line.same ? theirs : `≠ ${theirs}`}
+                {line.same ? theirs : inOrder(`≠${theirs}`)}
               </Text>
             </Columns>
           );

@@ -60,7 +60,7 @@ export function useTimesheet(store: Store) {
   }
 
   async function open(
-    tablesOf: (reader: Reader) => Promise<ReturnType<Reader['textTables']> | void>,
+    tablesOf: (reader: Reader) => Promise<ReturnType<Reader['textTables']> | null>,
   ): Promise<void> {
     clearFailure();
     try {
@@ -89,7 +89,7 @@ export function useTimesheet(store: Store) {
     return open(async (reader) => {
       const bytes = await file.bytes();
       return reader.looksLikeBackup(bytes)
-        ? restoreFromBytes(store, bytes)
+        ? restoreFromBytes(store, bytes).then(() => null)
         : reader.fileTables(bytes);
     });
   }

@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { attempt, useBooks } from '../../books/books';
 import { t } from '../../messages';
-import { useRoutes } from '../../navigation/routes';
 import { LanguageChoice } from '../../pay/LanguageChoice';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -21,10 +20,7 @@ const promises = [
 
 export function WelcomeScreen(): ReactElement {
   const { store } = useBooks();
-  const routes = useRoutes();
-  const accept = async () =>
-    (await attempt(store.setDevice({ disclaimerAcceptedAt: Date.now() }))) &&
-    routes.navigate('Setup');
+  const accept = () => attempt(store.setDevice({ disclaimerAcceptedAt: Date.now() }));
   return (
     <Screen footer={<Button label={t('welcome.accept')} onPress={accept} />}>
       <View style={{ height: useSafeAreaInsets().top + 4 }} />

@@ -10,7 +10,6 @@ import {
 } from '@shiftpay/engine';
 import { limits, newShift, type Shift } from '@shiftpay/records';
 import { useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { remove, save, useBooks } from '../../books/books';
 import { earnsTips } from '../../books/clocking';
@@ -25,7 +24,7 @@ import { WorkplaceInput } from '../../pay/WorkplaceSwitcher';
 import { currentInstant } from '../../platform/clock';
 import type { Store } from '../../store/store';
 import { Button, IconButton } from '../../ui/Button';
-import { Chip, chipRow } from '../../ui/Choice';
+import { Chip, ChipStrip } from '../../ui/Choice';
 import { ask, confirmDelete } from '../../ui/dialog';
 import { Card, Columns, Row, Stack } from '../../ui/layout';
 import { ShiftDetails } from './ShiftDetails';
@@ -135,11 +134,11 @@ export function ShiftEditScreen({ route: { params } }: ScreenProps<'ShiftEdit'>)
           <IconButton icon="forward" label={t('dates.next.day')} onPress={() => step(1)} />
         </Row>
         {usuals.length > 0 ? (
-          <View style={chipRow}>
+          <ChipStrip>
             {usuals.map((usual, index) => (
               <Chip key={index} label={usualText(usual)} onPress={() => fillUsual(usual)} />
             ))}
-          </View>
+          </ChipStrip>
         ) : null}
         <Columns>
           <TextInput

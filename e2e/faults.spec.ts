@@ -1,0 +1,102 @@
+import { driver, expect, test } from './app';
+import { shift, telAviv, workplace } from './records';
+
+const cafe = [telAviv, workplace(), shift('2027-01-04 08:00', 8)];
+
+test('a full disk shows an error and keeps the form', async ({ app, page }) => {
+  await app.startWith(cafe);
+  await app.typeShift('5.1.2027', '8-16');
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      IDBObjectStore.prototype.put = put;
+      throw new DOMException('full', 'QuotaExceededError');
+    };
+  });
+  await app.tap('save');
+  await app.shows('saveFailed');
+  await app.saveAndReturn();
+  await page.reload();
+  await app.reads('month-gross', '₪640.00');
+});
+
+test("two tabs see each other's writes, and share one clock", async ({ app, context }) => {
+  await app.startWith(cafe);
+  const other = driver(await context.newPage());
+  await other.page.goto('/');
+  await Promise.all([app.addShift('5.1.2027', '8-16'), other.addShift('6.1.2027', '8-12')]);
+  for (const tab of [app, other]) await tab.reads('month-gross', '₪800.00');
+  await other.tap('clock.in');
+  await app.tap('clock.out');
+  await expect(other.button('clock.in')).toBeVisible();
+});
+
+test('a clock set back during a shift loses nothing', async ({ app }) => {
+  await app.startWith([...cafe, shift('2027-01-20 07:00', null)]);
+  await app.tap('clock.startBreak');
+  await expect(app.button('clock.endBreak')).toBeVisible();
+  await app.setTime('2027-01-20 06:00');
+  await app.tap('clock.out');
+  await app.tab('Payslip');
+  await app.reads('gross', '₪360.00');
+});
+
+test('a page killed at any moment of an import has all of it or none', async ({ app, page }) => {
+  const rows = Array.from(
+    { length: 2000 },
+    (_, day) => `${new Date(Date.UTC(2021, 0, 1 + day)).toISOString().slice(0, 10)},09:00,10:00`,
+  );
+  await app.startWith(cafe);
+  for (const wait of [0, 50, 150, 400, 1000, 6000]) {
+    await app.tab('Settings');
+    await app.open('screens.Import');
+    await app.upload(() => app.tap('import.pick'), ['date,start,end', ...rows].join('\n'));
+    await expect(app.figure('import-known')).toHaveText(/^(0|2000)$/);
+    if ((await app.figure('import-known').innerText()) === '2000') return;
+    await app.open('import.add', { count: 2000 });
+    await page.waitForTimeout(wait);
+    await page.reload();
+  }
+  await app.tab('Shifts');
+  await app.shows('יוני 2026');
+});
+
+test('a record that cannot be read is reported, and the rest are priced', async ({ app, page }) => {
+  const damaged = shift('2027-01-05 08:00', 8);
+  await app.startWith([...cafe, damaged]);
+  await page.evaluate(async (id) => {
+    const done = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(
+      indexedDB.open((await indexedDB.databases()).find(({ name }) => name.endsWith('rows')).name),
+    );
+    const docs = database.transaction('docs', 'readwrite').objectStore('docs');
+    await done(
+      docs.put({ ...(await done(docs.get(id))), body: { kind: 'shift', start: 'never' } }),
+    );
+  }, damaged.id);
+  await page.reload();
+  await app.shows('unreadable', { count: 1 });
+  await app.reads('month-gross', '₪320.00');
+});
+
+test('a crash still offers the backup file', async ({ app, page }) => {
+  await app.startWith(cafe);
+  // Breaks the payslip's decimal hours.
+  await page.evaluate(() => {
+    const { toFixed } = Number.prototype;
+    Object.assign(Number.prototype, {
+      toFixed(digits) {
+        if (Number(this) === 8) throw new Error('broken');
+        return toFixed.call(this, digits);
+      },
+    });
+  });
+  await app.tab('Payslip');
+  await app.shows('crash.body');
+  expect(
+    JSON.parse((await app.download(() => app.tap('backupFile.save'))).text()).records,
+  ).toHaveLength(3);
+  await app.tap('retry');
+  await app.reads('month-gross', '₪320.00');
+});
