@@ -1,5 +1,5 @@
 import {
-  allPayslips,
+  everyPayslip,
   amountText,
   dateAt,
   hoursText,
@@ -48,11 +48,17 @@ function notes(slip: Payslip, { shifts }: RecordSet): string[] {
 }
 
 export function printedPayslips({ records, workplaces }: Input, month?: Month): PrintedPayslip[] {
-  return allPayslips(records, Math.floor(Date.now() / 1000))
-    .filter((slip) => (month ?? slip.month) === slip.month)
-    .filter((slip) => workplaces.some(({ id }) => id === slip.workplaceId))
-    .map((slip) => ({
+  const printed: PrintedPayslip[] = [];
+  for (const slip of everyPayslip(records, Math.floor(Date.now() / 1000))) {
+    if (
+      (month ?? slip.month) !== slip.month ||
+      !workplaces.some(({ id }) => id === slip.workplaceId)
+    )
+      continue;
+    printed.push({
       ...payslipRowOf(slip),
       warnings: [...notes(slip, records), ...slip.warnings.map(warningText)],
-    }));
+    });
+  }
+  return printed;
 }

@@ -10,7 +10,6 @@ import { ratesText } from './lineText';
 import { SegmentBar, restName } from './SegmentBar';
 
 export interface ShiftMarks {
-  overlap?: boolean;
   planned?: boolean;
   /** Where several workplaces are listed together. */
   workplace?: string;
@@ -18,7 +17,7 @@ export interface ShiftMarks {
 
 export function shiftBadges(
   { rated, workDay }: PricedShift,
-  { overlap, planned, workplace }: ShiftMarks = {},
+  { planned, workplace }: ShiftMarks = {},
 ): ReactElement[] {
   const badges = new Map<string, Color>();
   if (workplace) badges.set(workplace, 'ground');
@@ -32,7 +31,7 @@ export function shiftBadges(
       badges.set(restName(rest, restWeekday(workDay.terms.weeklyRest) === SATURDAY), 'restTint');
   }
   if (workDay.shifts.length > 1) badges.set(t('shift.joinedBadge'), 'ground');
-  if (overlap) badges.set(t('shift.overlap'), 'dangerTint');
+  if (rated.overlaps) badges.set(t('shift.overlap'), 'dangerTint');
   return Array.from(badges, ([label, color]) => <Badge key={label} label={label} color={color} />);
 }
 

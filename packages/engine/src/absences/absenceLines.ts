@@ -4,7 +4,7 @@ import type { Figure, FigureId } from '../figures/figure';
 import { recuperationDayRate, reservePaidDays } from '../law/labour';
 import type { SourceId } from '../law/sources';
 import { WHOLE, exact, fractionOf, percentOf, rounded } from '../money/exact';
-import type { Ledger } from '../payslip/ledger';
+import { absencesIn, type Ledger } from '../payslip/ledger';
 import { periodOf, type PayDays } from '../payslip/payMonth';
 import { totalOf } from '../payslip/payslip';
 import { dayOfDate } from '../time/days';
@@ -90,9 +90,7 @@ export function absenceLines(ledger: Ledger, month: Month, payDays: PayDays): Fi
   const lines: Figure[] = [];
   const { from, to } = periodOf(payDays);
   const counted = new Set<IsoDate>();
-  for (const absence of ledger.absences) {
-    if (absence.from > to) break;
-    if (absence.to < from) continue;
+  for (const absence of absencesIn(ledger, { from, to })) {
     if (absence.type === 'recuperation') {
       if (absence.from >= from) lines.push({ ...recuperationLine(absence), absenceId: absence.id });
       continue;

@@ -160,7 +160,7 @@ export function balancesOn(
 ): Record<LeaveType, Balance | null> {
   const range = balanceRange(workplaceIn(records, workplaceId), date);
   if (!range) return { sick: null, vacation: null };
-  const ledger = ledgerOf(records, workplaceId, range, now, new Map());
+  const ledger = ledgerOf(records, workplaceId, range, now);
   const until = dayOfDate(date) + 1;
   return {
     sick: balanceBefore(ledger, 'sick', until),

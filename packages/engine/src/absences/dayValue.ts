@@ -21,7 +21,7 @@ export function averageDay({ job, workDays }: Ledger, month: Month, day: Day): A
   const { first } = payDaysOf(job.workplace, addMonths(month, 1 - AVERAGED_MONTHS));
   const averaged = daysIn(workDays, { first, end: payDaysOf(job.workplace, month).end })
     // A clock that is still running is not a day's length yet.
-    .filter(({ shifts }) => shifts.every(({ shift }) => shift.end !== null));
+    .filter(({ shifts }) => shifts[shifts.length - 1]?.shift.end !== null);
   const { hourlyRate, dailyStandard } = job.termsOn(day);
   const count = averaged.length || 1;
   const seconds =

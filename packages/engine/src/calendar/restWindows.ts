@@ -74,31 +74,58 @@ function weeklySpan(sunday: Day, terms: Terms, sky: Sky | null): Interval | null
   return span;
 }
 
+export const NO_WINDOWS: readonly RestWindow[] = [];
+const REACHES_BACK = { sky: 0, '36h': 1, fixed: 7 };
+
+function adding(
+  windows: readonly RestWindow[],
+  span: Interval,
+  found: Interval | null,
+  reason: RestWindow['reason'],
+  rate: BasisPoints,
+  label: string | null,
+): readonly RestWindow[] {
+  return found && overlaps(found, span)
+    ? windows.concat([{ start: found.start, end: found.end, reason, rate, label }])
+    : windows;
+}
+
 /** The windows that touch `span`: holidays and marked dates, then weekly rests. They may overlap. */
 export function restWindowsIn(
   span: Interval,
   terms: Terms,
   { sky, marked }: RestCalendar,
-): RestWindow[] {
-  const windows: RestWindow[] = [];
-  const add = (found: Interval | null, reason: RestWindow['reason'], mark?: MarkedDate): void => {
-    if (!found || !overlaps(found, span)) return;
-    const rate = mark?.rate ?? terms.restRate;
-    windows.push({ start: found.start, end: found.end, reason, rate, label: mark?.label ?? null });
-  };
+): readonly RestWindow[] {
+  let windows = NO_WINDOWS;
   const firstDay = dayAt(span.start);
   const lastDay = dayAt(span.end);
   for (let day = firstDay; day <= lastDay + 1; day++) {
     const holiday = observedHoliday(day, terms);
-    if (holiday) add(holidaySpan(day, holiday, terms, sky), holiday);
-    const mark = marked.get(day);
-    if (mark) add(wholeDay(day), 'marked', mark);
+    if (holiday)
+      windows = adding(
+        windows,
+        span,
+        holidaySpan(day, holiday, terms, sky),
+        holiday,
+        terms.restRate,
+        null,
+      );
+    const mark = marked.size > 0 && marked.get(day);
+    if (mark) windows = adding(windows, span, wholeDay(day), 'marked', mark.rate, mark.label);
   }
-  // A sky window touches only Friday to Sunday, which spares most days the astronomy.
-  const fixed = terms.weeklyRest.mode === 'fixed';
-  const lastSunday = fixed ? lastDay : lastDay - 5;
-  for (let sunday = sundayOf(firstDay - (fixed ? 7 : 1)); sunday <= lastSunday; sunday += 7) {
-    add(weeklySpan(sunday, terms, sky), 'weeklyRest');
+
+  // A sky window touches only Friday and Saturday, and Sunday if it lasts 36 hours. That spares most days the astronomy.
+  const { mode } = terms.weeklyRest;
+  const lastSunday = mode === 'fixed' ? lastDay : lastDay - 5;
+  for (let sunday = sundayOf(firstDay - REACHES_BACK[mode]); sunday <= lastSunday; sunday += 7) {
+    windows = adding(
+      windows,
+      span,
+      weeklySpan(sunday, terms, sky),
+      'weeklyRest',
+      terms.restRate,
+      null,
+    );
   }
   return windows;
 }

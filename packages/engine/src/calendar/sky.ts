@@ -1,9 +1,8 @@
-import { Zmanim } from '@hebcal/core/dist/esm/zmanim';
-import { GeoLocation } from '@hebcal/noaa';
+import { GeoLocation, NOAACalculator } from '@hebcal/noaa';
 import type { Instant, Settings } from '@shiftpay/records';
 
 import { localityByCode } from '../places';
-import { MINUTE, type Day } from '../time/days';
+import { DAY, HOUR, MINUTE, type Day } from '../time/days';
 
 /** When a rest day begins on its eve and ends, at sea level and to the second. */
 export interface Sky {
@@ -12,7 +11,8 @@ export interface Sky {
 }
 
 const JERUSALEM = '3000';
-const NIGHTFALL_DEGREES = 8.5;
+/** Degrees from overhead. For the horizon itself, Hebcal adds refraction and the sun's radius. */
+const ZENITH = { sunset: 90, nightfall: 98.5 };
 const RABBEINU_TAM = 72 * MINUTE;
 
 export function usualCandleMinutes(cityCode: string | null): number {
@@ -21,13 +21,23 @@ export function usualCandleMinutes(cityCode: string | null): number {
 
 type SunTime = (day: Day) => Instant;
 
-function sunTime(place: GeoLocation, read: (times: Zmanim) => Date): SunTime {
+type PlainDate = Parameters<NOAACalculator['getUTCSunset']>[0];
+
+/** The calculator reads only a date's three numbers. Hebcal's own way to it builds a Temporal date, at twice the cost. */
+function sunTime(place: GeoLocation, zenith: number): SunTime {
   const known = new Map<Day, Instant>();
   return (day) => {
     let instant = known.get(day);
     if (instant === undefined) {
-      // Hebcal reads a Date in the device's zone, so it is given that zone's noon.
-      instant = read(new Zmanim(place, new Date(1970, 0, 1 + day, 12), false)).getTime() / 1000;
+      const utc = new Date(day * DAY * 1000);
+      const date = {
+        year: utc.getUTCFullYear(),
+        month: utc.getUTCMonth() + 1,
+        day: utc.getUTCDate(),
+      } as PlainDate;
+      instant = Math.floor(
+        day * DAY + new NOAACalculator(place, date).getUTCSunset(date, place, zenith, false) * HOUR,
+      );
       known.set(day, instant);
     }
     return instant;
@@ -45,8 +55,8 @@ export function skyOver(cityCode: string | null, settings: Settings): Sky | null
     if (!locality) return null;
     const place = new GeoLocation(null, locality.lat, locality.lon, 0, 'Asia/Jerusalem');
     sun = {
-      sunset: sunTime(place, (times) => times.sunset()),
-      nightfall: sunTime(place, (times) => times.tzeit(NIGHTFALL_DEGREES)),
+      sunset: sunTime(place, ZENITH.sunset),
+      nightfall: sunTime(place, ZENITH.nightfall),
     };
     suns.set(cityCode, sun);
   }

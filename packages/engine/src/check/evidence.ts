@@ -37,11 +37,32 @@ function within(value: number, values: readonly number[], leeway: number): boole
   return value >= Math.min(...values) - leeway && value <= Math.max(...values) + leeway;
 }
 
+/** A rest window's edge moves hours between rates, but never into or out of the first overtime hours. */
+function sameFirstOvertime(
+  hours: Map<BasisPoints, Seconds>,
+  outcomes: readonly Outcome[],
+): boolean {
+  const lines = outcomes.flatMap(({ earnings }) => earnings.hours);
+  const rates = [
+    ...new Set(lines.filter(({ tier }) => tier === 'overtime125').map(({ payRate }) => payRate)),
+  ];
+  if (lines.some(({ tier, payRate }) => tier !== 'overtime125' && rates.includes(payRate)))
+    return true;
+  const total = (all: Map<BasisPoints, Seconds>) =>
+    rates.reduce((sum, rate) => sum + (all.get(rate) ?? 0), 0);
+  return within(
+    total(hours),
+    outcomes.map((outcome) => total(outcome.hours)),
+    HOURS_ROUNDING * rates.length,
+  );
+}
+
 /** With several outcomes, hours that lie anywhere between them fit. */
 export function hoursFit(evidence: Evidence, outcomes: readonly Outcome[]): boolean {
   const { hours } = evidence;
   if (hours === null) return true;
   if (!outcomes.some(({ seconds }) => sameTotalHours(evidence, seconds))) return false;
+  if (outcomes.length > 1 && !sameFirstOvertime(hours, outcomes)) return false;
   const rates = [...hours.keys(), ...outcomes.flatMap((outcome) => [...outcome.hours.keys()])];
   return rates.every((rate) =>
     within(

@@ -102,14 +102,13 @@ export function recomputer(
       ) as Partial<Terms>,
     );
     for (const cause of causes) records = cause.records?.(records) ?? records;
-    const ledger = ledgerFor(records, workplaceId, month, month, now, new Map());
+    const ledger = ledgerFor(records, workplaceId, month, month, now);
     for (const { ignoresWindow } of causes) {
       if (!ignoresWindow) continue;
       for (const workDay of ledger.workDays.filter(({ restWindows }) =>
         restWindows.some(ignoresWindow),
       )) {
         workDay.restWindows = workDay.restWindows.filter((window) => !ignoresWindow(window));
-        for (const shift of workDay.shifts) shift.segments = [];
         cutSegments(workDay);
       }
     }

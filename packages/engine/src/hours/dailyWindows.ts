@@ -1,28 +1,33 @@
-import type { Seconds } from '@shiftpay/records';
+import type { Instant, Seconds } from '@shiftpay/records';
 
 import { sharedSeconds, type Interval } from '../time/interval';
 import { dayAt, instantOn } from '../time/jerusalem';
 import type { WorkDay } from './workDay';
 
-/** Each stretch from `from` to `to` on the clock that touches `span`. It may cross midnight. */
-export function dailyWindows(span: Interval, from: Seconds, to: Seconds): Interval[] {
-  const windows: Interval[] = [];
+/** Visits each stretch from `from` to `to` on the clock that touches `span`. It may cross midnight. */
+export function eachWindow(
+  span: Interval,
+  from: Seconds,
+  to: Seconds,
+  visit: (start: Instant, end: Instant) => unknown,
+): void {
   const overnight = to < from ? 1 : 0;
-  const lastDay = dayAt(span.end);
-  for (let day = dayAt(span.start) - overnight; day <= lastDay; day++) {
-    const start = instantOn(day, from);
+  for (
+    let day = dayAt(span.start) - overnight, start;
+    (start = instantOn(day, from)) < span.end;
+    day++
+  ) {
     const end = instantOn(day + overnight, to);
-    if (start < span.end && end > span.start) windows.push({ start, end });
+    if (end > span.start) visit(start, end);
   }
-  return windows;
 }
 
-export function paidSecondsBetween(workDay: WorkDay, from: Seconds, to: Seconds): Seconds {
+export function paidSecondsBetween({ shifts }: WorkDay, from: Seconds, to: Seconds): Seconds {
   let seconds = 0;
-  for (const { start, end } of dailyWindows(workDay, from, to)) {
-    for (const shift of workDay.shifts) {
-      for (const span of shift.paid) seconds += sharedSeconds(span, start, end);
-    }
-  }
+  shifts.forEach(({ paid }) =>
+    paid.forEach((span) =>
+      eachWindow(span, from, to, (start, end) => (seconds += sharedSeconds(span, start, end))),
+    ),
+  );
   return seconds;
 }

@@ -1,15 +1,19 @@
 import type { Instant, Shift } from '@shiftpay/records';
 
+import { NO_WINDOWS } from '../calendar/restWindows';
 import { DAY, HOUR, dateOfDay, sundayOf } from '../time/days';
+import { addLength } from '../time/interval';
 import { dayAt } from '../time/jerusalem';
 import type { Job } from './job';
 import { paidSpans, shiftEnd } from './paidTime';
-import type { WorkDay } from './workDay';
+import type { Segment, WorkDay } from './workDay';
 
 /** Hours of Work and Rest Law §20(b): the longest break inside a work day. */
 const LONGEST_BREAK = 3 * HOUR;
 /** §21: the least rest between work days. */
 export const REST_BETWEEN_DAYS = 8 * HOUR;
+
+const NOT_CUT: readonly Segment[] = [];
 
 export function byStart(a: Shift, b: Shift): number {
   return a.start - b.start || (a.id < b.id ? -1 : 1);
@@ -26,8 +30,15 @@ function joins(workDay: WorkDay, shift: Shift, end: Instant): boolean {
   );
 }
 
-/** Groups one workplace's shifts, given in start order, into work days that are not rated yet. */
-export function groupDays(job: Job, shifts: readonly Shift[]): WorkDay[] {
+/** One workplace's shifts in start order, and for each a shift that it overlaps. */
+export interface OwnShifts {
+  shifts: Shift[];
+  partners: (Shift | null)[];
+}
+
+/** Groups shifts into work days that are not rated yet. */
+export function groupDays(job: Job, { shifts, partners }: OwnShifts): WorkDay[] {
+  let index = 0;
   const workDays: WorkDay[] = [];
   let current: WorkDay | undefined;
   for (const shift of shifts) {
@@ -49,14 +60,21 @@ export function groupDays(job: Job, shifts: readonly Shift[]): WorkDay[] {
         standardReason: 'daily',
         week: sundayOf(day),
         regularSeconds: 0,
-        restWindows: [],
+        restWindows: NO_WINDOWS,
       };
       workDays.push(current);
     }
     const paid = paidSpans(shift, end, current.terms.paidBreaks);
-    let paidSeconds = 0;
-    for (const span of paid) paidSeconds += span.end - span.start;
-    const rated = { shift, start, end, paid, paidSeconds, segments: [] };
+    const paidSeconds = paid.reduce(addLength, 0);
+    const rated = {
+      shift,
+      start,
+      end,
+      paid,
+      paidSeconds,
+      segments: NOT_CUT,
+      overlaps: partners[index++] ?? null,
+    };
     // A first push reserves room for 17 items, and nearly every day has one shift.
     if (current.shifts.length === 0) current.shifts = [rated];
     else current.shifts.push(rated);

@@ -53,5 +53,5 @@ export function restWindowsOn(
   const day = dayOfDate(date);
   const span = { start: instantOn(day, 0), end: instantOn(day + 1, 0) };
   const job = jobOf(records, workplaceId, span.start);
-  return restWindowsIn(span, job.termsOn(day), job.calendar).sort((a, b) => a.start - b.start);
+  return [...restWindowsIn(span, job.termsOn(day), job.calendar)].sort((a, b) => a.start - b.start);
 }

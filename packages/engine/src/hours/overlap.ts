@@ -24,20 +24,21 @@ export function clashesWith(
     .map((shift) => ({ shift, duplicate: shift.start === draft.start && shift.end === draft.end }));
 }
 
-/** For each shift that overlaps another, at any workplace, the id of one that it overlaps. */
-export function overlapsAmong(shifts: readonly Shift[], now: Instant): Map<string, string> {
-  const overlapping = new Map<string, string>();
-  let latestId = '';
+/** For each of these shifts, given in start order, one that it overlaps, at any workplace. */
+export function overlapPartners(shifts: readonly Shift[], now: Instant): (Shift | null)[] {
+  const partners = shifts.map((): Shift | null => null);
+  let latest = 0;
   let latestEnd = 0;
-  for (const shift of [...shifts].sort(byStart)) {
+  shifts.forEach((shift, index) => {
     const end = shiftEnd(shift, now);
     if (shift.start < latestEnd && end > shift.start) {
-      overlapping.set(shift.id, latestId).set(latestId, shift.id);
+      partners[index] = shifts[latest] ?? null;
+      partners[latest] = shift;
     }
     if (end > latestEnd) {
-      latestId = shift.id;
+      latest = index;
       latestEnd = end;
     }
-  }
-  return overlapping;
+  });
+  return partners;
 }

@@ -14,6 +14,12 @@ export function paidSpans(shift: Shift, end: Instant, allBreaksPaid: boolean): I
   if (allBreaksPaid || (shift.breaks.length === 0 && shift.breakMinutes === 0)) {
     return end > shift.start ? [{ start: shift.start, end }] : [];
   }
+  if (shift.breakMinutes > 0) {
+    const from = shift.start + Math.floor((end - shift.start - shift.breakMinutes * MINUTE) / 2);
+    const after = { start: from + shift.breakMinutes * MINUTE, end };
+    if (from > shift.start) return [{ start: shift.start, end: from }, after];
+    return end > after.start ? [after] : [];
+  }
   const spans: Interval[] = [];
   let at = shift.start;
   const skip = (from: Instant, to: Instant): void => {
@@ -22,11 +28,6 @@ export function paidSpans(shift: Shift, end: Instant, allBreaksPaid: boolean): I
     at = Math.max(at, to);
   };
   for (const pause of shift.breaks) if (!pause.paid) skip(pause.start, pause.end ?? end);
-  if (shift.breakMinutes > 0) {
-    const length = shift.breakMinutes * MINUTE;
-    const from = shift.start + Math.floor((end - shift.start - length) / 2);
-    skip(from, from + length);
-  }
   skip(end, end);
   return spans;
 }

@@ -1,26 +1,35 @@
-import type { RecordSet, Shift } from '@shiftpay/records';
+import type { Instant, Shift } from '@shiftpay/records';
 
 import { restWindowsIn } from '../calendar/restWindows';
-import type { Interval } from '../time/interval';
 import { paidSecondsBetween } from './dailyWindows';
-import { byStart, groupDays } from './groupDays';
+import { byStart, groupDays, type OwnShifts } from './groupDays';
 import type { Job } from './job';
+import { overlapPartners } from './overlap';
 import { cutSegments } from './segments';
 import { applyDailyStandard, countsInNextWeek, weeklyStandard } from './standards';
 import type { WorkDay } from './workDay';
 
-/** One workplace's shifts that start in `range`, in start order. */
-export function shiftsOf(records: RecordSet, workplaceId: string, range: Interval): Shift[] {
-  return records.shifts
-    .filter(
-      (shift) =>
-        shift.start >= range.start && shift.start < range.end && shift.workplaceId === workplaceId,
-    )
-    .sort(byStart);
+/** Each workplace's shifts that start from `from` on. */
+export function shiftsByWorkplace(
+  all: readonly Shift[],
+  from: Instant,
+  now: Instant,
+): (workplaceId: string) => OwnShifts {
+  const inOrder = [...all].sort(byStart);
+  const partners = overlapPartners(inOrder, now);
+  const groups = new Map<string, OwnShifts>();
+  inOrder.forEach((shift, index) => {
+    if (shift.start < from) return;
+    let own = groups.get(shift.workplaceId);
+    if (!own) groups.set(shift.workplaceId, (own = { shifts: [], partners: [] }));
+    own.shifts.push(shift);
+    own.partners.push(partners[index] ?? null);
+  });
+  return (workplaceId) => groups.get(workplaceId) ?? { shifts: [], partners: [] };
 }
 
-/** Rates shifts given in start order. Daily overtime comes first; only regular time uses up the week. */
-export function rateDays(job: Job, shifts: readonly Shift[]): WorkDay[] {
+/** Daily overtime comes first; only regular time uses up the week. */
+export function rateDays(job: Job, shifts: OwnShifts): WorkDay[] {
   const workDays = groupDays(job, shifts);
   let week = NaN;
   let weekLeft = 0;

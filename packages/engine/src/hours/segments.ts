@@ -2,8 +2,8 @@ import type { BasisPoints, Instant, Terms } from '@shiftpay/records';
 
 import { WHOLE } from '../money/exact';
 import type { Interval } from '../time/interval';
-import { dailyWindows } from './dailyWindows';
-import type { Tier, WorkDay } from './workDay';
+import { eachWindow } from './dailyWindows';
+import type { Segment, Tier, WorkDay } from './workDay';
 
 interface RatedWindow extends Interval {
   rate: BasisPoints;
@@ -20,14 +20,18 @@ function stacked(overtime: BasisPoints, rest: BasisPoints, terms: Terms): BasisP
   return terms.restOvertime === 'added' ? overtime + rest - WHOLE : (overtime * rest) / WHOLE;
 }
 
-function supplementWindows(workDay: WorkDay): RatedWindow[] {
+/** An array that is pushed to keeps room for 17 items, so each shift's segments are gathered here and copied. */
+const scratch: Segment[] = [];
+const NO_WINDOWS: readonly RatedWindow[] = [];
+
+function supplementWindows(workDay: WorkDay): readonly RatedWindow[] {
+  if (!workDay.terms.eveningSupplement && !workDay.terms.nightSupplement) return NO_WINDOWS;
   const windows: RatedWindow[] = [];
-  if (!workDay.terms.eveningSupplement && !workDay.terms.nightSupplement) return windows;
   for (const supplement of [workDay.terms.eveningSupplement, workDay.terms.nightSupplement]) {
     if (!supplement) continue;
-    for (const { start, end } of dailyWindows(workDay, supplement.start, supplement.end)) {
-      windows.push({ start, end, rate: supplement.rate });
-    }
+    eachWindow(workDay, supplement.start, supplement.end, (start, end) =>
+      windows.push({ start, end, rate: supplement.rate }),
+    );
   }
   return windows;
 }
@@ -59,25 +63,36 @@ export function cutSegments(workDay: WorkDay): void {
   const firstOvertimeEnd = regularSeconds + terms.firstOvertimeSpan;
   const supplements = supplementWindows(workDay);
   let worked = 0;
-  for (const { shift, paid, segments } of workDay.shifts) {
-    const hourlyRate = shift.hourlyRate ?? terms.hourlyRate;
-    for (const span of paid) {
+  workDay.shifts.forEach((rated) => {
+    const hourlyRate = rated.shift.hourlyRate ?? terms.hourlyRate;
+    let count = 0;
+    rated.paid.forEach((span) => {
       for (let start = span.start; start < span.end;) {
         let tier: Tier = 'overtime150';
         let end = span.end;
         if (worked < firstOvertimeEnd) {
           tier = worked < regularSeconds ? 'regular' : 'overtime125';
-          const tierEnd = tier === 'regular' ? regularSeconds : firstOvertimeEnd;
-          end = Math.min(end, start + tierEnd - worked);
+          end = Math.min(
+            end,
+            start + (tier === 'regular' ? regularSeconds : firstOvertimeEnd) - worked,
+          );
         }
-        end = nextEdge(supplements, start, nextEdge(restWindows, start, end));
-        const rest = bestAt(restWindows, start);
+        let rest: Segment['rest'] = null;
+        let supplement = 0;
+        if (restWindows.length > 0) {
+          end = nextEdge(restWindows, start, end);
+          rest = bestAt(restWindows, start);
+        }
+        if (supplements.length > 0) {
+          end = nextEdge(supplements, start, end);
+          supplement = bestAt(supplements, start)?.rate ?? 0;
+        }
         const payRate = rest ? stacked(tierRates[tier], rest.rate, terms) : tierRates[tier];
-        const supplement = bestAt(supplements, start)?.rate ?? 0;
-        segments.push({ start, end, tier, rest, payRate, hourlyRate, supplement });
+        scratch[count++] = { start, end, tier, rest, payRate, hourlyRate, supplement };
         worked += end - start;
         start = end;
       }
-    }
-  }
+    });
+    rated.segments = scratch.slice(0, count);
+  });
 }

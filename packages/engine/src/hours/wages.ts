@@ -3,16 +3,23 @@ import type { Agorot, Terms } from '@shiftpay/records';
 import { WHOLE, exact, greatest, payFor, rounded, type Exact } from '../money/exact';
 import type { RatedShift, Segment } from './workDay';
 
+/** Adds up whole numbers at each rate, and multiplies once. */
 export function wageOf(segments: readonly Segment[]): Exact {
-  let wage = 0n;
-  for (const { start, end, hourlyRate, supplement, payRate } of segments) {
-    wage += payFor((end - start) * hourlyRate, supplement, payRate);
-  }
-  return wage;
+  const sums: { supplement: number; payRate: number; agorotSeconds: number }[] = [];
+  segments.forEach(({ start, end, hourlyRate, supplement, payRate }) => {
+    let sum = sums.find((other) => other.payRate === payRate && other.supplement === supplement);
+    if (!sum) sums.push((sum = { supplement, payRate, agorotSeconds: 0 }));
+    sum.agorotSeconds += (end - start) * hourlyRate;
+  });
+  return sums.reduce(
+    (wage, { agorotSeconds, supplement, payRate }) =>
+      wage + payFor(agorotSeconds, supplement, payRate),
+    0n,
+  );
 }
 
 /** Every paid second at the plain rate: the part that tips may fund. Premiums are owed on top. */
-export function plainWageOf({ shift, paidSeconds }: RatedShift, terms: Terms): Exact {
+function plainWageOf({ shift, paidSeconds }: RatedShift, terms: Terms): Exact {
   return payFor(paidSeconds * (shift.hourlyRate ?? terms.hourlyRate), 0, WHOLE);
 }
 

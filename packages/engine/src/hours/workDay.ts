@@ -33,7 +33,9 @@ export interface RatedShift extends Interval {
   /** The shift less its unpaid breaks. */
   paid: Interval[];
   paidSeconds: Seconds;
-  segments: Segment[];
+  segments: readonly Segment[];
+  /** A shift, at any workplace, that this one overlaps. */
+  overlaps: Shift | null;
 }
 
 export type StandardReason = 'daily' | 'night' | 'eve' | 'shortDay' | 'youth';
@@ -54,7 +56,7 @@ export interface WorkDay {
   week: Day;
   /** Under both `paidSeconds` and `standard` when the week's standard ran out. */
   regularSeconds: Seconds;
-  restWindows: RestWindow[];
+  restWindows: readonly RestWindow[];
 }
 
 export function hourKindOf({ tier, rest }: { tier: Tier; rest: unknown }): HourKind {

@@ -11,13 +11,16 @@ export const WHOLE: BasisPoints = 10_000;
 const BIG_WHOLE = 10_000n;
 const SCALE = 3600n * 12n * 100_000_000_000_000_000_000n;
 const HALF = SCALE / 2n;
+/** Shifting these out leaves a divisor of one machine word, which divides several times faster. */
+const TWOS = 26n;
+const ODD_SCALE = SCALE >> TWOS;
 
 export function exact(amount: Agorot): Exact {
-  return BigInt(amount) * SCALE;
+  return amount === 0 ? 0n : BigInt(amount) * SCALE;
 }
 
 export function percentOf(amount: Exact, rate: BasisPoints): Exact {
-  return (amount * BigInt(rate)) / BIG_WHOLE;
+  return amount === 0n || rate === 0 ? 0n : (amount * BigInt(rate)) / BIG_WHOLE;
 }
 
 /** Both arguments are integers. */
@@ -27,8 +30,8 @@ export function fractionOf(amount: Exact, numerator: number, denominator: number
 
 /** Half away from zero. */
 export function rounded(amount: Exact): Agorot {
-  if (amount === 0n) return 0;
-  return Number((amount < 0n ? amount - HALF : amount + HALF) / SCALE);
+  if (amount > 0n) return Number(((amount + HALF) >> TWOS) / ODD_SCALE);
+  return amount === 0n ? 0 : 0 - rounded(-amount);
 }
 
 export function roundedToShekel(amount: Exact): Agorot {
@@ -44,6 +47,7 @@ export function greatest(a: Exact, b: Exact): Exact {
 }
 
 const PAY_UNIT = SCALE / (3600n * 4n * BIG_WHOLE * BIG_WHOLE);
+const payUnits = new Map<number, Exact>();
 
 /**
  * The pay for `agorotSeconds`, an hourly rate times its seconds, raised by a supplement and then
@@ -54,5 +58,8 @@ export function payFor(
   supplement: BasisPoints,
   payRate: BasisPoints,
 ): Exact {
-  return BigInt(agorotSeconds) * BigInt((WHOLE + supplement) * payRate * 4) * PAY_UNIT;
+  const factor = (WHOLE + supplement) * payRate * 4;
+  let unit = payUnits.get(factor);
+  if (unit === undefined) payUnits.set(factor, (unit = BigInt(factor) * PAY_UNIT));
+  return BigInt(agorotSeconds) * unit;
 }

@@ -65,13 +65,13 @@ export function assemblePayslip(ledger: Ledger, month: Month, context: TaxContex
   let paidSeconds = 0;
   let futureShifts = 0;
   let hasRunningShift = false;
-  for (const workDay of workDays) {
+  workDays.forEach((workDay) => {
     paidSeconds += workDay.paidSeconds;
-    for (const { shift } of workDay.shifts) {
+    workDay.shifts.forEach(({ shift }) => {
       if (shift.end === null) hasRunningShift = true;
       else if (shift.end > job.now) futureShifts++;
-    }
-  }
+    });
+  });
   const payDays = payDaysOf(job.workplace, month);
   return {
     workplaceId: job.workplace.id,

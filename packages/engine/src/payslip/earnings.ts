@@ -3,7 +3,7 @@ import type { Month, Terms } from '@shiftpay/records';
 import { absenceLines } from '../absences/absenceLines';
 import type { Figure } from '../figures/figure';
 import { wageOf } from '../hours/wages';
-import type { WorkDay } from '../hours/workDay';
+import type { Segment, WorkDay } from '../hours/workDay';
 import { exact, type Exact } from '../money/exact';
 import { HOUR, type Day } from '../time/days';
 import { timeOfDayAt } from '../time/jerusalem';
@@ -68,13 +68,13 @@ export function earningsIn(ledger: Ledger, month: Month, from: Day = -Infinity):
 
 /** Pay for second shifts (7 hours from 14:00 on) and third shifts (6 hours through the night). */
 export function laterShiftPay(workDays: readonly WorkDay[]): Exact {
-  let pay = 0n;
+  const later: Segment[] = [];
   for (const { shifts } of workDays) {
     for (const { start, end, segments } of shifts) {
       const time = timeOfDayAt(start);
       const third = (time >= 21 * HOUR || time < 2 * HOUR) && end - start >= 6 * HOUR;
-      if (third || (time >= 14 * HOUR && end - start >= 7 * HOUR)) pay += wageOf(segments);
+      if (third || (time >= 14 * HOUR && end - start >= 7 * HOUR)) later.push(...segments);
     }
   }
-  return pay;
+  return wageOf(later);
 }

@@ -16,8 +16,7 @@ interface OpenLine extends HoursLine {
 }
 
 function cite(line: OpenLine, source: SourceId): void {
-  for (const cited of line.law) if (cited === source) return;
-  line.law.push(source);
+  if (!line.law.includes(source)) line.law.push(source);
 }
 
 function citeSources(line: OpenLine, { tier, rest, supplement }: Segment, workDay: WorkDay): void {
@@ -38,7 +37,8 @@ function citeSources(line: OpenLine, { tier, rest, supplement }: Segment, workDa
 function lineFor(lines: OpenLine[], segment: Segment): OpenLine {
   const { tier, payRate, hourlyRate, supplement } = segment;
   const rest = segment.rest !== null;
-  for (const line of lines) {
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index] as OpenLine;
     if (
       line.payRate === payRate &&
       line.hourlyRate === hourlyRate &&
@@ -83,18 +83,20 @@ export function hoursLines(workDays: readonly WorkDay[]): {
   regular: Exact;
 } {
   const lines: OpenLine[] = [];
-  for (const workDay of workDays) {
+  workDays.forEach((workDay) => {
     const standardSource = standardSources[workDay.standardReason];
-    for (const { shift, segments } of workDay.shifts) {
-      for (const segment of segments) {
+    workDay.shifts.forEach(({ shift, segments }) =>
+      segments.forEach((segment) => {
         const line = lineFor(lines, segment);
         line.seconds += segment.end - segment.start;
-        if (line.shiftIds[line.shiftIds.length - 1] !== shift.id) line.shiftIds.push(shift.id);
-        citeSources(line, segment, workDay);
+        if (line.shiftIds.length === 0 || line.shiftIds[line.shiftIds.length - 1] !== shift.id)
+          line.shiftIds.push(shift.id);
+        if (segment.payRate !== WHOLE || segment.rest || segment.supplement > 0)
+          citeSources(line, segment, workDay);
         cite(line, standardSource);
-      }
-    }
-  }
+      }),
+    );
+  });
   let total = 0n;
   let regular = 0n;
   for (const line of lines) {
@@ -106,7 +108,8 @@ export function hoursLines(workDays: readonly WorkDay[]): {
         ? { seconds, hourlyRate, supplement, payRate }
         : { seconds, hourlyRate, payRate };
     total += pay;
-    if (line.tier === 'regular') regular += payFor(seconds * hourlyRate, supplement, WHOLE);
+    if (line.tier === 'regular')
+      regular += payRate === WHOLE ? pay : payFor(seconds * hourlyRate, supplement, WHOLE);
   }
   return { lines: lines.sort(inPayslipOrder), total, regular };
 }

@@ -8,10 +8,13 @@ export interface ItemLines {
   deductions: Figure[];
 }
 
+const hasAdditions = ({ shifts }: WorkDay): boolean =>
+  shifts.some(({ shift }) => shift.additions.length > 0);
+
 /** Shift additions, one line for each label and sign. */
 export function shiftItemLines(workDays: readonly WorkDay[]): ItemLines {
   const lines = new Map<string, Figure & { shiftIds: string[] }>();
-  for (const { shifts } of workDays) {
+  for (const { shifts } of workDays.filter(hasAdditions)) {
     for (const { shift } of shifts) {
       for (const { label, amount } of shift.additions) {
         if (amount === 0) continue;

@@ -1,9 +1,11 @@
-import type { Absence, Instant, RecordSet, RecurringItem, Shift } from '@shiftpay/records';
+import type { Absence, Instant, IsoDate, RecordSet, RecurringItem, Shift } from '@shiftpay/records';
 
+import type { OwnShifts } from '../hours/groupDays';
 import { jobOf, type Job } from '../hours/job';
-import { overlapsAmong } from '../hours/overlap';
-import { rateDays, shiftsOf } from '../hours/rateDays';
+import { rateDays, shiftsByWorkplace } from '../hours/rateDays';
 import type { WorkDay } from '../hours/workDay';
+import { yearOf } from '../time/days';
+import { firstIndex } from '../time/firstIndex';
 import type { Interval } from '../time/interval';
 
 /** One workplace's rated history over a range: what any of its months is assembled from. */
@@ -14,7 +16,6 @@ export interface Ledger {
   /** In date order. */
   absences: Absence[];
   recurringItems: RecurringItem[];
-  overlapping: ReadonlyMap<string, string>;
 }
 
 function byId(a: { id: string }, b: { id: string }): number {
@@ -30,18 +31,44 @@ export function ledgerOf(
   workplaceId: string,
   range: Interval,
   now: Instant,
-  overlapping: Ledger['overlapping'] = overlapsAmong(touching(records.shifts, range), now),
+): Ledger {
+  return ledgerOver(
+    records,
+    workplaceId,
+    shiftsByWorkplace(touching(records.shifts, range), range.start, now)(workplaceId),
+    now,
+  );
+}
+
+/** The absences that touch these dates. */
+export function absencesIn(
+  { absences }: Ledger,
+  { from, to }: { from: IsoDate; to: IsoDate },
+): Absence[] {
+  const earliest = `${yearOf(from) - 1}`;
+  return absences
+    .slice(
+      firstIndex(absences, (absence) => absence.from >= earliest),
+      firstIndex(absences, (absence) => absence.from > to),
+    )
+    .filter((absence) => absence.to >= from);
+}
+
+export function ledgerOver(
+  records: RecordSet,
+  workplaceId: string,
+  shifts: OwnShifts,
+  now: Instant,
 ): Ledger {
   const job = jobOf(records, workplaceId, now);
   const own = (record: { workplaceId: string }) => record.workplaceId === workplaceId;
   return {
     records,
     job,
-    workDays: rateDays(job, shiftsOf(records, workplaceId, range)),
+    workDays: rateDays(job, shifts),
     absences: records.absences
       .filter(own)
       .sort((a, b) => (a.from === b.from ? byId(a, b) : a.from < b.from ? -1 : 1)),
     recurringItems: records.recurringItems.filter(own).sort(byId),
-    overlapping,
   };
 }

@@ -1,9 +1,10 @@
 import type { BasisPoints, Instant, RecordSet, Shift } from '@shiftpay/records';
 
+import type { OwnShifts } from '../hours/groupDays';
 import { rateDays } from '../hours/rateDays';
-import { hourKindOf, type HourKind } from '../hours/workDay';
+import { hourKindOf, type HourKind, type WorkDay } from '../hours/workDay';
 import { HOUR } from '../time/days';
-import { assemblePayslip } from './assemble';
+import { assemblePayslip, type TaxContext } from './assemble';
 import { payMonthOf } from './payMonth';
 import type { Payslip } from './payslip';
 import { ledgerFor, runPayslips } from './payslips';
@@ -21,6 +22,14 @@ export interface ClockReading extends PricedShift {
   payslip: Payslip;
 }
 
+function shiftsOf(workDays: readonly WorkDay[]): OwnShifts {
+  const rated = workDays.flatMap(({ shifts }) => shifts);
+  return {
+    shifts: rated.map(({ shift }) => shift),
+    partners: rated.map(({ overlaps }) => overlaps),
+  };
+}
+
 /**
  * Does once what does not depend on the time, and returns the tick: it rates again only the
  * running shift's week.
@@ -31,15 +40,13 @@ export function liveClock(records: RecordSet, running: Shift): (now: Instant) =>
   const { workDay } = findShift(first.workDays, running.id);
   const month = payMonthOf(first.job.workplace, workDay.date);
   const ledger = ledgerFor(records, running.workplaceId, month, month, running.start);
-  const { lastContext } = runPayslips(ledger, month, month);
+  const { context } = runPayslips(ledger, month, month).next().value as { context: TaxContext };
   const settled = ledger.workDays.filter(({ week }) => week < workDay.week);
-  const open = ledger.workDays
-    .slice(settled.length)
-    .flatMap(({ shifts }) => shifts.map(({ shift }) => shift));
+  const open = shiftsOf(ledger.workDays.slice(settled.length));
   return (now) => {
     const job = { ...ledger.job, now };
     const workDays = settled.concat(rateDays(job, open));
-    const payslip = assemblePayslip({ ...ledger, job, workDays }, month, lastContext);
+    const payslip = assemblePayslip({ ...ledger, job, workDays }, month, context);
     return { ...findShift(workDays, running.id), payslip };
   };
 }
@@ -58,14 +65,12 @@ export function nextRateChange(
 ): RateChange | null {
   if (running.breaks.some(({ end }) => end === null)) return null;
   const month = monthOfShift(records, running);
-  const { job, workDays } = ledgerFor(records, running.workplaceId, month, month, now, new Map());
+  const { job, workDays } = ledgerFor(records, running.workplaceId, month, month, now);
   const { week } = findShift(workDays, running.id).workDay;
-  const shifts = workDays
-    .filter((workDay) => workDay.week === week)
-    .flatMap((workDay) => workDay.shifts.map(({ shift }) => shift));
+  const shifts = shiftsOf(workDays.filter((workDay) => workDay.week === week));
   const segmentsUntil = (end: Instant) =>
     findShift(rateDays({ ...job, now: end }, shifts), running.id).rated.segments;
-  const current = segmentsUntil(now + 1).pop();
+  const current = segmentsUntil(now + 1).slice(-1)[0];
   // Looking far ahead would make a day shift a night and move its standard, so look in steps.
   for (let until = now + STEP; current && until <= now + LOOK_AHEAD; until += STEP) {
     const next = segmentsUntil(until).find(

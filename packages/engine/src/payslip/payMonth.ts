@@ -72,10 +72,13 @@ function partOf(workDay: WorkDay, from: number, to: number): WorkDay {
 
 /** The work days that a month pays for: its own, unless the employer moves or splits its last night. */
 export function daysPaidIn(workDays: readonly WorkDay[], { first, end }: PayDays): WorkDay[] {
+  const near = daysIn(workDays, { first: first - 1, end });
+  if (near.every(({ terms }) => terms.lastNight === 'whole'))
+    return near.filter(({ day }) => day >= first);
   const opens = instantOn(first, 0);
   const closes = instantOn(end, 0);
   const paid: WorkDay[] = [];
-  for (const workDay of daysIn(workDays, { first: first - 1, end })) {
+  for (const workDay of near) {
     const method = workDay.terms.lastNight;
     const own = workDay.day >= first;
     const crosses = own ? workDay.day === end - 1 && workDay.end > closes : workDay.end > opens;

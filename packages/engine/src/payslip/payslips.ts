@@ -1,13 +1,13 @@
 import type { Instant, IsoDate, Month, RecordSet, Workplace } from '@shiftpay/records';
 
 import { workplaceIn } from '../hours/job';
-import { overlapsAmong } from '../hours/overlap';
+import { shiftsByWorkplace } from '../hours/rateDays';
 import { greatest, type Exact } from '../money/exact';
 import { addDays, addMonths } from '../time/days';
 import { dateAt } from '../time/jerusalem';
 import { assemblePayslip, type TaxContext } from './assemble';
 import { earningsIn } from './earnings';
-import { ledgerOf, type Ledger } from './ledger';
+import { ledgerOf, ledgerOver, type Ledger } from './ledger';
 import { payMonthOf } from './payMonth';
 import type { Payslip } from './payslip';
 import { firstMonthNeeded, payslipRange, usesYearToDate } from './range';
@@ -23,13 +23,7 @@ function mainJobGrossOf(
     others ??= records.workplaces
       .filter((workplace) => workplace !== job.workplace)
       .map((workplace) =>
-        ledgerOf(
-          records,
-          workplace.id,
-          payslipRange(records, workplace, from, to),
-          job.now,
-          new Map(),
-        ),
+        ledgerOf(records, workplace.id, payslipRange(records, workplace, from, to), job.now),
       );
     return others
       .map((ledger) => earningsIn(ledger, month))
@@ -41,17 +35,15 @@ function mainJobGrossOf(
   };
 }
 
-/** What a month's tax takes from other months and other jobs. */
-export interface PayslipRun {
-  slips: Payslip[];
-  lastContext: TaxContext;
-}
-
-export function runPayslips(ledger: Ledger, from: Month, to: Month): PayslipRun {
+/** Each month's payslip, with what its tax took from other months and other jobs. */
+export function* runPayslips(
+  ledger: Ledger,
+  from: Month,
+  to: Month,
+): Generator<{ slip: Payslip; context: TaxContext }> {
   const { records, job } = ledger;
   const first = firstMonthNeeded(job.workplace, from);
   const cumulative = usesYearToDate(job.workplace);
-  const slips: Payslip[] = [];
   let context: TaxContext = { earlier: null, mainJobGross: mainJobGrossOf(ledger, first, to) };
   let slip: Payslip | null = null;
   for (let month = first; month <= to; month = addMonths(month, 1)) {
@@ -60,9 +52,8 @@ export function runPayslips(ledger: Ledger, from: Month, to: Month): PayslipRun 
       context = { ...context, earlier: earlierMonths(records, job.workplace, month, previous) };
     }
     slip = assemblePayslip(ledger, month, context);
-    if (month >= from) slips.push(slip);
+    if (month >= from) yield { slip, context };
   }
-  return { slips, lastContext: context };
 }
 
 export function ledgerFor(
@@ -71,10 +62,9 @@ export function ledgerFor(
   from: Month,
   to: Month,
   now: Instant,
-  overlapping?: Ledger['overlapping'],
 ): Ledger {
   const range = payslipRange(records, workplaceIn(records, workplaceId), from, to);
-  return ledgerOf(records, workplaceId, range, now, overlapping);
+  return ledgerOf(records, workplaceId, range, now);
 }
 
 /** One payslip for each month from `from` to `to`, empty ones too. See `shiftRangeFor`. */
@@ -85,7 +75,10 @@ export function payslipsOf(
   to: Month,
   now: Instant,
 ): Payslip[] {
-  return runPayslips(ledgerFor(records, workplaceId, from, to, now), from, to).slips;
+  return Array.from(
+    runPayslips(ledgerFor(records, workplaceId, from, to, now), from, to),
+    ({ slip }) => slip,
+  );
 }
 
 export function payslipOf(
@@ -119,13 +112,17 @@ export function loggedMonths(
   return from && to ? { from: payMonthOf(workplace, from), to: payMonthOf(workplace, to) } : null;
 }
 
-/** Every month with something logged, workplace by workplace. */
-export function allPayslips(records: RecordSet, now: Instant): Payslip[] {
-  const overlapping = overlapsAmong(records.shifts, now);
-  return records.workplaces.flatMap((workplace) => {
-    const months = loggedMonths(records, workplace);
-    if (!months) return [];
-    const ledger = ledgerFor(records, workplace.id, months.from, months.to, now, overlapping);
-    return runPayslips(ledger, months.from, months.to).slips.filter(({ empty }) => !empty);
-  });
+/** Every month with something logged. It yields a workplace at a time, so that only one is held in memory. */
+export function* everyPayslip(records: RecordSet, now: Instant): Generator<Payslip> {
+  const shiftsOf = shiftsByWorkplace(records.shifts, 0, now);
+  for (const workplace of records.workplaces) {
+    const own = shiftsOf(workplace.id);
+    const months = loggedMonths(
+      { ...records, shifts: [...own.shifts.slice(0, 1), ...own.shifts.slice(-1)] },
+      workplace,
+    );
+    if (!months) continue;
+    const ledger = ledgerOver(records, workplace.id, own, now);
+    for (const { slip } of runPayslips(ledger, months.from, months.to)) if (!slip.empty) yield slip;
+  }
 }

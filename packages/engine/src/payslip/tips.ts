@@ -1,7 +1,7 @@
 import type { Figure } from '../figures/figure';
-import { plainWageOf } from '../hours/wages';
 import type { WorkDay } from '../hours/workDay';
-import { exact, least, rounded, type Exact } from '../money/exact';
+import { WHOLE, exact, payFor, rounded, type Exact } from '../money/exact';
+import { HOUR } from '../time/days';
 import type { ItemLines } from './items';
 
 /**
@@ -17,27 +17,30 @@ export function tipLines(workDays: readonly WorkDay[]): ItemLines & { total: Exa
     pot.tips += tips;
     pot.shiftIds.push(shiftId);
   };
-  let wage = 0n;
-  let funded = 0n;
-  let pooledWage = 0n;
-  let pooledTips = 0;
-  for (const { shifts, terms } of workDays) {
-    for (const rated of shifts) {
-      const { id, tips, cashTips } = rated.shift;
+  // In agorot times seconds: whole numbers, and so exact.
+  let wage = 0;
+  let fundedEachShift = 0;
+  const pooled = { wage: 0, tips: 0 };
+  workDays.forEach(({ shifts, terms }) =>
+    shifts.forEach(({ shift, paidSeconds }) => {
+      const { id, tips, cashTips } = shift;
+      if (tips === 0 && terms.tipsMode === 'onTop') return;
       count(cash, cashTips, id);
       count(terms.tipsMode === 'onTop' ? onTop : funding, tips, id);
-      if (terms.tipsMode === 'onTop') continue;
-      const plainWage = plainWageOf(rated, terms);
+      if (terms.tipsMode === 'onTop') return;
+      const plainWage = paidSeconds * (shift.hourlyRate ?? terms.hourlyRate);
       wage += plainWage;
       if (terms.tipsMode === 'fundWage') {
-        funded += least(plainWage, exact(tips));
+        fundedEachShift += Math.min(plainWage, tips * HOUR);
       } else {
-        pooledWage += plainWage;
-        pooledTips += tips;
+        pooled.wage += plainWage;
+        pooled.tips += tips * HOUR;
       }
-    }
-  }
-  funded += least(pooledWage, exact(pooledTips));
+    }),
+  );
+  if (onTop.tips + funding.tips === 0) return { additions: [], deductions: [], total: 0n };
+
+  const funded = payFor(fundedEachShift + Math.min(pooled.wage, pooled.tips), 0, WHOLE);
   const aboveWage = exact(funding.tips) - funded;
 
   const plainLine = (id: 'tips' | 'cashTips', { tips, shiftIds }: typeof cash): Figure[] =>
@@ -50,7 +53,7 @@ export function tipLines(workDays: readonly WorkDay[]): ItemLines & { total: Exa
       inputs: {
         tips: funding.tips,
         wageFromTips: rounded(funded),
-        employerTopUp: rounded(wage - funded),
+        employerTopUp: rounded(payFor(wage, 0, WHOLE) - funded),
       },
       law: ['tips'],
       shiftIds: funding.shiftIds,

@@ -11,10 +11,10 @@ export function travelLines(dates: readonly WorkDay[], monthly: Terms): Figure[]
     return amount === 0 ? [] : [{ id: 'monthlyTravel', amount, inputs: {}, law: ['travel'] }];
   }
   const daysByFare = new Map<Agorot, number>();
-  for (const { terms } of dates) {
-    if (terms.travelMode !== 'daily' || terms.travelAmount === 0) continue;
-    daysByFare.set(terms.travelAmount, (daysByFare.get(terms.travelAmount) ?? 0) + 1);
-  }
+  dates.forEach(({ terms: { travelMode, travelAmount } }) => {
+    if (travelMode === 'daily' && travelAmount > 0)
+      daysByFare.set(travelAmount, (daysByFare.get(travelAmount) ?? 0) + 1);
+  });
   let passLeft = monthly.travelPassCap ?? Infinity;
   return Array.from(daysByFare, ([dayAmount, days]): Figure => {
     const amount = Math.min(days * dayAmount, passLeft);

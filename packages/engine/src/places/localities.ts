@@ -11,15 +11,19 @@ export interface Locality {
 
 let localities: Locality[] | undefined;
 
+function localityIn(row: string): Locality {
+  const [code = '', nameHe = '', nameEn = '', lat, lon] = row.split('|');
+  return { code, nameHe, nameEn, lat: Number(lat), lon: Number(lon) };
+}
+
 function all(): Locality[] {
-  return (localities ??= data.rows.map((row) => {
-    const [code = '', nameHe = '', nameEn = '', lat, lon] = row.split('|');
-    return { code, nameHe, nameEn, lat: Number(lat), lon: Number(lon) };
-  }));
+  return (localities ??= data.rows.map(localityIn));
 }
 
 export function localityByCode(code: string): Locality | undefined {
-  return all().find((locality) => locality.code === code);
+  const start = `${code}|`;
+  const row = /^\d+$/.test(code) ? data.rows.find((one) => one.startsWith(start)) : undefined;
+  return row === undefined ? undefined : localityIn(row);
 }
 
 /** Whole names first, then beginnings, then the rest; within each, the largest place first. */

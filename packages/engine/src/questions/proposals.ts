@@ -108,7 +108,7 @@ export function proposalsFor(
   const workplace = workplaceIn(records, workplaceId);
   const range = proposalRange(workplace, month);
   if (!range) return [];
-  const ledger = ledgerOf(records, workplaceId, range, now, new Map());
+  const ledger = ledgerOf(records, workplaceId, range, now);
   return [...holidayProposals(ledger, month), ...recuperationProposals(ledger, month)].filter(
     ({ key }) => !workplace.dismissed.includes(key),
   );

@@ -7,9 +7,9 @@ import { YOUTH_DAY, YOUTH_WEEK } from '../hours/standards';
 import type { WorkDay } from '../hours/workDay';
 import { minimumHourlyWage } from '../law/labour';
 import type { SourceId } from '../law/sources';
-import type { Ledger } from '../payslip/ledger';
+import { absencesIn, type Ledger } from '../payslip/ledger';
 import { daysIn, periodOf, type PayDays } from '../payslip/payMonth';
-import { HOUR, fullYears } from '../time/days';
+import { HOUR, dayOfDate, fullYears } from '../time/days';
 import type { Warning, WarningId } from './warning';
 
 const LONGEST_DAY = 12 * HOUR;
@@ -38,51 +38,40 @@ function timeWarning(
   };
 }
 
-function logWarnings(
-  { overlapping, absences }: Ledger,
-  workDays: WorkDay[],
-  payDays: PayDays,
-): Warning[] {
+function logWarnings(ledger: Ledger, workDays: WorkDay[], payDays: PayDays): Warning[] {
   const warnings: Warning[] = [];
-  const { from, to } = periodOf(payDays);
-  const away = absences.filter(
-    (absence) =>
-      absence.from <= to &&
-      absence.to >= from &&
-      absence.type !== 'holiday' &&
-      absence.type !== 'recuperation',
-  );
-  if (overlapping.size === 0 && away.length === 0) return warnings;
-  const isAway = (date: IsoDate) =>
-    away.some(
-      (absence) => absence.from <= date && date <= absence.to && !absence.skipped.includes(date),
-    );
-  for (const workDay of workDays) {
-    const { date } = workDay;
-    const clashing: string[] = [];
-    for (const { shift } of workDay.shifts) {
-      const other = overlapping.get(shift.id);
-      if (other !== undefined) clashing.push(shift.id, other);
-    }
-    if (clashing.length > 0) {
-      warnings.push({
-        id: 'overlap',
-        date,
-        shiftIds: [...new Set(clashing)],
-        measure: null,
-        law: null,
-      });
-    }
-    if (isAway(date)) {
+  const away = absencesIn(ledger, periodOf(payDays))
+    .filter(({ type }) => type !== 'holiday' && type !== 'recuperation')
+    .map((absence) => ({
+      first: dayOfDate(absence.from),
+      last: dayOfDate(absence.to),
+      skipped: absence.skipped,
+    }));
+  workDays.forEach((workDay) => {
+    const { day, date, shifts } = workDay;
+    let shiftIds: string[] | undefined;
+    shifts.forEach(({ shift, overlaps }) => {
+      if (overlaps)
+        shiftIds = shiftIds
+          ? [...new Set([...shiftIds, shift.id, overlaps.id])]
+          : [shift.id, overlaps.id];
+    });
+    if (shiftIds) warnings.push({ id: 'overlap', law: null, date, shiftIds, measure: null });
+    if (
+      away.length > 0 &&
+      away.some(
+        ({ first, last, skipped }) => first <= day && day <= last && !skipped.includes(date),
+      )
+    ) {
       warnings.push({
         id: 'absenceOnWorkDay',
+        law: null,
         date,
         shiftIds: idsOf([workDay]),
         measure: null,
-        law: null,
       });
     }
-  }
+  });
   return warnings;
 }
 
@@ -90,7 +79,11 @@ function logWarnings(
 function wageWarnings({ records, job }: Ledger, workDays: WorkDay[]): Warning[] {
   const warnings = new Map<string, Warning>();
   const { birthDate } = records.taxProfile;
-  for (const { day, date, shifts, terms } of workDays) {
+  // The minimum only rises, and is highest for adults.
+  const highest = minimumHourlyWage(workDays[workDays.length - 1]?.date ?? '', null) ?? 0;
+  const mayBeLow = ({ shifts, terms }: WorkDay) =>
+    shifts.some(({ shift }) => (shift.hourlyRate ?? terms.hourlyRate) < highest);
+  for (const { day, date, shifts, terms } of workDays.filter(mayBeLow)) {
     const age = birthDate !== null && day < job.adultFrom ? fullYears(birthDate, date) : null;
     const limit = minimumHourlyWage(date, age) ?? 0;
     for (const { shift } of shifts) {

@@ -22,6 +22,7 @@ function pensionOf(
 
 /** The employer's study-fund deposit is taxed where it passes the exempt rate or ceiling. */
 function taxedDeposit(base: Exact, { terms }: DeductionInput, table: TaxTable): Exact {
+  if (terms.studyFundEmployerRate === 0) return 0n;
   const exempt = percentOf(least(base, exact(table.studyFundCeiling)), table.studyFundExemptRate);
   return greatest(0n, percentOf(base, terms.studyFundEmployerRate) - exempt);
 }

@@ -37,10 +37,8 @@ export function insurance(
       ? least(insured, left(table.insurance.reducedUpTo))
       : 0n;
   const [reducedRate, fullRate] = ratesFor(input, age, table)[id];
-  const bands = [
-    shareOf('band', id, reduced, reducedRate),
-    shareOf('band', id, insured - reduced, fullRate),
-  ];
+  const bands = [shareOf('band', id, reduced, reducedRate)];
+  if (insured > reduced) bands.push(shareOf('band', id, insured - reduced, fullRate));
   const value = valueOf(bands);
   return {
     value,

@@ -28,8 +28,9 @@ function timeline<Values extends object>(
         })
         .reverse();
       lookUp = (day) => {
-        for (const period of newestFirst) if (period.from <= day) return period.values;
-        return defaults;
+        let index = 0;
+        while ((newestFirst[index]?.from ?? day) > day) index++;
+        return newestFirst[index]?.values ?? defaults;
       };
       resolved.set(changes, lookUp);
     }

@@ -12,23 +12,32 @@ const MS_PER_DAY = DAY * 1000;
 
 /** A month or day past its range rolls over. */
 export function dayFrom(year: number, month: number, dayOfMonth: number): Day {
-  return Date.UTC(year, month - 1, dayOfMonth) / MS_PER_DAY;
+  // Rounding changes no value, but makes it a small integer to the VM, and all that is built on it.
+  return Math.round(Date.UTC(year, month - 1, dayOfMonth) / MS_PER_DAY);
 }
+
+const pairAt = (text: string, at: number): number =>
+  10 * (text.charCodeAt(at) - 48) + text.charCodeAt(at + 1) - 48;
 
 export function dayOfDate(date: IsoDate): Day {
-  return dayFrom(Number(date.slice(0, 4)), Number(date.slice(5, 7)), Number(date.slice(8, 10)));
+  return dayFrom(yearOf(date), monthNumberOf(date), pairAt(date, 8));
 }
 
-const dates = new Map<Day, IsoDate>();
+/** The month that was last asked for: days come in runs. */
+let known = { first: 0, end: 0, prefix: '' };
+const dayNumbers = Array.from({ length: 31 }, (_, index) => twoDigits(index + 1));
 
 export function dateOfDay(day: Day): IsoDate {
-  let date = dates.get(day);
-  if (date === undefined) {
+  if (!(day >= known.first && day < known.end)) {
     const at = new Date(day * MS_PER_DAY);
-    date = `${monthFrom(at.getUTCFullYear(), at.getUTCMonth() + 1)}-${twoDigits(at.getUTCDate())}`;
-    dates.set(day, date);
+    const [year, month] = [at.getUTCFullYear(), at.getUTCMonth() + 1];
+    known = {
+      first: dayFrom(year, month, 1),
+      end: dayFrom(year, month + 1, 1),
+      prefix: `${monthFrom(year, month)}-`,
+    };
   }
-  return date;
+  return known.prefix + dayNumbers[day - known.first];
 }
 
 export function twoDigits(value: number): string {
@@ -50,17 +59,19 @@ export function addDays(date: IsoDate, count: number): IsoDate {
 
 /** Both ends included. */
 export function datesBetween(from: IsoDate, to: IsoDate): IsoDate[] {
-  const first = dayOfDate(from);
-  return Array.from({ length: dayOfDate(to) - first + 1 }, (_, index) => dateOfDay(first + index));
+  const dates: IsoDate[] = [];
+  for (let day = dayOfDate(from), last = dayOfDate(to); day <= last; day++)
+    dates.push(dateOfDay(day));
+  return dates;
 }
 
 export function yearOf(dateOrMonth: string): number {
-  return Number(dateOrMonth.slice(0, 4));
+  return 100 * pairAt(dateOrMonth, 0) + pairAt(dateOrMonth, 2);
 }
 
 /** 1 is January. */
 export function monthNumberOf(dateOrMonth: string): number {
-  return Number(dateOrMonth.slice(5, 7));
+  return pairAt(dateOrMonth, 5);
 }
 
 export function monthOf(date: IsoDate): Month {

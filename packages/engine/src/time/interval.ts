@@ -13,3 +13,8 @@ export function overlaps(a: Interval, b: Interval): boolean {
 export function sharedSeconds(span: Interval, start: Instant, end: Instant): Seconds {
   return Math.max(0, Math.min(span.end, end) - Math.max(span.start, start));
 }
+
+/** For `reduce`. */
+export function addLength(sum: Seconds, { start, end }: Interval): Seconds {
+  return sum + end - start;
+}

@@ -13,15 +13,21 @@ const AVERAGE_YEAR = 365.2425 * DAY;
 const EPOCH = dayFrom(FIRST_YEAR, 1, 1) * DAY;
 
 /** From 02:00 on the Friday before March's last Sunday until 02:00 on October's last Sunday. */
-const summers = Array.from({ length: YEARS }, (_, index) => ({
-  start: (sundayOf(dayFrom(FIRST_YEAR + index, 3, 31)) - 2) * DAY,
-  end: sundayOf(dayFrom(FIRST_YEAR + index, 10, 31)) * DAY - HOUR,
-}));
+const summerStarts = Array.from(
+  { length: YEARS },
+  (_, index) => (sundayOf(dayFrom(FIRST_YEAR + index, 3, 31)) - 2) * DAY,
+);
+const summerEnds = Array.from(
+  { length: YEARS },
+  (_, index) => sundayOf(dayFrom(FIRST_YEAR + index, 10, 31)) * DAY - HOUR,
+);
 
 export function utcOffsetAt(instant: Instant): Seconds {
   // An average year misplaces only days around New Year, which are winter either way.
-  const summer = summers[Math.floor((instant - EPOCH) / AVERAGE_YEAR)];
-  return summer !== undefined && instant >= summer.start && instant < summer.end ? SUMMER : WINTER;
+  const year = Math.floor((instant - EPOCH) / AVERAGE_YEAR);
+  return instant >= (summerStarts[year] ?? Infinity) && instant < (summerEnds[year] ?? 0)
+    ? SUMMER
+    : WINTER;
 }
 
 export function dayAt(instant: Instant): Day {

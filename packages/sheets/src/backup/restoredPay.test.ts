@@ -1,4 +1,4 @@
-import { allPayslips } from '@shiftpay/engine';
+import { everyPayslip } from '@shiftpay/engine';
 import { toRecordSet } from '@shiftpay/records';
 import fc from 'fast-check';
 
@@ -29,7 +29,7 @@ const shifts = fc.array(
 );
 
 test('a backup file restores to identical payslips', () => {
-  const payslips = (records) => allPayslips(toRecordSet(records), 1_900_000_000);
+  const payslips = (records) => [...everyPayslip(toRecordSet(records), 1_900_000_000)];
   fc.assert(
     fc.property(shifts, (drawn) => {
       const records = [

@@ -1,4 +1,4 @@
-import { overlapsAmong, previewShift } from '@shiftpay/engine';
+import { previewShift } from '@shiftpay/engine';
 import type { ReactElement } from 'react';
 
 import { useBooks } from '../../books/books';
@@ -15,7 +15,6 @@ export function DayDetails({ day }: { day: CalendarDay }): ReactElement {
   const { records, now } = useBooks();
   const routes = useRoutes();
   const { date, shifts, absences } = day;
-  const overlapping = overlapsAmong(shifts, now);
   return (
     <List title={joined(dayText(date), ...dayNotes(day))}>
       {shifts.map((shift) => {
@@ -25,7 +24,7 @@ export function DayDetails({ day }: { day: CalendarDay }): ReactElement {
           <Tappable key={shift.id} onPress={() => routes.navigate('ShiftEdit', { id: shift.id })}>
             <ShiftSummary
               priced={previewShift(records, shift, now)}
-              overlap={overlapping.has(shift.id)}
+
               planned={(shift.end ?? 0) > now}
               workplace={records.workplaces.length > 1 ? ownText(workplace.name) : undefined}
             />

@@ -1,4 +1,4 @@
-import { allPayslips } from '@shiftpay/engine';
+import { everyPayslip } from '@shiftpay/engine';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -59,7 +59,7 @@ const Item = memo(function Item({
         >
           <ShiftSummary
             priced={item.priced}
-            overlap={item.overlap}
+
             planned={planned}
             workplace={workplace}
           />
@@ -109,7 +109,7 @@ export function ShiftsScreen(): ReactElement {
   const exportCsv = () =>
     sharing(async () =>
       shareCsv(
-        allPayslips(await store.whole(), now).filter(
+        [...everyPayslip(await store.whole(), now)].filter(
           ({ workplaceId }) => filter === '' || workplaceId === filter,
         ),
       ),

@@ -13,19 +13,18 @@ import type { Absence, Instant, Month, RecordSet, Workplace } from '@shiftpay/re
 
 export type ListItem = { key: string } & (
   | ({ kind: 'month'; month: Month; locationMissing: boolean } & Totals)
-  | { kind: 'shift'; priced: PricedShift; overlap: boolean; workplace: string }
+  | { kind: 'shift'; priced: PricedShift; workplace: string }
   | { kind: 'absence'; absence: Absence; line: Figure; workplace: string }
 );
 
 function monthItems(records: RecordSet, month: Month, slips: readonly Payslip[]): ListItem[] {
-  const rows = slips.flatMap(({ workDays, warnings, absences, workplaceName: workplace }) => {
-    const overlapping = warnings.flatMap(({ id, shiftIds }) => (id === 'overlap' ? shiftIds : []));
+  const rows = slips.flatMap(({ workDays, absences, workplaceName: workplace }) => {
     return [
       ...pricedShifts(workDays).map((priced): [string, ListItem] => {
         const { id, start } = priced.rated.shift;
         return [
           `${priced.workDay.date} ${start}`,
-          { key: month + id, kind: 'shift', priced, overlap: overlapping.includes(id), workplace },
+          { key: month + id, kind: 'shift', priced, workplace },
         ];
       }),
       ...absences.flatMap((line): [string, ListItem][] => {

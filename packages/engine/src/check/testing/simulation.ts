@@ -106,6 +106,14 @@ export const methods = {
   creditPoints: (_, pick) => ({ points: pick([0, 1, 2.75, 3.25]) }),
 };
 
+const lookAlikes = [
+  { edges: () => [1800, -1800] },
+  { saturdayNight: true },
+  { lastNight: 'later' },
+  { independence: 'clock' },
+  { independence: 'midnight' },
+];
+
 function randomJob(pick, month) {
   const first = Date.parse(`${month}-01`) / 86_400_000;
   const end = first + new Date(Date.UTC(2026, Number(month.slice(5)), 0)).getUTCDate();
@@ -206,6 +214,12 @@ export function simulator(seed) {
       every &&
       !ways.every((one) => one.wholeShekels || differs(slipOf(job, way, 'whole'), without(one)))
     )
+      return simulate(causes, detail);
+    // A fault whose slip is the very one that a lawful method prints is no fault that anyone could see.
+    const sameAs = (lawful) =>
+      JSON.stringify(payroll(job, lawful).seconds) === JSON.stringify(payroll(job, way).seconds) &&
+      payroll(job, lawful).gross === payroll(job, way).gross;
+    if (every && causes.every((cause) => cause in faults) && lookAlikes.some(sameAs))
       return simulate(causes, detail);
     const slip = slipOf(job, way, detail);
     const records = recordsOf(job);
