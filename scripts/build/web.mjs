@@ -5,8 +5,8 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { expoExport } from './expo.mjs';
 
-// Brotli's top quality saves a tenth more, and takes twenty times as long.
-const brotliOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
+// Brotli's top quality saves a little more, and takes three times as long.
+const brotliOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: 10 } };
 
 /** Writes FILE.br and FILE.gz, which the server sends as they are. */
 async function precompress(file) {
