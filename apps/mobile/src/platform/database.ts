@@ -1,14 +1,14 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Database } from '../store/rows';
-import { SQLITE_PRAGMAS, sqliteStorage } from '../store/sqliteStorage';
+import { SQLITE_PRAGMAS, sqliteStorage, type SqliteRow } from '../store/sqliteStorage';
 import { lock } from './lock';
 
 export async function openDatabase(): Promise<Database> {
   const file = await openDatabaseAsync('shiftpay.db');
   await file.execAsync(SQLITE_PRAGMAS);
   const storage = sqliteStorage({
-    all: (sql, values) => file.getAllAsync<{ data: string }>(sql, values),
+    all: (sql, values) => file.getAllAsync<SqliteRow>(sql, values),
     run: (sql, values = []) => file.runAsync(sql, values),
   });
   return { name: 'shiftpay', storage, multiInstance: false, inTurn: lock('store') };

@@ -7,23 +7,15 @@ import {
   monthOf,
   shiftRangeFor,
 } from '@shiftpay/engine';
-import { toRecordSet, type Instant, type RecordSet, type StoredRecord } from '@shiftpay/records';
-import { deepEqual } from 'rxdb/plugins/core';
+import { limits, type Instant, type Month, type RecordSet } from '@shiftpay/records';
 import { BehaviorSubject } from 'rxjs';
 
-import { DEVICE_ID, deviceOf, type Device } from './device';
-import { holdsCopy, type KeptCopy } from './merge';
-import { readable, shelves, type Row } from './row';
+import { heldRows, type Held } from './held';
 import type { Rows } from './rows';
 
-export interface Contents {
-  records: RecordSet;
+export interface Contents extends Held {
   /** Shifts from this instant on are in `records`. Zero once all are. */
   loadedFrom: Instant;
-  device: Device;
-  copies: KeptCopy[];
-  /** Rows that fail their schema. They stay stored, and are left out of every figure. */
-  unreadable: number;
 }
 
 export interface LiveContents {
@@ -35,84 +27,60 @@ export interface LiveContents {
 
 /** Usual shifts are learned from this far back, and the longest shift reaches a month more. */
 const RECENT = 91 * DAY;
-const FIRST_YEAR = 2013;
+const FIRST_MONTH = monthOf(limits.firstDate);
+/** Older shifts load in steps of about this many rows, so that no step holds up a tap. */
+const STEP = { rows: 150, mostMonths: 12 };
 
-const monthStart = (instant: Instant): Instant =>
-  instantOn(firstDayOf(monthOf(dateAt(instant))), 0);
+const monthAt = (instant: Instant): Month => monthOf(dateAt(instant));
 
 /** Opens with the months that Home needs, so that launch takes no longer as the years add up. */
 export async function liveContents(rows: Rows, now: Instant): Promise<LiveContents> {
-  /** Null is unreadable, and undefined erased. */
-  const known = new Map<string, StoredRecord | null | undefined>();
-  const copies = new Map<string, StoredRecord>();
-  let device = deviceOf(null);
-  let loadedFrom = monthStart(now - RECENT);
-  let counted: Pick<Contents, 'records' | 'unreadable'> | null = null;
+  const held = heldRows();
+  let firstLoaded = monthAt(now - RECENT);
+  let loadedFrom = Infinity;
+  let published = held.current();
+  const contents = new BehaviorSubject({ ...published, loadedFrom });
 
-  function take(id: string, row: Row | null): void {
-    if (id === DEVICE_ID) return void (device = deviceOf(row));
-    const record = row ? readable(row.body) : undefined;
-    if (copies.delete(id) || (row && holdsCopy(row)))
-      return void (record && copies.set(id, record));
-    const old = known.get(id);
-    // Backing a record up rewrites its row, and must not reprice anything.
-    if (old && record?.updatedAt === old.updatedAt && deepEqual(old, record)) return;
-    known.set(id, record);
-    counted = null;
+  /** Marking rows as backed up changes nothing that a screen shows, and so draws none. */
+  function publish(): void {
+    if (held.current() === published && loadedFrom === contents.value.loadedFrom) return;
+    published = held.current();
+    contents.next({ ...published, loadedFrom });
   }
 
-  function snapshot(): Contents {
-    if (!counted) {
-      const all = [...known.values()];
-      counted = {
-        records: toRecordSet(all.filter((record) => record !== null && record !== undefined)),
-        unreadable: all.filter((record) => record === null).length,
-      };
-    }
-    return {
-      ...counted,
-      loadedFrom,
-      device,
-      copies: Array.from(copies, ([id, record]) => ({ id, record })),
-    };
+  /** Gives how many rows it read. */
+  async function loadBackTo(month: Month): Promise<number> {
+    const found = await rows.find({ shelf: { $gte: month, $lt: firstLoaded } });
+    found.forEach(held.load);
+    firstLoaded = month;
+    return found.length;
   }
-
-  /** A change heard while the rows were being read is newer than they are. */
-  async function load(from: string, before?: string): Promise<void> {
-    for (const row of await rows.find({ shelf: { $gte: from, ...(before && { $lt: before }) } })) {
-      if (!known.has(row.id)) take(row.id, row);
-    }
-  }
-
-  const contents = new BehaviorSubject(snapshot());
-  const subscription = rows.changes.subscribe((changed) => {
-    for (const [id, row] of changed) take(id, row);
-    contents.next(snapshot());
-  });
-
-  await load(shelves.shiftsOf(loadedFrom));
-  const { records } = snapshot();
-  const running = records.shifts.filter(({ end }) => end === null).map(({ start }) => start);
-  const month = monthOf(dateAt(Math.min(now, ...running)));
-  const needed = monthStart(
-    shiftRangeFor(records, month, addMonths(monthOf(dateAt(now)), 1)).start,
-  );
-  if (needed < loadedFrom) await load(shelves.shiftsOf(needed), shelves.shiftsOf(loadedFrom));
-  loadedFrom = Math.min(needed, loadedFrom);
-  contents.next(snapshot());
 
   async function loadRest(): Promise<void> {
-    // A year at a time, so that no step holds up a tap.
-    for (
-      let before = shelves.shiftsOf(loadedFrom), year = Number(before.slice(0, 4));
-      year >= FIRST_YEAR;
-      before = String(year--)
-    ) {
-      await load(String(year), before);
+    for (let months = 1; firstLoaded > FIRST_MONTH;) {
+      const count = await loadBackTo(addMonths(firstLoaded, -months));
+      months = Math.min(STEP.mostMonths, 2 * months, Math.ceil((months * STEP.rows) / count));
     }
     loadedFrom = 0;
-    contents.next(snapshot());
+    publish();
   }
+
+  const subscription = rows.changes.subscribe((changed) => {
+    for (const [id, row] of changed) held.hear(id, row);
+    publish();
+  });
+
+  (await rows.find({ shelf: { $gte: firstLoaded } })).forEach(held.load);
+  const { records } = held.current();
+  const running = records.shifts.filter(({ end }) => end === null).map(({ start }) => start);
+  const range = shiftRangeFor(
+    records,
+    monthAt(Math.min(now, ...running)),
+    addMonths(monthAt(now), 1),
+  );
+  if (monthAt(range.start) < firstLoaded) await loadBackTo(monthAt(range.start));
+  loadedFrom = instantOn(firstDayOf(firstLoaded), 0);
+  publish();
 
   let rest: Promise<void> | undefined;
   return {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { LOCAL_PREFIX, localRow, type Row } from './row';
+import type { RowsById } from './rows';
 
 const moment = z.number().nullable().catch(null);
 const text = z.string().nullable().catch(null);
@@ -31,6 +32,6 @@ export function deviceOf(row: Row | null | undefined): Device {
   return deviceSchema.parse({ ...(row?.body as object | undefined) });
 }
 
-export function deviceRow(stored: ReadonlyMap<string, Row>, changed: Partial<Device>): Row {
-  return localRow('device', { ...deviceOf(stored.get(DEVICE_ID)), ...changed });
+export function deviceRow(stored: RowsById, changed: Partial<Device>): Row {
+  return localRow(DEVICE_ID, { ...deviceOf(stored.get(DEVICE_ID)), ...changed });
 }

@@ -2,9 +2,17 @@ import { backupWins, type StoredRecord } from '@shiftpay/records';
 import type { StampedDoc } from '@shiftpay/records/protocol';
 import { deepEqual } from 'rxdb/plugins/core';
 
-import { LOCAL_PREFIX, editedRow, localRow, readable, syncedRow, type Row } from './row';
+import {
+  LOCAL_PREFIX,
+  editedRow,
+  isFromLaterRelease,
+  localRow,
+  readable,
+  syncedRow,
+  type Row,
+} from './row';
 
-const COPY = 'copy-';
+const COPY = `${LOCAL_PREFIX}copy-`;
 
 /** The version that lost when two phones changed one record. It stays on this phone until the worker chooses. */
 export interface KeptCopy {
@@ -12,8 +20,8 @@ export interface KeptCopy {
   record: StoredRecord;
 }
 
-export function holdsCopy({ id }: Row): boolean {
-  return id.startsWith(LOCAL_PREFIX + COPY);
+export function holdsCopy({ id }: Pick<Row, 'id'>): boolean {
+  return id.startsWith(COPY);
 }
 
 function sameContent(a: StoredRecord, b: StoredRecord | null): boolean {
@@ -23,7 +31,7 @@ function sameContent(a: StoredRecord, b: StoredRecord | null): boolean {
 }
 
 /** A default that nobody entered, or the same edit made twice, is no loss. */
-function copyOf(
+export function copyOf(
   loser: StoredRecord | null,
   winner: StoredRecord | null,
   newId: () => string,
@@ -40,6 +48,7 @@ export function mergeFromServer(
   newId: () => string,
 ): Row[] {
   const mine = readable(local?.body);
+  if (local?.pending && isFromLaterRelease(local.body)) return [];
   if (!local || !mine) return [syncedRow(doc)];
   if (!local.pending) {
     if (doc.updatedAt === mine.updatedAt) return [];
@@ -60,6 +69,7 @@ export function mergeFromFile(
   newId: () => string,
 ): Row[] {
   const mine = readable(local?.body);
+  if (isFromLaterRelease(local?.body)) return [];
   if (mine && (!backupWins(record, mine) || deepEqual(record, mine))) return [];
   return [editedRow(record, local?.base ?? null), ...copyOf(mine, record, newId)];
 }

@@ -1,5 +1,11 @@
 import { dateAt, monthOf } from '@shiftpay/engine';
-import { isSample, recordSchema, type Instant, type StoredRecord } from '@shiftpay/records';
+import {
+  SCHEMA_VERSION,
+  isSample,
+  recordSchema,
+  type Instant,
+  type StoredRecord,
+} from '@shiftpay/records';
 import type { StampedDoc } from '@shiftpay/records/protocol';
 
 /** Records, the device's own values and kept copies share one collection, so any change is one transaction. */
@@ -17,7 +23,7 @@ export interface Row {
 
 /** In the order that they sort: launch reads from a recent month on, and the rest follows. */
 export const shelves = {
-  deleted: '0',
+  never: '0',
   shiftsOf: (instant: Instant): string => monthOf(dateAt(instant)),
   always: 'always',
 };
@@ -25,11 +31,12 @@ export const shelves = {
 /** No record's id can start so. */
 export const LOCAL_PREFIX = '@';
 
-export function localRow(name: string, body: unknown): Row {
-  return { id: LOCAL_PREFIX + name, shelf: shelves.always, pending: 0, base: null, body };
+/** A row that stays on this device. Its id starts with `LOCAL_PREFIX`. */
+export function localRow(id: string, body: unknown, shelf = shelves.always): Row {
+  return { id, shelf, pending: 0, base: null, body };
 }
 
-export function holdsRecord({ id }: Row): boolean {
+export function holdsRecord({ id }: Pick<Row, 'id'>): boolean {
   return !id.startsWith(LOCAL_PREFIX);
 }
 
@@ -42,6 +49,11 @@ export function readable(body: unknown): StoredRecord | null {
   return checked.get(body) ?? null;
 }
 
+/** Whole, though this release cannot read it: an old tab may run beside a new one. */
+export function isFromLaterRelease(body: unknown): boolean {
+  return Number((body as Partial<StoredRecord> | null | undefined)?.schemaVersion) > SCHEMA_VERSION;
+}
+
 /** Throws on a record that breaks its rules. */
 export function valid(draft: StoredRecord): StoredRecord {
   const record = recordSchema.parse(draft);
@@ -50,7 +62,7 @@ export function valid(draft: StoredRecord): StoredRecord {
 }
 
 function shelfOf(record: StoredRecord | null): string {
-  if (record?.deleted) return shelves.deleted;
+  if (record?.deleted) return shelves.never;
   return record?.kind === 'shift' && record.end !== null
     ? shelves.shiftsOf(record.start)
     : shelves.always;

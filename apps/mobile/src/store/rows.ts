@@ -12,6 +12,7 @@ import {
 } from 'rxdb/plugins/core';
 import { map, type Observable } from 'rxjs';
 
+import type { InTurn } from './queue';
 import type { Row } from './row';
 
 export interface Database {
@@ -20,7 +21,7 @@ export interface Database {
   /** Whether several tabs may have it open. */
   multiInstance: boolean;
   /** Runs jobs one at a time, across tabs too. */
-  inTurn: <Result>(job: () => Promise<Result>) => Promise<Result>;
+  inTurn: InTurn;
 }
 
 export interface Change {
@@ -28,13 +29,13 @@ export interface Change {
   erase?: readonly string[];
 }
 
+export type RowsById = ReadonlyMap<string, Row>;
+
 export interface Rows {
+  get: (ids: readonly string[]) => Promise<RowsById>;
   find: (selector: MangoQuerySelector<Row>) => Promise<Row[]>;
   /** Reads these rows, and writes what `decide` makes of them: all of it or none. `null` reads every row. */
-  change: (
-    ids: readonly string[] | null,
-    decide: (stored: ReadonlyMap<string, Row>) => Change,
-  ) => Promise<void>;
+  change: (ids: readonly string[] | null, decide: (stored: RowsById) => Change) => Promise<void>;
   /** Each write's rows by id, from any tab. Null is an erased row. */
   changes: Observable<[id: string, row: Row | null][]>;
   close: () => Promise<unknown>;
@@ -57,6 +58,17 @@ const schema: RxJsonSchema<Row> = {
 
 const emptyRow = (id: string): Row => ({ id, shelf: '', pending: 0, base: null, body: null });
 
+const liveById = (found: readonly RxDocumentData<Row>[]): RowsById =>
+  new Map(found.filter(({ _deleted }) => !_deleted).map((row) => [row.id, row]));
+
+/** RxDB opens a name only once, so an opening that fails must let go of it for the next try. */
+export const closing =
+  (close: Rows['close']) =>
+  async (error: unknown): Promise<never> => {
+    await close().catch(() => undefined);
+    throw error;
+  };
+
 /** Works on RxDB's storage instance: a reactive document for each of years of shifts would slow every tap. */
 export async function openRows({ name, storage, multiInstance, inTurn }: Database): Promise<Rows> {
   const database = await createRxDatabase<{ rows: RxCollection<Row> }>({
@@ -66,8 +78,9 @@ export async function openRows({ name, storage, multiInstance, inTurn }: Databas
     // Hermes has no crypto.subtle.
     hashFunction: (input) => Promise.resolve(bytesToHex(sha256(utf8ToBytes(input as string)))),
   });
-  const { storageInstance: instance } = (await database.addCollections({ rows: { schema } })).rows;
-
+  const close = (): Promise<unknown> => database.close();
+  const { rows } = await database.addCollections({ rows: { schema } }).catch(closing(close));
+  const instance = rows.storageInstance;
   const filledSchema = instance.schema as RxJsonSchema<RxDocumentData<Row>>;
 
   const find = async (selector: MangoQuerySelector<Row>): Promise<RxDocumentData<Row>[]> => {
@@ -81,11 +94,13 @@ export async function openRows({ name, storage, multiInstance, inTurn }: Databas
 
   const change: Rows['change'] = (ids, decide) =>
     inTurn(async () => {
-      const found = await (ids ? instance.findDocumentsById([...ids], false) : find({}));
-      const stored = new Map(found.map((row) => [row.id, row]));
+      const found = await (ids ? instance.findDocumentsById([...ids], true) : find({}));
+      // Erased rows too: RxDB would write over one that it was not told of in a second transaction.
+      const previous = new Map(found.map((row) => [row.id, row]));
+      const stored = liveById(found);
       const { put = [], erase = [] } = decide(stored);
       const write = ({ id, shelf, pending, base, body }: Row, _deleted: boolean) => ({
-        previous: stored.get(id),
+        previous: previous.get(id),
         document: {
           id,
           shelf,
@@ -105,10 +120,12 @@ export async function openRows({ name, storage, multiInstance, inTurn }: Databas
       if (writes.length === 0) return;
       const [refused] = (await instance.bulkWrite(writes, 'shiftpay')).error;
       if (refused) throw new Error(`The write was refused: ${refused.status}`);
-      if (erase.length > 0) await instance.cleanup(0);
+      // It reads every row, so only a change that did so pays for it. The write stands if it fails.
+      if (!ids && erase.length > 0) await instance.cleanup(0).catch(() => undefined);
     });
 
   return {
+    get: async (ids) => liveById(await instance.findDocumentsById([...ids], false)),
     find,
     change,
     changes: instance
@@ -121,6 +138,6 @@ export async function openRows({ name, storage, multiInstance, inTurn }: Databas
           ]),
         ),
       ),
-    close: () => database.close(),
+    close,
   };
 }

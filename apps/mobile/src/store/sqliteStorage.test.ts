@@ -1,6 +1,11 @@
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
-import { fillWithDefaultSettings, normalizeMangoQuery, prepareQuery } from 'rxdb/plugins/core';
+import {
+  deepEqual,
+  fillWithDefaultSettings,
+  normalizeMangoQuery,
+  prepareQuery,
+} from 'rxdb/plugins/core';
 import { getRxStorageMemory } from 'rxdb/plugins/storage-memory';
 
 import { sqliteStorage } from './sqliteStorage';
@@ -42,7 +47,7 @@ const query = fc.record({
   limit: fc.integer({ min: 1, max: 30 }),
 });
 
-test("random writes and queries go as on RxDB's own memory storage", async () => {
+test("5,000 random writes and 20,000 queries go as on RxDB's own memory storage", async () => {
   const params = {
     databaseInstanceToken: 'token',
     databaseName: 'random',
@@ -63,16 +68,16 @@ test("random writes and queries go as on RxDB's own memory storage", async () =>
   );
   const agree = async (ask) => {
     const [ours, theirs] = await Promise.all(instances.map(ask));
-    expect(ours).toEqual(theirs);
+    if (!deepEqual(ours, theirs)) expect(ours).toEqual(theirs);
     return ours;
   };
 
   let [revision, conflicts] = [0, 0];
   const steps = fc.tuple(
-    fc.uniqueArray(write, { minLength: 1, selector: ({ id }) => id }),
-    fc.array(query),
+    fc.uniqueArray(write, { minLength: 2, selector: ({ id }) => id }),
+    fc.array(query, { minLength: 20, maxLength: 20 }),
   );
-  for (const [writes, queries] of fc.sample(steps, { seed: 3, numRuns: 600 })) {
+  for (const [writes, queries] of fc.sample(steps, { seed: 3, numRuns: 1000 })) {
     const stored = await instances[1].findDocumentsById(
       writes.map(({ id }) => id),
       true,
@@ -103,5 +108,6 @@ test("random writes and queries go as on RxDB's own memory storage", async () =>
       );
   }
   expect(events[0]).toBe(events[1]);
-  expect(conflicts).toBeGreaterThan(100);
-});
+  expect(conflicts).toBeGreaterThan(500);
+  expect(revision).toBeGreaterThan(5000);
+}, 60_000);

@@ -18,16 +18,33 @@ import { queue } from './queue';
 
 type Value = string | number;
 
-export const SQLITE_PRAGMAS =
-  'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON';
+/** Without `fullfsync`, an iPhone leaves a commit in its drive's cache. */
+export const SQLITE_PRAGMAS = `PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;
+  PRAGMA fullfsync = ON; PRAGMA secure_delete = ON`;
+
+/** A document's JSON, beside a column for its key and for each indexed field. */
+export interface SqliteRow {
+  data: string;
+  erased_at: number | null;
+}
 
 export interface SqliteDriver {
-  all: (sql: string, values: Value[]) => Promise<{ data: string }[]>;
+  all: (sql: string, values: Value[]) => Promise<SqliteRow[]>;
   run: (sql: string, values?: Value[]) => Promise<unknown>;
 }
 
+/** Damaged text leaves a document of the columns alone, which can be reported and overwritten. */
+function documentOf<Doc>({ data, erased_at, ...columns }: SqliteRow): RxDocumentData<Doc> {
+  const document = { _attachments: {}, _meta: { lwt: 1 }, _rev: '1-damaged' };
+  try {
+    Object.assign(document, JSON.parse(data));
+  } catch {
+    // Its reader finds no body.
+  }
+  return Object.assign(document, columns, { _deleted: erased_at !== null }) as RxDocumentData<Doc>;
+}
+
 const comparisons = { $eq: '=', $gt: '>', $gte: '>=', $lt: '<', $lte: '<=' };
-const column = (field: string): string => `json_extract(data, '$.${field}')`;
 
 /** SQL only narrows by the indexed fields. RxDB's own matcher decides. */
 function narrowing(
@@ -38,7 +55,7 @@ function narrowing(
     Object.entries(comparisons).flatMap(([operator, sign]) => {
       const value = (selector[field] as Record<string, unknown> | undefined)?.[operator];
       return typeof value === 'string' || typeof value === 'number'
-        ? [{ sql: ` AND ${column(field)} ${sign} ?`, value }]
+        ? [{ sql: ` AND "${field}" ${sign} ?`, value }]
         : [];
     }),
   );
@@ -58,21 +75,32 @@ export function sqliteStorage(driver: SqliteDriver): RxStorage<object, unknown> 
     const key = getPrimaryFieldOfPrimaryKey(schema.primaryKey) as Extract<keyof Doc, string>;
     const changes = new Subject<EventBulk<RxStorageChangeEvent<Doc>, unknown>>();
     const select = async (where: string, values: Value[]): Promise<RxDocumentData<Doc>[]> =>
-      (await driver.all(`SELECT data FROM ${table} ${where}`, values)).map(
-        ({ data }) => JSON.parse(data) as RxDocumentData<Doc>,
-      );
-    const byIds = (ids: string[]) =>
-      select('WHERE id IN (SELECT value FROM json_each(?))', [JSON.stringify(ids)]);
+      (await driver.all(`SELECT * FROM ${table} ${where}`, values)).map(documentOf<Doc>);
+    const byIds = (ids: string[]): Promise<RxDocumentData<Doc>[]> =>
+      select(`WHERE "${key}" IN (SELECT value FROM json_each(?))`, [JSON.stringify(ids)]);
     const indexed = [...new Set(schema.indexes?.flat())].filter(
       (field) => field !== key && !field.startsWith('_'),
-    );
+    ) as (typeof key)[];
+    const columns = [
+      `"${key}" TEXT PRIMARY KEY`,
+      ...indexed.map((field) => `"${field}"`),
+      'erased_at REAL',
+      'data TEXT NOT NULL',
+    ];
+    const valuesOf = (document: RxDocumentData<Doc>): unknown[] => [
+      document[key],
+      ...indexed.map((field) => document[field]),
+      document._deleted ? document._meta.lwt : null,
+      JSON.stringify(document),
+    ];
+    // One statement, which SQLite applies whole or not at all.
+    const replaceAll = `REPLACE INTO ${table}
+      SELECT ${columns.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?)`;
     await inTurn(async () => {
-      await driver.run(
-        `CREATE TABLE IF NOT EXISTS ${table} (id TEXT PRIMARY KEY, data TEXT NOT NULL)`,
-      );
+      await driver.run(`CREATE TABLE IF NOT EXISTS ${table} (${columns.join(', ')})`);
       for (const field of indexed) {
         await driver.run(
-          `CREATE INDEX IF NOT EXISTS "${collectionName}-${field}" ON ${table} (${column(field)})`,
+          `CREATE INDEX IF NOT EXISTS "${collectionName}-${schema.version}-${field}" ON ${table} ("${field}")`,
         );
       }
     });
@@ -94,15 +122,10 @@ export function sqliteStorage(driver: SqliteDriver): RxStorage<object, unknown> 
             rows,
             context,
           );
-          const documents = [...bulkInsertDocs, ...bulkUpdateDocs].map(({ document }) => [
-            document[key],
-            JSON.stringify(document),
-          ]);
-          // One statement, which SQLite applies whole or not at all.
-          await driver.run(
-            `REPLACE INTO ${table} (id, data) SELECT value ->> 0, value ->> 1 FROM json_each(?)`,
-            [JSON.stringify(documents)],
+          const values = [...bulkInsertDocs, ...bulkUpdateDocs].map(({ document }) =>
+            valuesOf(document),
           );
+          if (values.length > 0) await driver.run(replaceAll, [JSON.stringify(values)]);
           if (eventBulk.events.length > 0) changes.next(eventBulk);
           return { error: errors };
         }),
@@ -122,10 +145,7 @@ export function sqliteStorage(driver: SqliteDriver): RxStorage<object, unknown> 
       changeStream: () => changes.asObservable(),
       cleanup: (minimumAge) =>
         inTurn(async () => {
-          await driver.run(
-            `DELETE FROM ${table} WHERE ${column('_deleted')} AND ${column('_meta.lwt')} < ?`,
-            [now() - minimumAge],
-          );
+          await driver.run(`DELETE FROM ${table} WHERE erased_at < ?`, [now() - minimumAge]);
           // The journal would keep the erased rows' text.
           await driver.all('PRAGMA wal_checkpoint(TRUNCATE)', []);
           return true;

@@ -3,9 +3,10 @@ import { Subject, type Observable } from 'rxjs';
 
 import { liveContents, type LiveContents } from './contents';
 import { DEVICE_ID, deviceOf, deviceRow, type Device } from './device';
-import { mergeFromFile, type KeptCopy } from './merge';
+import { copyOf, mergeFromFile, type KeptCopy } from './merge';
 import { editedRow, holdsRecord, readable, valid, type Row } from './row';
-import { openRows, type Database, type Rows } from './rows';
+import { closing, openRows, type Database, type Rows } from './rows';
+import { revivals } from './workplaces';
 
 export type Undo = () => Promise<unknown>;
 
@@ -15,7 +16,10 @@ export interface Store extends Omit<LiveContents, 'stop'> {
   newId: () => string;
   /** Fires after each write that the server has yet to get. */
   edits: Observable<void>;
-  /** Checks, stamps and writes. Deleting is saving with `deleted`. */
+  /**
+   * Checks, stamps and writes. Deleting is saving with `deleted`. An edit carries the stamp of the
+   * version that it began from, and a version that came from elsewhere since is kept as a copy.
+   */
   save: (records: readonly StoredRecord[]) => Promise<Undo>;
   /** Saves a first choice that any version from a backup outranks. */
   saveAsDefault: (record: StoredRecord) => Promise<void>;
@@ -36,30 +40,51 @@ export async function openStore(
   nowMs = () => Date.now(),
 ): Promise<Store> {
   const rows = await openRows(database);
-  const { contents, whole, stop } = await liveContents(rows, Math.floor(nowMs() / 1000));
+  const { contents, whole, stop } = await liveContents(rows, Math.floor(nowMs() / 1000)).catch(
+    closing(rows.close),
+  );
   const edits = new Subject<void>();
   const edit: Rows['change'] = (ids, decide) => rows.change(ids, decide).then(() => edits.next());
-  const idsOf = (records: readonly StoredRecord[]) => records.map(({ id }) => id);
+  const idsOf = (records: readonly StoredRecord[]): string[] => records.map(({ id }) => id);
+  /** The last stamp that this tab gave each record. Its own edits are no conflict. */
+  const ownStamps = new Map<string, number>();
 
   function stamped(draft: StoredRecord, stored: Row | undefined): Row {
-    const previous = {
-      updatedAt: Math.max(readable(stored?.body)?.updatedAt ?? 0, stored?.base ?? 0),
-    };
-    return editedRow(
-      valid({ ...draft, updatedAt: nextStamp(nowMs(), previous) }),
-      stored?.base ?? null,
-    );
+    const previous = Math.max(readable(stored?.body)?.updatedAt ?? 0, stored?.base ?? 0);
+    const record = valid({ ...draft, updatedAt: nextStamp(nowMs(), { updatedAt: previous }) });
+    ownStamps.set(record.id, record.updatedAt);
+    return editedRow(record, stored?.base ?? null);
+  }
+
+  /** Another phone or tab can change a record while its form is open here. */
+  function copyOfUnseen(draft: StoredRecord, stored: Row | undefined): Row[] {
+    const current = readable(stored?.body);
+    if (!current || current.deleted || draft.updatedAt === 0) return [];
+    const seen = [draft.updatedAt, ownStamps.get(draft.id)].includes(current.updatedAt);
+    return seen ? [] : copyOf(current, draft, newId);
   }
 
   async function save(records: readonly StoredRecord[]): Promise<Undo> {
     let before: StoredRecord[] = [];
     await edit(idsOf(records), (stored) => {
-      before = records.map(
-        (record) => readable(stored.get(record.id)?.body) ?? { ...record, deleted: true },
+      const copies = records.flatMap((record) => copyOfUnseen(record, stored.get(record.id)));
+      const written = records.map((record) => stamped(record, stored.get(record.id)));
+      before = written.map(
+        ({ id, body }) =>
+          readable(stored.get(id)?.body) ?? { ...(body as StoredRecord), deleted: true },
       );
-      return { put: records.map((record) => stamped(record, stored.get(record.id))) };
+      return { put: [...written, ...copies] };
     });
     return () => save(before);
+  }
+
+  function settleCopy({ id, record }: KeptCopy, choice: 'take' | 'drop'): Promise<void> {
+    const workplaceIds = 'workplaceId' in record && !record.deleted ? [record.workplaceId] : [];
+    return edit([id, record.id, ...workplaceIds], (stored) => {
+      // A shift cannot be shown without its workplace.
+      const taken = choice === 'take' ? [record, ...revivals(stored, workplaceIds)] : [];
+      return { put: taken.map((one) => stamped(one, stored.get(one.id))), erase: [id] };
+    });
   }
 
   return {
@@ -87,11 +112,7 @@ export async function openStore(
       });
       return put.filter(holdsRecord).length;
     },
-    settleCopy: ({ id, record }, choice) =>
-      edit([id, record.id], (stored) => ({
-        put: choice === 'take' ? [stamped(record, stored.get(record.id))] : [],
-        erase: [id],
-      })),
+    settleCopy,
     setDevice: (changed) =>
       rows.change([DEVICE_ID], (stored) => ({ put: [deviceRow(stored, changed)] })),
     everyRecord: async () =>
