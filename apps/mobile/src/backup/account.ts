@@ -1,4 +1,6 @@
-import { BehaviorSubject } from 'rxjs';
+import { isSample } from '@shiftpay/records';
+import type { Session } from '@shiftpay/records/protocol';
+import { BehaviorSubject, distinctUntilChanged, map, skip } from 'rxjs';
 
 import type { InTurn } from '../store/queue';
 import type { Store } from '../store/store';
@@ -68,7 +70,47 @@ export function openAccount({ store, auth, backup, tokens, inTurn }: AccountPart
 
   async function dropSession(): Promise<void> {
     await tokens.keep(null);
-    update({ user: null });
+    update({ user: null, pending: false, rejected: 0 });
+  }
+
+  /** Offline, the session is left to expire: the phone no longer has its token. */
+  function endOnServer(session: Session | null): void {
+    if (session) auth.logout(session.refreshToken).catch(() => undefined);
+  }
+
+  /** The session is stored apart from the records, and another tab may have changed either. */
+  async function checkSession(): Promise<void> {
+    const session = await tokens.session();
+    const { owner, backupEnabled, accountNotice } = device();
+    const user = session?.sub === owner ? { email: session.email } : null;
+    if (user?.email !== state.value.user?.email) update({ user });
+    // An iPhone's keychain outlives the app, and its session must not.
+    if (session && !user) await dropSession();
+    if (!user && backupEnabled && !accountNotice)
+      await store.setDevice({ accountNotice: 'signedOut' });
+    if (user && accountNotice === 'signedOut') await store.setDevice({ accountNotice: null });
+  }
+
+  /** Makes the records here this account's. False when the worker would rather not. */
+  async function takeOver(
+    owner: string,
+    choose: () => Promise<OtherOwnerChoice>,
+  ): Promise<boolean> {
+    const holdsOthersWork =
+      device().owner !== null &&
+      (await store.everyRecord()).some((record) => record.updatedAt > 0 && !isSample(record));
+    const choice = holdsOthersWork ? await choose() : 'copy';
+    if (choice === null) return false;
+    await inTurn(async () => {
+      if (choice === 'erase') await store.wipe();
+      await startAfresh(store, {
+        owner,
+        backupEnabled: false,
+        lastBackupAt: null,
+        pendingDelete: false,
+      });
+    });
+    return true;
   }
 
   /** Nothing is wiped here: a phone whose account is gone stops and asks. */
@@ -116,21 +158,32 @@ export function openAccount({ store, auth, backup, tokens, inTurn }: AccountPart
     if (!state.value.pending) update({ pending: true });
     backups.runIn(ms);
   }
+  const backUpSoon = (): void =>
+    void checkSession()
+      .catch(() => undefined)
+      .then(() => backUpIn(0));
+
   const subscription = store.edits.subscribe(() => backUpIn(AFTER_EDIT_MS));
+  const switched = store.contents.pipe(
+    map((contents) => contents.device.backupEnabled),
+    distinctUntilChanged(),
+    skip(1),
+  );
+  subscription.add(switched.subscribe(backUpSoon));
 
   async function deleteAccount(): Promise<{ revokeAppleByHand: boolean }> {
     await store.setDevice({ pendingDelete: true });
-    const reply = await inTurn(() => tokens.as(device().owner, auth.deleteUser)).catch(
-      async (error: unknown) => {
-        // The worker is told that it failed and goes on logging, so no later launch may finish it.
-        await store.setDevice({ pendingDelete: false });
-        backUpIn(AFTER_EDIT_MS);
-        return noticeRefusal(error);
-      },
-    );
-    await store.wipe();
-    await dropSession();
-    return reply;
+    try {
+      const reply = await inTurn(() => tokens.as(device().owner, auth.deleteUser));
+      await store.wipe();
+      await dropSession();
+      return reply;
+    } catch (error) {
+      // The worker is told that it failed and goes on logging, so no later launch may finish it.
+      await store.setDevice({ pendingDelete: false });
+      backUpIn(AFTER_EDIT_MS);
+      return noticeRefusal(error);
+    }
   }
 
   return {
@@ -138,11 +191,9 @@ export function openAccount({ store, auth, backup, tokens, inTurn }: AccountPart
     auth,
     backUp,
     deleteAccount,
-    backUpSoon: () => backUpIn(0),
+    backUpSoon,
     async start() {
-      const session = await tokens.session();
-      // An iPhone's keychain outlives the app, and its session must not.
-      if (session?.sub === device().owner) update({ user: { email: session.email } });
+      await checkSession().catch(() => undefined);
       if (device().pendingDelete) await deleteAccount();
       backUpIn(0);
     },
@@ -150,22 +201,14 @@ export function openAccount({ store, auth, backup, tokens, inTurn }: AccountPart
       const session = await (state.value.user
         ? tokens.as(device().owner, (token) => auth.login(proof, token))
         : auth.login(proof));
-      const { owner } = device();
-      if (owner !== null && owner !== session.sub) {
-        const choice = await chooseForOtherOwner();
-        if (choice === null)
-          return auth.logout(session.refreshToken).then(
-            () => false,
-            () => false,
-          );
-        await inTurn(() =>
-          choice === 'erase'
-            ? store.wipe()
-            : startAfresh(store, { owner: session.sub, backupEnabled: false, lastBackupAt: null }),
-        );
+      if (device().owner !== session.sub && !(await takeOver(session.sub, chooseForOtherOwner))) {
+        endOnServer(session);
+        return false;
       }
+      const replaced = await tokens.session();
       await tokens.keep(session);
-      await store.setDevice({ owner: session.sub, accountNotice: null });
+      endOnServer(replaced);
+      await store.setDevice({ accountNotice: null });
       update({ user: { email: session.email } });
       backUpIn(0);
       return true;
@@ -174,8 +217,7 @@ export function openAccount({ store, auth, backup, tokens, inTurn }: AccountPart
       const session = await tokens.session();
       await store.setDevice({ backupEnabled: false });
       await dropSession();
-      // Offline, the session is left to expire: the phone no longer has its token.
-      if (session) auth.logout(session.refreshToken).catch(() => undefined);
+      endOnServer(session);
     },
     async setBackup(backupEnabled) {
       await store.setDevice({ backupEnabled });

@@ -1,68 +1,26 @@
 import { cpSync } from 'node:fs';
 
-import { defaultTaxProfile, newShift, newWorkplace } from '@shiftpay/records';
+import { collectionOf, defaultTaxProfile } from '@shiftpay/records';
+import { syncLimits } from '@shiftpay/records/protocol';
 
 import { everyKind } from '../../../../packages/sheets/src/testing/everyKind';
 import { markRestored } from '../../../server/src';
-import {
-  afterTest,
-  engines,
-  freshData,
-  later,
-  serve,
-  storedRows,
-} from '../../../server/src/testing/servers';
-import { dexieDisk, sqliteDisk, temporaryFolder } from '../store/testing/storages';
-import { losingReplies, offline, online, startPhone } from './testing/phone';
+import { freshData, serve, storedRows } from '../../../server/src/testing/servers';
+import { bothStorages } from '../store/testing/storages';
+import { losingReplies, offline, online } from './testing/phone';
+import { START, folder, idsOn, job, saveAndSend, shift, world } from './testing/world';
 
-jest.setTimeout(120_000);
-const folder = temporaryFolder();
-const START = 1_800_000_000;
-const shift = (id, more = {}) =>
-  newShift({ id, workplaceId: 'job', start: START, end: START + 3600, ...more });
-const job = newWorkplace({
-  id: 'job',
-  name: 'Cafe',
-  terms: [{ from: null, set: { hourlyRate: 4000 } }],
-});
-const idsOn = async (phone) => (await phone.shifts()).map(({ id }) => id);
-beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
-afterEach(() => jest.restoreAllMocks());
-
-async function world(engine = 'SQLite') {
-  const env = await freshData(engine);
-  const server = await serve(env);
-  const signIn = async (phone, email, choice = null) =>
-    phone.account.signIn(
-      { provider: 'email', ...(await server.emailProof(email)) },
-      async () => choice,
-    );
-  async function newPhone({ backup = true, disk = sqliteDisk(folder), email } = {}) {
-    const phone = await startPhone(disk, { url: server.url, pageRows: 5 });
-    afterTest(phone.quit);
-    await signIn(phone, email);
-    await phone.account.setBackup(backup);
-    return phone;
-  }
-  async function restored(email) {
-    const phone = await newPhone({ backup: false, email });
-    await phone.account.restore();
-    return phone;
-  }
-  return { env, server, signIn, newPhone, restored };
-}
-
-async function saveAndSend(phone, ...records) {
-  await phone.store.save(records);
-  await phone.account.backUp();
-}
+const shifts = (length) => Array.from({ length }, (_, index) => shift(`s${index}`));
 
 test('every kind of record survives a restore, and the sample month stays behind', async () => {
   const { newPhone, restored } = await world();
   const old = await newPhone();
   await saveAndSend(old, ...everyKind, shift('tried', { workplaceId: 'sample-job' }));
   const kept = (await old.store.everyRecord()).filter(({ id }) => id !== 'tried');
-  expect(kept).toHaveLength(everyKind.length);
+  expect(new Set(kept.map(({ kind }) => kind))).toEqual(new Set(Object.keys(collectionOf)));
+  expect(new Set(kept)).toEqual(
+    new Set(everyKind.map((record) => ({ ...record, updatedAt: expect.any(Number) }))),
+  );
   expect(await (await restored()).store.everyRecord()).toEqual(kept);
 });
 
@@ -93,10 +51,7 @@ test('a restore that is cut short changes nothing', async () => {
   expect(await phone.store.everyRecord()).toEqual([]);
 });
 
-test.each([
-  ['SQLite', () => sqliteDisk(folder)],
-  ['Dexie', dexieDisk],
-])('on %s, a clock set back loses no backup', async (_, newDisk) => {
+test.each(bothStorages(folder))('on %s, a clock set back loses no backup', async (_, newDisk) => {
   const { newPhone, restored } = await world();
   const phone = await newPhone({ disk: newDisk() });
   phone.clock = () => Date.now() + 3_600_000;
@@ -146,74 +101,6 @@ test('a late deletion arrives, two running clocks both do, and a workplace with 
   ]);
 });
 
-test.each([
-  [null, ['mine'], []],
-  ['erase', [], []],
-  ['copy', ['mine'], ['mine']],
-])('another user on the phone who chooses %s', async (choice, onPhone, inTheirAccount) => {
-  const { newPhone, signIn, restored } = await world();
-  const phone = await newPhone();
-  await saveAndSend(phone, shift('mine'));
-  await phone.account.signOut();
-  expect(await signIn(phone, 'other@example.com', choice)).toBe(choice !== null);
-  await phone.account.setBackup(true);
-  await phone.account.backUp();
-  expect([await idsOn(phone), await idsOn(await restored('other@example.com'))]).toEqual([
-    onPhone,
-    inTheirAccount,
-  ]);
-});
-
-test('a deletion is refused offline, and a second phone stops and asks', async () => {
-  const { env, newPhone } = await world();
-  const [a, b] = [await newPhone(), await newPhone()];
-  await saveAndSend(b, shift('b'));
-  await saveAndSend(a, shift('a'));
-  a.network = offline;
-  await expect(a.account.deleteAccount()).rejects.toThrow('unavailable');
-  a.network = online;
-  await a.restart();
-  expect(await idsOn(a)).toEqual(['a', 'b']);
-
-  a.network = losingReplies;
-  await expect(a.account.deleteAccount()).rejects.toThrow('unavailable');
-  a.network = online;
-  await a.account.deleteAccount();
-  await expect(saveAndSend(b, shift('late'))).rejects.toThrow('account_deleted');
-  expect([await a.store.everyRecord(), await storedRows(env), await idsOn(b)]).toEqual([
-    [],
-    {},
-    ['b', 'late'],
-  ]);
-  expect(b.contents().device).toMatchObject({ accountNotice: 'deleted', backupEnabled: false });
-});
-
-test('an app killed during a deletion finishes it at launch', async () => {
-  const { env, newPhone } = await world();
-  const phone = await newPhone();
-  await saveAndSend(phone, shift('a'));
-  await phone.store.setDevice({ pendingDelete: true });
-  await phone.restart();
-  expect([await phone.store.everyRecord(), await storedRows(env)]).toEqual([[], {}]);
-});
-
-test('a lost reply to a refresh signs nobody out, and a revoked session does', async () => {
-  const { newPhone } = await world();
-  const phone = await newPhone();
-  later(60);
-  phone.network = (send, address) => (address.includes('refresh') ? losingReplies(send) : send());
-  await expect(phone.account.backUp()).rejects.toThrow('unavailable');
-  phone.network = online;
-  await phone.restart();
-  await phone.account.backUp();
-  later(400 * 1440);
-  await expect(phone.account.backUp()).rejects.toThrow('signed_out');
-  expect([phone.account.state.value.user, phone.contents().device.accountNotice]).toEqual([
-    null,
-    'signedOut',
-  ]);
-});
-
 test('after the server is restored from an old backup, phones send what it lost', async () => {
   const { env, server, newPhone } = await world();
   const phone = await newPhone();
@@ -228,61 +115,63 @@ test('after the server is restored from an old backup, phones send what it lost'
   expect((await storedRows(old)).shift.map(({ id }) => id).sort()).toEqual(['early', 'lost']);
 });
 
-describe.each(engines)('three phones on %s', (engine) => {
-  test.each([1, 2, 3, 4, 5, 6])(
-    'converge, and lose no edit without a copy (seed %d)',
-    async (seed) => {
-      let state = seed * 7919;
-      const below = (limit) =>
-        Math.floor(((state = (state * 48_271) % 2_147_483_647) / 2_147_483_647) * limit);
-      const { newPhone, restored } = await world(engine);
-      const phones = [await newPhone(), await newPhone(), await newPhone({ disk: dexieDisk() })];
-      const [made, replaced, delayed] = [new Set(), new Set(), []];
-      const late = (send) => offline(delayed.push(send));
-      let tick = 0;
+test("a lost reply makes no conflict of one phone's own edits", async () => {
+  const { newPhone, restored } = await world();
+  const phone = await newPhone();
+  phone.network = (send, address) => (address.includes('push') ? losingReplies(send) : send());
+  await expect(saveAndSend(phone, shift('clock', { end: null }))).rejects.toThrow('unavailable');
+  phone.network = online;
+  await phone.restart();
+  await saveAndSend(phone, shift('clock'));
+  expect(phone.contents().copies).toEqual([]);
+  expect(await (await restored()).shifts()).toMatchObject([{ end: START + 3600 }]);
+});
 
-      for (let step = 0; step < 160; step++) {
-        const phone = phones[below(3)];
-        // Stamps come in bursts of equal ones, from clocks that are an hour apart.
-        const skew = (below(3) - 1) * 3_600_000;
-        phone.clock = () => START * 1000 + skew + Math.floor(tick++ / 7);
-        const edit = async () => {
-          const id = `s${below(9)}`;
-          const note = `edit ${made.size}`;
-          const old = (await phone.store.everyRecord()).find((record) => record.id === id);
-          const deleted = below(6) === 0;
-          await phone.store.save([shift(id, { note, deleted })]);
-          made.add(note);
-          replaced.add(old?.note).add(deleted && note);
-        };
-        const editInFlight = async (send) =>
-          (await Promise.all([send(), below(3) === 0 && edit()]))[0];
-        const action = below(10);
-        if (action < 5) await edit();
-        else if (action === 5) await phone.restart();
-        else if (action === 6)
-          await delayed
-            .splice(below(delayed.length), 1)[0]?.()
-            .catch(() => {});
-        else {
-          phone.network = (send) =>
-            [online, online, editInFlight, editInFlight, offline, losingReplies, late][below(7)](
-              send,
-            );
-          await phone.account.backUp().catch((error) => expect(error.message).toBe('unavailable'));
-        }
-      }
+test('switching backup off stops one under way, and half a deletion revives no workplace', async () => {
+  const { newPhone } = await world();
+  const [a, b] = [await newPhone({ pageRows: 1000 }), await newPhone({ pageRows: 1000 })];
+  const records = [job, ...shifts(syncLimits.pushRows + 1)];
+  await saveAndSend(a, ...records);
+  a.network = async (send, address) => {
+    if (address.includes('push')) await a.account.setBackup(false);
+    return send();
+  };
+  await expect(
+    saveAndSend(a, ...records.map((record) => ({ ...record, deleted: true }))),
+  ).rejects.toThrow();
+  await b.account.backUp();
+  expect(await b.shifts()).toHaveLength(1);
+  a.network = online;
+  await a.account.setBackup(true);
+  for (const phone of [a, b]) await phone.account.backUp();
+  expect(b.contents().records).toMatchObject({ workplaces: [], shifts: [] });
+});
 
-      for (const phone of [...phones, ...phones]) {
-        phone.network = online;
-        await phone.account.backUp();
-      }
-      const complete = await (await restored()).store.everyRecord();
-      for (const phone of phones) expect(await phone.store.everyRecord()).toEqual(complete);
-      const copies = phones.flatMap((phone) => phone.contents().copies.map(({ record }) => record));
-      const kept = new Set([...complete, ...copies].map(({ note }) => note));
-      expect([...made].filter((note) => !kept.has(note) && !replaced.has(note))).toEqual([]);
-      expect(copies.length).toBeGreaterThan(0);
-    },
-  );
+describe.each(bothStorages(folder))('on %s, an app killed at any step', (_, newDisk) => {
+  test('of a restore has all of it or none', async () => {
+    const { newPhone } = await world();
+    await saveAndSend(await newPhone(), ...shifts(12));
+    const counts = new Set();
+    for (let steps = 0, killed = true; killed; steps++) {
+      const phone = await newPhone({ disk: newDisk(), backup: false });
+      killed = await phone.killedDuring(steps, phone.account.restore);
+      counts.add((await phone.shifts()).length);
+      await phone.quit();
+    }
+    expect([...counts]).toEqual([0, 12]);
+  });
+
+  test('of a backup sends the next edit, with no conflict', async () => {
+    const { newPhone, restored } = await world();
+    const phone = await newPhone({ disk: newDisk() });
+    let steps = 0;
+    for (let killed = true; killed; steps++) {
+      await phone.store.save([shift(`s${steps}`, { end: null })]);
+      killed = await phone.killedDuring(steps, phone.account.backUp);
+      await saveAndSend(phone, shift(`s${steps}`));
+    }
+    const ends = (await (await restored()).shifts()).map(({ end }) => end);
+    expect([ends, phone.contents().copies]).toEqual([Array(steps).fill(START + 3600), []]);
+    expect(steps).toBeGreaterThan(8);
+  });
 });

@@ -1,13 +1,24 @@
+import type { StoredRecord } from '@shiftpay/records';
 import {
   syncLimits,
   type PullReply,
   type PushReply,
   type StampedDoc,
 } from '@shiftpay/records/protocol';
+import { deepEqual } from 'rxdb/plugins/core';
 
 import { DEVICE_ID, deviceOf, deviceRow, type Device } from '../store/device';
 import { mergeFromServer } from '../store/merge';
-import { editedRow, holdsRecord, readable, type Row } from '../store/row';
+import {
+  LOCAL_PREFIX,
+  editedRow,
+  holdsRecord,
+  localRow,
+  readable,
+  shelves,
+  type Row,
+} from '../store/row';
+import type { RowsById } from '../store/rows';
 import type { Store } from '../store/store';
 import { ApiError } from './api';
 import type { PushRow } from './backupProvider';
@@ -24,7 +35,7 @@ function writeFor(
   { rows }: Store,
   owner: string,
   ids: readonly string[],
-  decide: (stored: ReadonlyMap<string, Row>) => Row[],
+  decide: (stored: RowsById) => Row[],
 ): Promise<void> {
   return rows.change([DEVICE_ID, ...ids], (stored) => {
     if (deviceOf(stored.get(DEVICE_ID)).owner !== owner) throw new ApiError('signed_out');
@@ -34,16 +45,36 @@ function writeFor(
 
 /** Treats every record as unsent: for another account, or a server that was restored. */
 export function startAfresh({ rows }: Store, changed: Partial<Device>): Promise<void> {
-  return rows.change(null, (stored) => {
-    const records = [...stored.values()]
-      .filter(holdsRecord)
-      .flatMap(({ body }) => readable(body) ?? []);
-    return {
-      put: [
-        ...records.map((record) => editedRow(record, null)),
-        deviceRow(stored, { checkpoint: 0, epoch: null, ...changed }),
-      ],
-    };
+  const unsent = (row: Row): Row => {
+    const record = readable(row.body);
+    return record ? editedRow(record, null) : { ...row, pending: 1, base: null };
+  };
+  return rows.change(null, (stored) => ({
+    put: [
+      ...[...stored.values()].filter((row) => holdsRecord(row) && row.base !== null).map(unsent),
+      deviceRow(stored, { checkpoint: 0, epoch: null, ...changed }),
+    ],
+  }));
+}
+
+/** Holds a push until its reply comes, so that after a lost one the phone knows its own versions. */
+const SENT_ID = `${LOCAL_PREFIX}sent`;
+const sentRow = (docs: readonly StoredRecord[]): Row => localRow(SENT_ID, docs, shelves.never);
+
+/** The server has `sent`. An edit made since builds on it, and is still to go. */
+function acknowledged(row: Row, sent: StoredRecord): Row {
+  const pending = deepEqual(readable(row.body), sent) ? 0 : row.pending;
+  return { ...row, base: sent.updatedAt, pending };
+}
+
+function mergePulled(stored: RowsById, docs: readonly StampedDoc[], newId: () => string): Row[] {
+  const unanswered = [stored.get(SENT_ID)?.body].flat().map(readable);
+  const sentById = new Map(unanswered.map((sent) => [sent?.id, sent]));
+  return docs.flatMap((doc) => {
+    const [row, sent] = [stored.get(doc.id), sentById.get(doc.id)];
+    return row?.pending && sent && deepEqual(sent, readable(doc))
+      ? acknowledged(row, sent)
+      : mergeFromServer(row, doc, newId);
   });
 }
 
@@ -68,8 +99,8 @@ export async function pullAll(
 
   const { checkpoint, epoch } = page;
   if (docs.size > 0 || epoch !== knownEpoch || checkpoint !== knownCheckpoint) {
-    await writeFor(store, cloud.owner, [...docs.keys()], (stored) => [
-      ...[...docs.values()].flatMap((doc) => mergeFromServer(stored.get(doc.id), doc, store.newId)),
+    await writeFor(store, cloud.owner, [SENT_ID, ...docs.keys()], (stored) => [
+      ...mergePulled(stored, [...docs.values()], store.newId),
       deviceRow(stored, { checkpoint, epoch }),
     ]);
   }
@@ -94,6 +125,12 @@ function batches(rows: readonly PushRow[]): PushRow[][] {
   return all;
 }
 
+/** A workplace goes before its shifts, and its deletion after theirs, or another phone would revive it. */
+function sendingOrder({ kind, deleted }: StoredRecord): number {
+  if (kind !== 'workplace') return 0;
+  return deleted ? 1 : -1;
+}
+
 /** Sends what is pending, again after each conflict. Gives how many rows the server would not take. */
 export async function pushAll(
   store: Store,
@@ -106,31 +143,21 @@ export async function pushAll(
   });
   if (pending.length === 0) return refused.size;
 
-  // A workplace goes before its shifts, which another phone cannot show without it.
-  pending.sort((a, b) => Number(b.doc.kind === 'workplace') - Number(a.doc.kind === 'workplace'));
+  pending.sort((a, b) => sendingOrder(a.doc) - sendingOrder(b.doc));
   for (const batch of batches(pending)) {
+    const docs = batch.map(({ doc }) => doc);
+    await writeFor(store, cloud.owner, [SENT_ID], () => [sentRow(docs)]);
     const { conflicts, rejected } = await cloud.push(batch);
     const theirs = new Map(conflicts.map((doc) => [doc.id, doc]));
     for (const { id } of rejected) refused.add(id);
-    await writeFor(
-      store,
-      cloud.owner,
-      batch.map(({ doc }) => doc.id),
-      (stored) =>
-        batch.flatMap(({ doc: { id, updatedAt } }): Row[] => {
-          const row = stored.get(id);
-          const conflict = theirs.get(id);
-          if (!row || refused.has(id)) return [];
-          if (conflict) return mergeFromServer(row, conflict, store.newId);
-          return [
-            {
-              ...row,
-              base: updatedAt,
-              pending: readable(row.body)?.updatedAt === updatedAt ? 0 : 1,
-            },
-          ];
-        }),
-    );
+    await writeFor(store, cloud.owner, [SENT_ID, ...docs.map(({ id }) => id)], (stored) => [
+      sentRow([]),
+      ...docs.flatMap((doc) => {
+        const [row, conflict] = [stored.get(doc.id), theirs.get(doc.id)];
+        if (!row || refused.has(doc.id)) return [];
+        return conflict ? mergeFromServer(row, conflict, store.newId) : acknowledged(row, doc);
+      }),
+    ]);
   }
   return pushAll(store, cloud, refused);
 }

@@ -1,4 +1,5 @@
 import { secret as secretText, sessionReply, type Session } from '@shiftpay/records/protocol';
+import type { z } from 'zod';
 
 import type { InTurn } from '../store/queue';
 import { ApiError, codeOf } from './api';
@@ -21,6 +22,15 @@ export interface Tokens {
 }
 
 const keptSession = sessionReply.extend({ nextRefreshToken: secretText.optional() });
+type KeptSession = z.infer<typeof keptSession>;
+
+function sessionIn(text: string | null): KeptSession | null {
+  try {
+    return text === null ? null : keptSession.parse(JSON.parse(text));
+  } catch {
+    return null;
+  }
+}
 
 export function tokensIn(
   secret: Secret,
@@ -28,20 +38,18 @@ export function tokensIn(
   inTurn: InTurn,
   randomSecret: () => string,
 ): Tokens {
-  const write = (session: object | null) => secret.write(session && JSON.stringify(session));
-  const read = () =>
-    secret
-      .read()
-      .then((text) => keptSession.parse(JSON.parse(text ?? '')))
-      .catch(() => null);
+  const write = (session: KeptSession | null): Promise<void> =>
+    secret.write(session && JSON.stringify(session));
+  // A secure store that does not answer is a failure to try again, and no sign-out.
+  const read = (): Promise<KeptSession | null> => secret.read().then(sessionIn);
 
-  async function sessionOf(owner: string | null) {
+  async function sessionOf(owner: string | null): Promise<KeptSession> {
     const session = await read();
     if (session?.sub !== owner) throw new ApiError('signed_out');
     return session;
   }
 
-  const refresh = (refused: Session) =>
+  const refresh = (refused: Session): Promise<Session> =>
     inTurn(async () => {
       const session = await sessionOf(refused.sub);
       if (session.refreshToken !== refused.refreshToken) return session;
@@ -54,7 +62,7 @@ export function tokensIn(
     });
 
   return {
-    session: read,
+    session: () => inTurn(read).catch(() => null),
     keep: (session) => inTurn(() => write(session)),
     async as(owner, call) {
       const session = await sessionOf(owner);
