@@ -10,7 +10,8 @@ export { clashesWith } from './hours/overlap';
 export { paidSpans, shiftEnd } from './hours/paidTime';
 export { shiftGross } from './hours/wages';
 export * from './hours/workDay';
-export * from './law';
+export * from './law/settlements';
+export * from './law/sources';
 export * from './money/amountText';
 export * from './payslip/liveClock';
 export { payMonthOf, payPeriodOf } from './payslip/payMonth';
@@ -18,7 +19,13 @@ export * from './payslip/payslip';
 export { everyPayslip, loggedMonths, payslipOf, payslipsOf } from './payslip/payslips';
 export * from './payslip/preview';
 export { shiftRangeFor, type SmallRecords } from './payslip/range';
-export * from './places';
+export {
+  localitiesNamed,
+  localityByCode,
+  nearestLocality,
+  searchLocalities,
+  type Locality,
+} from './places/localities';
 export * from './questions/proposals';
 export * from './questions/questions';
 export * from './rights/warning';

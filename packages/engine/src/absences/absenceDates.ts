@@ -13,6 +13,10 @@ export function absenceDates({ type, from, to, skipped }: Absence): IsoDate[] {
   return datesBetween(from, to).filter((date) => !skipped.includes(date));
 }
 
+export function isAbsentOn({ type, from, to, skipped }: Absence, date: IsoDate): boolean {
+  return type !== 'recuperation' && from <= date && date <= to && !skipped.includes(date);
+}
+
 const PATTERN_DAYS = 56;
 
 /** The weekdays that the log shows as worked around a day, or null when it shows too little. */

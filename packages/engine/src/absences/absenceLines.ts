@@ -5,11 +5,11 @@ import { recuperationDayRate, reservePaidDays } from '../law/labour';
 import type { SourceId } from '../law/sources';
 import { WHOLE, exact, fractionOf, percentOf, rounded } from '../money/exact';
 import { absencesIn, type Ledger } from '../payslip/ledger';
-import { periodOf, type PayDays } from '../payslip/payMonth';
+import { payDaysOf, periodOf } from '../payslip/payMonth';
 import { totalOf } from '../payslip/payslip';
-import { dayOfDate } from '../time/days';
+import { dayOfDate, type Day } from '../time/days';
 import { absenceDates } from './absenceDates';
-import { daysCovered } from './balances';
+import { inHundredths, shareCovered } from './balances';
 import { averageDay, reserveDay } from './dayValue';
 
 const kinds = {
@@ -28,86 +28,85 @@ export function payForDays(days: number, dayAmount: Agorot, payRate: BasisPoints
   return rounded(percentOf(fractionOf(exact(dayAmount), Math.round(days * 100), 100), payRate));
 }
 
+function lineOf(
+  { id, type }: Absence,
+  amount: Agorot,
+  inputs: Figure['inputs'],
+  parts?: Figure[],
+): Figure {
+  return { id: kinds[type].id, amount, inputs, law: kinds[type].law, parts, absenceId: id };
+}
+
 function recuperationLine(absence: Absence): Figure {
   const days = absence.days ?? 0;
   const dayAmount = absence.dayAmount ?? recuperationDayRate(absence.from);
-  return {
-    ...kinds.recuperation,
-    amount: payForDays(days, dayAmount),
-    inputs: { days, dayAmount },
-  };
+  return lineOf(absence, payForDays(days, dayAmount), { days, dayAmount });
 }
 
-function reserveLine(ledger: Ledger, month: Month, absence: Absence, paid: IsoDate[]): Figure {
+function reserveLine(ledger: Ledger, absence: Absence, paid: IsoDate[]): Figure {
   const dates = absenceDates(absence);
   // The days that a part week earns on top are paid with the service's last day.
   const extra = paid.includes(dates[dates.length - 1] ?? '')
     ? reservePaidDays(dates.length) - dates.length
     : 0;
-  const days = Math.round((paid.length + extra) * 100) / 100;
-  const dayAmount = absence.dayAmount ?? reserveDay(ledger, month, dayOfDate(absence.from));
-  const inputs = { serviceDays: paid.length, days, dayAmount };
-  return { ...kinds.reserve, amount: payForDays(days, dayAmount), inputs };
+  const days = inHundredths(paid.length + extra);
+  const dayAmount = absence.dayAmount ?? reserveDay(ledger, absence.from);
+  return lineOf(absence, payForDays(days, dayAmount), {
+    serviceDays: paid.length,
+    days,
+    dayAmount,
+  });
 }
 
 function leaveLine(ledger: Ledger, month: Month, absence: Absence, paid: IsoDate[]): Figure {
   const { type, fullPay } = absence;
-  const covered =
-    type === 'sick' || type === 'vacation'
-      ? daysCovered(ledger, type, dayOfDate(absence.from))
-      : Infinity;
   const daysByRate = new Map<BasisPoints, number>();
-  const add = (payRate: BasisPoints, days: number): void => {
-    if (days > 0)
-      daysByRate.set(payRate, Math.round(((daysByRate.get(payRate) ?? 0) + days) * 100) / 100);
-  };
   let beyondBalance = 0;
   absenceDates(absence).forEach((date, index) => {
     if (!paid.includes(date)) return;
-    const share = Math.max(0, Math.min(1, covered - index));
-    add(type === 'sick' && !fullPay ? (SICK_LADDER[index] ?? WHOLE) : WHOLE, share);
+    const share = type === 'sick' || type === 'vacation' ? shareCovered(ledger, type, date) : 1;
+    const payRate = type === 'sick' && !fullPay ? (SICK_LADDER[index] ?? WHOLE) : WHOLE;
+    if (share > 0) daysByRate.set(payRate, inHundredths((daysByRate.get(payRate) ?? 0) + share));
     beyondBalance += 1 - share;
   });
   const average = averageDay(ledger, month, dayOfDate(paid[0] ?? absence.from));
   const dayAmount = absence.dayAmount ?? average.amount;
-  const parts = Array.from(daysByRate, ([payRate, days]): Figure => ({
-    ...kinds[type],
-    amount: payForDays(days, dayAmount, payRate),
-    inputs: { days, dayAmount, payRate },
-  }));
+  const parts: Figure[] = [];
+  daysByRate.forEach((days, payRate) =>
+    parts.push(lineOf(absence, payForDays(days, dayAmount, payRate), { days, dayAmount, payRate })),
+  );
   const inputs: Figure['inputs'] = { days: paid.length, dayAmount };
   if (absence.dayAmount === null) {
     inputs.averageDay = average.seconds;
     inputs.averagedDays = average.averagedDays;
     inputs.hourlyRate = average.hourlyRate;
   }
-  if (beyondBalance > 0) inputs.daysBeyondBalance = Math.round(beyondBalance * 100) / 100;
-  return { id: kinds[type].id, law: kinds[type].law, amount: totalOf(parts), inputs, parts };
+  if (beyondBalance > 0) inputs.daysBeyondBalance = inHundredths(beyondBalance);
+  return lineOf(absence, totalOf(parts), inputs, parts);
 }
 
-/** One line for each absence that touches these days. A date in two absences is paid once. */
-export function absenceLines(ledger: Ledger, month: Month, payDays: PayDays): Figure[] {
+/** One line for each absence in the month, from day `since` on. A date in two absences is paid once. */
+export function absenceLines(ledger: Ledger, month: Month, since: Day = -Infinity): Figure[] {
   const lines: Figure[] = [];
-  const { from, to } = periodOf(payDays);
-  const counted = new Set<IsoDate>();
+  if (ledger.absences.length === 0) return lines;
+  const { first, end } = payDaysOf(ledger.job.workplace, month);
+  const { from, to } = periodOf({ first: Math.max(first, since), end });
+  const counted: IsoDate[] = [];
   for (const absence of absencesIn(ledger, { from, to })) {
     if (absence.type === 'recuperation') {
-      if (absence.from >= from) lines.push({ ...recuperationLine(absence), absenceId: absence.id });
+      if (absence.from >= from) lines.push(recuperationLine(absence));
       continue;
     }
     const paid = absenceDates(absence).filter(
-      (date) => date >= from && date <= to && !counted.has(date),
+      (date) => date >= from && date <= to && !counted.includes(date),
     );
     if (paid.length === 0) continue;
-    for (const date of paid) counted.add(date);
-    const line = (absence.type === 'reserve' ? reserveLine : leaveLine)(
-      ledger,
-      month,
-      absence,
-      paid,
+    counted.push(...paid);
+    lines.push(
+      absence.type === 'reserve'
+        ? reserveLine(ledger, absence, paid)
+        : leaveLine(ledger, month, absence, paid),
     );
-    line.absenceId = absence.id;
-    lines.push(line);
   }
   return lines;
 }

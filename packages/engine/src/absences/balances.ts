@@ -1,23 +1,13 @@
 import type { Absence, Instant, IsoDate, RecordSet, Workplace } from '@shiftpay/records';
 
 import { workplaceIn } from '../hours/job';
-import { annualLeave } from '../law/labour';
 import { ledgerOf, type Ledger } from '../payslip/ledger';
-import {
-  addMonths,
-  dateOfDay,
-  dayFrom,
-  dayOfDate,
-  firstDayOf,
-  monthOf,
-  weekdayOf,
-  yearOf,
-  type Day,
-} from '../time/days';
+import { dayOfDate, weekdayOf, type Day } from '../time/days';
 import type { Interval } from '../time/interval';
 import { firstIndex } from '../time/firstIndex';
 import { dayAt, instantOn } from '../time/jerusalem';
 import { absenceDates } from './absenceDates';
+import { sickAccrual, vacationAccrual } from './accrual';
 
 export type LeaveType = 'sick' | 'vacation';
 
@@ -32,9 +22,6 @@ export interface Balance {
   estimated: boolean;
 }
 
-/** Sick Pay Law §4. */
-const SICK = { aMonth: 1.5, cap: 90, fullMonth: { 5: 65 / 3, 6: 25 } };
-
 /** A log that starts later than this after the opening is taken to leave work out. */
 const UNLOGGED_DAYS = 31;
 
@@ -47,99 +34,73 @@ function openingOf(
   return startDate === null ? null : { since: startDate, days: 0, typed: false };
 }
 
-/** Counts distinct days in a range. */
-function counter(days: Iterable<Day>): (from: Day, to: Day) => number {
-  const sorted = [...new Set(days)].sort((a, b) => a - b);
-  const indexOf = (day: Day) => firstIndex(sorted, (other) => other >= day);
-  return (from, to) => indexOf(to) - indexOf(from);
+export const inHundredths = (days: number): number => Math.round(days * 100) / 100;
+
+const daysOf = (absence: Absence): Day[] => absenceDates(absence).map(dayOfDate);
+
+interface Account {
+  /** The balance as a day opens, or null before the opening. */
+  balanceBefore: (day: Day) => Balance | null;
+  /** How much of each day taken the balance paid for. */
+  covered: ReadonlyMap<Day, number>;
 }
 
-const hundredths = (days: number): number => Math.round(days * 100) / 100;
-
-/** The balance as a day opens, or null before the opening. */
-type Account = (until: Day) => Balance | null;
-
-function openAccount({ job, workDays, absences }: Ledger, type: LeaveType): Account {
+function openAccount({ job, workDays, absences }: Ledger, type: LeaveType): Account | null {
   const opening = openingOf(job.workplace, type);
-  if (!opening) return () => null;
+  if (!opening) return null;
   const since = dayOfDate(opening.since);
-  const daysOf = (list: Absence[]) => list.flatMap(absenceDates).map(dayOfDate);
-  const taken = counter(daysOf(absences.filter((absence) => absence.type === type)));
-  const logged = workDays.map(({ day }) => day).concat(daysOf(absences));
-  const logStarts = workDays[0]?.day ?? dayAt(job.now);
+  const earning = workDays.map(({ day }) => day);
+  const logStarts = earning.find((day) => day >= since) ?? dayAt(job.now);
   const estimated = logStarts - since > UNLOGGED_DAYS;
   for (let day = since; estimated && day < logStarts; day++) {
-    if (weekdayOf(day) < job.termsOn(day).workWeek) logged.push(day);
+    if (weekdayOf(day) < job.termsOn(day).workWeek) earning.push(day);
   }
-  const worked = counter(logged);
 
-  // Sick days accrue by the month and vacation by the calendar year.
-  const periodEnd = (day: Day): Day =>
+  const totals: { day: Day; used: number }[] = [];
+  const usedBefore = (until: Day) =>
+    totals[firstIndex(totals, ({ day }) => day >= until) - 1]?.used ?? 0;
+  const days = earning.concat(absences.flatMap(daysOf));
+  const accruedBefore =
     type === 'sick'
-      ? firstDayOf(addMonths(monthOf(dateOfDay(day)), 1))
-      : dayFrom(yearOf(dateOfDay(day)) + 1, 1, 1);
-  const accruedBy = (to: Day, { from, before }: { from: Day; before: number }): number => {
-    const { workWeek } = job.termsOn(from);
-    if (type === 'sick') {
-      const earned = SICK.aMonth * Math.min(1, worked(from, to) / SICK.fullMonth[workWeek]);
-      return Math.max(
-        before,
-        Math.min(before + earned, SICK.cap - opening.days + taken(since, to)),
-      );
-    }
-    const serviceYear = Math.max(
-      1,
-      yearOf(dateOfDay(from)) - yearOf(job.workplace.startDate ?? opening.since) + 1,
-    );
-    return (
-      before +
-      annualLeave({
-        serviceYear,
-        workWeek,
-        wholeYear: to - from >= 365,
-        daysWorked: worked(from, to),
-      }).workDays
-    );
+      ? sickAccrual(job, since, days, (day) => opening.days - usedBefore(day))
+      : vacationAccrual(job, since, days);
+  const balanceBefore = (day: Day): Balance | null => {
+    if (day < since) return null;
+    const accrued = inHundredths(accruedBefore(day));
+    const used = inHundredths(usedBefore(day));
+    const left = inHundredths(opening.days + accrued - used);
+    return { since: opening.since, opening: opening.days, accrued, used, left, estimated };
   };
-  let last = { from: since, end: periodEnd(since), before: 0 };
-  const periods = [last];
 
-  return (until) => {
-    if (until < since) return null;
-    while (last.end < until) {
-      last = { from: last.end, end: periodEnd(last.end), before: accruedBy(last.end, last) };
-      periods.push(last);
-    }
-    const accrued = accruedBy(
-      until,
-      periods[firstIndex(periods, ({ end }) => end >= until)] ?? last,
-    );
-    const used = taken(since, until);
-    const left = hundredths(opening.days + accrued - used);
-    return {
-      since: opening.since,
-      opening: opening.days,
-      accrued: hundredths(accrued),
-      used,
-      left,
-      estimated,
-    };
-  };
+  // A day that the balance left unpaid takes nothing from the days earned later.
+  const covered = new Map<Day, number>();
+  let next = since;
+  for (const absence of absences.filter((one) => one.type === type)) {
+    const taken = daysOf(absence).filter((day) => day >= next);
+    const inHand = opening.typed ? (balanceBefore(taken[0] ?? since)?.left ?? 0) : Infinity;
+    taken.forEach((day, index) => {
+      const share = Math.max(0, Math.min(1, inHand - index));
+      covered.set(day, share);
+      totals.push({ day, used: usedBefore(day) + share });
+      next = day + 1;
+    });
+  }
+  return { balanceBefore, covered };
 }
 
-const accounts = new WeakMap<Ledger['absences'], Partial<Record<LeaveType, Account>>>();
+const accounts = new WeakMap<Ledger['absences'], Partial<Record<LeaveType, Account | null>>>();
 
-/** Opened once for a ledger, however many of its months ask. */
-function balanceBefore(ledger: Ledger, type: LeaveType, until: Day): Balance | null {
+/** Opened once for a ledger, however many of its months and ticks ask. */
+function accountOf(ledger: Ledger, type: LeaveType): Account | null {
   const opened = accounts.get(ledger.absences) ?? {};
   accounts.set(ledger.absences, opened);
-  return (opened[type] ??= openAccount(ledger, type))(until);
+  return (opened[type] ??= openAccount(ledger, type));
 }
 
 /** Only a balance that the worker typed can leave a day unpaid; an unknown one is taken as enough. */
-export function daysCovered(ledger: Ledger, type: LeaveType, from: Day): number {
-  if (!openingOf(ledger.job.workplace, type)?.typed) return Infinity;
-  return Math.max(0, balanceBefore(ledger, type, from)?.left ?? Infinity);
+export function shareCovered(ledger: Ledger, type: LeaveType, date: IsoDate): number {
+  if (!openingOf(ledger.job.workplace, type)?.typed) return 1;
+  return accountOf(ledger, type)?.covered.get(dayOfDate(date)) ?? 1;
 }
 
 /** The shifts to load for `balancesOn`, or null when no balance is known. */
@@ -161,9 +122,7 @@ export function balancesOn(
   const range = balanceRange(workplaceIn(records, workplaceId), date);
   if (!range) return { sick: null, vacation: null };
   const ledger = ledgerOf(records, workplaceId, range, now);
-  const until = dayOfDate(date) + 1;
-  return {
-    sick: balanceBefore(ledger, 'sick', until),
-    vacation: balanceBefore(ledger, 'vacation', until),
-  };
+  const balanceOf = (type: LeaveType) =>
+    accountOf(ledger, type)?.balanceBefore(dayOfDate(date) + 1) ?? null;
+  return { sick: balanceOf('sick'), vacation: balanceOf('vacation') };
 }

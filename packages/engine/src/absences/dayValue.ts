@@ -1,12 +1,12 @@
-import type { Agorot, Month, Seconds } from '@shiftpay/records';
+import type { Agorot, IsoDate, Month, Seconds } from '@shiftpay/records';
 
-import { wageOf } from '../hours/wages';
 import { reserveDayLimits } from '../law/labour';
 import { WHOLE, fractionOf, payFor, rounded } from '../money/exact';
+import { earningsWith } from '../payslip/earnings';
 import type { Ledger } from '../payslip/ledger';
-import { daysIn, payDaysOf } from '../payslip/payMonth';
+import { daysIn, payDaysOf, payMonthOf } from '../payslip/payMonth';
 import { AVERAGED_MONTHS, RESERVE_MONTHS } from '../payslip/range';
-import { addMonths, dateOfDay, type Day } from '../time/days';
+import { addMonths, type Day } from '../time/days';
 
 export interface AverageDay {
   amount: Agorot;
@@ -40,19 +40,17 @@ const QUARTER_DAYS = 90;
 const FULL_QUARTER_WORK_DAYS = 60;
 
 /**
- * Reserve duty pays calendar days, so its day is a quarter's wage over 90: the last three months,
- * or the best three of six for someone who worked under 60 days in them.
+ * Reserve duty pays calendar days, so its day is a quarter's gross over 90: the three months before
+ * the service began, or the best three of six for someone who worked under 60 days in them.
  */
-export function reserveDay({ job, workDays }: Ledger, month: Month, day: Day): Agorot {
+export function reserveDay(ledger: Ledger, began: IsoDate): Agorot {
+  const month = payMonthOf(ledger.job.workplace, began);
   const months = Array.from({ length: RESERVE_MONTHS }, (_, back) =>
-    daysIn(workDays, payDaysOf(job.workplace, addMonths(month, -1 - back))),
+    earningsWith(ledger, addMonths(month, -1 - back), []),
   );
-  const wages = months.map((days) =>
-    wageOf(days.flatMap(({ shifts }) => shifts.flatMap(({ segments }) => segments))),
-  );
-  if (months.slice(0, 3).flat().length < FULL_QUARTER_WORK_DAYS)
-    wages.sort((a, b) => Number(b - a));
-  const quarter = wages.slice(0, 3).reduce((sum, wage) => sum + wage, 0n);
-  const { floor, ceiling } = reserveDayLimits(dateOfDay(day));
+  const worked = months.slice(0, 3).reduce((sum, { daysWorked }) => sum + daysWorked, 0);
+  if (worked < FULL_QUARTER_WORK_DAYS) months.sort((a, b) => Number(b.gross - a.gross));
+  const quarter = months.slice(0, 3).reduce((sum, { gross }) => sum + gross, 0n);
+  const { floor, ceiling } = reserveDayLimits(began);
   return Math.min(ceiling, Math.max(floor, rounded(fractionOf(quarter, 1, QUARTER_DAYS))));
 }

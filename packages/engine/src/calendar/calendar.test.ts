@@ -1,4 +1,12 @@
-import { addDays, datesBetween, dayNameOn, restWeekday, restWindowsOn, weeklyRests } from '..';
+import {
+  addDays,
+  datesBetween,
+  dayNameOn,
+  restWeekday,
+  restWindowsOn,
+  suggestedDates,
+  weeklyRests,
+} from '..';
 import { holidayDates, holidayIds } from '../testing/holidayDates';
 import { skyTimes } from '../testing/skyTimes';
 import { JOB, at, hours, worker } from '../testing/worker';
@@ -38,13 +46,11 @@ test.each([
   expect(dayNameOn(date)).toBe(name);
 });
 
-test.each([
-  ['2021-04-14', '2021-04-15'],
-  ['2024-05-13', '2024-05-14'],
-])('Independence Day by the clock runs from 20:00 on %s', (eve, day) => {
-  const expected = [at(`${eve} 20:00`), at(`${day} 20:00`)];
-  expect(spanOf([day], { terms: { independenceDay: 'clock' } })).toEqual(expected);
-  expect(spanOf([day], { settings: { cityCode: null } })).toEqual(expected);
+test('with no location, Independence Day goes by the clock', () => {
+  expect(spanOf(['2027-05-12'], { settings: { cityCode: null } })).toEqual([
+    at('2027-05-11 20:00'),
+    at('2027-05-12 20:00'),
+  ]);
 });
 
 test('dropping the religious holidays keeps Independence Day', () => {
@@ -82,4 +88,13 @@ test.each([
   ['sunday', 0],
 ])('the rest day of %s is weekday %d', (name, weekday) => {
   expect(restWeekday(weeklyRests[name])).toBe(weekday);
+});
+
+test("the Knesset's election day is suggested at 200%, and a lunar feast as an estimate", () => {
+  expect(suggestedDates('2026-10-01', '2026-10-31')).toMatchObject([
+    { id: 'election', dates: ['2026-10-27'], rate: 20_000 },
+  ]);
+  expect(suggestedDates('2026-03-20', '2026-03-20')).toMatchObject([
+    { id: 'eidAlFitr', dates: ['2026-03-20', '2026-03-21', '2026-03-22'], estimated: true },
+  ]);
 });

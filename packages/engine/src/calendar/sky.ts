@@ -1,7 +1,7 @@
 import { GeoLocation, NOAACalculator } from '@hebcal/noaa';
 import type { Instant, Settings } from '@shiftpay/records';
 
-import { localityByCode } from '../places';
+import { JERUSALEM, localityByCode } from '../places/localities';
 import { DAY, HOUR, MINUTE, type Day } from '../time/days';
 
 /** When a rest day begins on its eve and ends, at sea level and to the second. */
@@ -10,7 +10,6 @@ export interface Sky {
   exit: (restDay: Day) => Instant;
 }
 
-const JERUSALEM = '3000';
 /** Degrees from overhead. For the horizon itself, Hebcal adds refraction and the sun's radius. */
 const ZENITH = { sunset: 90, nightfall: 98.5 };
 const RABBEINU_TAM = 72 * MINUTE;

@@ -11,7 +11,8 @@ import type {
 
 import type { RestWindow } from '../calendar/restWindows';
 import { cutSegments } from '../hours/segments';
-import { earningsIn, type Earnings } from '../payslip/earnings';
+import { earningsIn } from '../payslip/assemble';
+import type { Earnings } from '../payslip/earnings';
 import { touching } from '../payslip/ledger';
 import { totalOf } from '../payslip/payslip';
 import { ledgerFor } from '../payslip/payslips';

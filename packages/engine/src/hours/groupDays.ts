@@ -2,7 +2,7 @@ import type { Instant, Shift } from '@shiftpay/records';
 
 import { NO_WINDOWS } from '../calendar/restWindows';
 import { DAY, HOUR, dateOfDay, sundayOf } from '../time/days';
-import { addLength } from '../time/interval';
+import { totalLength } from '../time/interval';
 import { dayAt } from '../time/jerusalem';
 import type { Job } from './job';
 import { paidSpans, shiftEnd } from './paidTime';
@@ -65,7 +65,7 @@ export function groupDays(job: Job, { shifts, partners }: OwnShifts): WorkDay[] 
       workDays.push(current);
     }
     const paid = paidSpans(shift, end, current.terms.paidBreaks);
-    const paidSeconds = paid.reduce(addLength, 0);
+    const paidSeconds = totalLength(paid);
     const rated = {
       shift,
       start,

@@ -3,7 +3,7 @@ import type { Instant, IsoDate, RecordSet, Terms, Workplace } from '@shiftpay/re
 import { restWindowsIn, type RestCalendar, type RestWindow } from '../calendar/restWindows';
 import { skyOver } from '../calendar/sky';
 import { termsTimeline } from '../terms/inForce';
-import { anniversary, dayOfDate, type Day } from '../time/days';
+import { dayOfDate, monthsAfter, type Day } from '../time/days';
 import { instantOn } from '../time/jerusalem';
 
 /** One workplace with all that rating its hours needs, looked up once. */
@@ -39,7 +39,7 @@ export function jobOf(records: Omit<RecordSet, 'shifts'>, workplaceId: string, n
       sky: skyOver(workplace.cityCode ?? records.settings.cityCode, records.settings),
       marked: new Map(marks.map((mark) => [dayOfDate(mark.date), mark])),
     },
-    adultFrom: birthDate === null ? -Infinity : anniversary(birthDate, 18),
+    adultFrom: birthDate === null ? -Infinity : monthsAfter(birthDate, 18 * 12),
     now,
   };
 }

@@ -4,13 +4,14 @@ import { WHOLE, exact, greatest, payFor, rounded, type Exact } from '../money/ex
 import type { RatedShift, Segment } from './workDay';
 
 /** Adds up whole numbers at each rate, and multiplies once. */
-export function wageOf(segments: readonly Segment[]): Exact {
+export function wageOf(shifts: readonly RatedShift[]): Exact {
   const sums: { supplement: number; payRate: number; agorotSeconds: number }[] = [];
-  segments.forEach(({ start, end, hourlyRate, supplement, payRate }) => {
+  const add = ({ start, end, hourlyRate, supplement, payRate }: Segment): void => {
     let sum = sums.find((other) => other.payRate === payRate && other.supplement === supplement);
     if (!sum) sums.push((sum = { supplement, payRate, agorotSeconds: 0 }));
     sum.agorotSeconds += (end - start) * hourlyRate;
-  });
+  };
+  shifts.forEach(({ segments }) => segments.forEach(add));
   return sums.reduce(
     (wage, { agorotSeconds, supplement, payRate }) =>
       wage + payFor(agorotSeconds, supplement, payRate),
@@ -28,5 +29,5 @@ export function shiftGross(rated: RatedShift, terms: Terms): Agorot {
   const { tips, additions } = rated.shift;
   const funded = terms.tipsMode === 'onTop' ? 0n : plainWageOf(rated, terms);
   const added = additions.reduce((sum, { amount }) => sum + Math.max(0, amount), 0);
-  return rounded(wageOf(rated.segments) + greatest(0n, exact(tips) - funded)) + added;
+  return rounded(wageOf([rated]) + greatest(0n, exact(tips) - funded)) + added;
 }

@@ -50,6 +50,14 @@ export function jobShare(monthlySeconds: Seconds): BasisPoints {
   return Math.min(WHOLE, Math.round((monthlySeconds * WHOLE) / (182 * HOUR)));
 }
 
+export const MOST_SICK_DAYS = 90;
+
+/** Sick Pay Law §4. A full month earns in full, however few work days it has. */
+export function sickDaysEarned(daysWorked: number, fullMonth: number, workWeek: 5 | 6): number {
+  const share = daysWorked >= fullMonth ? 1 : daysWorked / (workWeek === 5 ? 65 / 3 : 25);
+  return 1.5 * Math.min(1, share);
+}
+
 /** Annual Leave Law §3. It counts calendar days; each full week of them holds its days off. */
 export function annualLeave(year: {
   serviceYear: number;

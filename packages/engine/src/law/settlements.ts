@@ -35,9 +35,13 @@ export function settlementsIn(month: Month): ReadonlyMap<string, Settlement> {
   return list;
 }
 
+/** The Bureau of Statistics' names, where the Tax Authority prints another. */
+const otherNames: Record<string, string> = data.otherNames;
+
 export function searchSettlements(typed: string, month: Month): Settlement[] {
   const wanted = plainPlaceName(typed);
-  const position = ({ name }: Settlement) => plainPlaceName(name).indexOf(wanted);
+  const position = ({ key, name }: Settlement) =>
+    plainPlaceName(`${name} ${otherNames[key] ?? ''}`).indexOf(wanted);
   return [...settlementsIn(month).values()]
     .filter((place) => position(place) >= 0)
     .sort((a, b) => position(a) - position(b) || a.name.length - b.name.length);

@@ -1,5 +1,6 @@
 import type { Month } from '@shiftpay/records';
 
+import { absenceLines } from '../absences/absenceLines';
 import { followsSky } from '../calendar/restWindows';
 import type { WorkDay } from '../hours/workDay';
 import type { Exact } from '../money/exact';
@@ -7,10 +8,11 @@ import { warningsFor } from '../rights/warnings';
 import type { DeductionInput, EarlierMonths } from '../tax/deductionInput';
 import { deductionsFor } from '../tax/deductions';
 import { taxTermsIn } from '../terms/inForce';
-import { HOUR, dayOfDate } from '../time/days';
+import { HOUR, dayOfDate, type Day } from '../time/days';
 import { overlaps } from '../time/interval';
 import { dayAt, instantOn } from '../time/jerusalem';
-import { earningsIn, laterShiftPay, type Earnings } from './earnings';
+import { earningsWith, type Earnings } from './earnings';
+import { laterShiftPay } from './laterShifts';
 import type { Ledger } from './ledger';
 import { payDaysOf, periodOf } from './payMonth';
 import { totalOf, withheldLines, type Payslip } from './payslip';
@@ -18,6 +20,11 @@ import { totalOf, withheldLines, type Payslip } from './payslip';
 export interface TaxContext {
   earlier: EarlierMonths | null;
   mainJobGross: (month: Month) => Exact;
+}
+
+/** With `from`, only what the month earns from that day on. */
+export function earningsIn(ledger: Ledger, month: Month, from?: Day): Earnings {
+  return earningsWith(ledger, month, absenceLines(ledger, month, from), from);
 }
 
 function pensionablePay(

@@ -1,16 +1,14 @@
 import type { Month, Terms } from '@shiftpay/records';
 
-import { absenceLines } from '../absences/absenceLines';
 import type { Figure } from '../figures/figure';
-import { wageOf } from '../hours/wages';
-import type { Segment, WorkDay } from '../hours/workDay';
+import type { WorkDay } from '../hours/workDay';
 import { exact, type Exact } from '../money/exact';
-import { HOUR, type Day } from '../time/days';
-import { timeOfDayAt } from '../time/jerusalem';
+import type { Day } from '../time/days';
 import { hoursLines } from './hoursLines';
 import { recurringLines, shiftItemLines } from './items';
+import { daysPaidIn, oneADate } from './lastNight';
 import type { Ledger } from './ledger';
-import { daysPaidIn, oneADate, payDaysOf, periodOf } from './payMonth';
+import { payDaysOf, periodOf } from './payMonth';
 import { totalOf, type HoursLine } from './payslip';
 import { tipLines } from './tips';
 import { travelLines } from './travel';
@@ -30,8 +28,13 @@ export interface Earnings {
   regularPay: Exact;
 }
 
-/** With `from`, only what the month earns from that day on. */
-export function earningsIn(ledger: Ledger, month: Month, from: Day = -Infinity): Earnings {
+/** The month's work, together with these absences. With `from`, only its work from that day on. */
+export function earningsWith(
+  ledger: Ledger,
+  month: Month,
+  absences: Figure[],
+  from: Day = -Infinity,
+): Earnings {
   const { job } = ledger;
   const wholeMonth = payDaysOf(job.workplace, month);
   const payDays = { first: Math.max(wholeMonth.first, from), end: wholeMonth.end };
@@ -39,7 +42,6 @@ export function earningsIn(ledger: Ledger, month: Month, from: Day = -Infinity):
   const dates = oneADate(workDays);
   const terms = workDays[workDays.length - 1]?.terms ?? job.termsOn(payDays.end - 1);
 
-  const absences = absenceLines(ledger, month, payDays);
   const empty = workDays.length === 0 && absences.length === 0;
   const hours = hoursLines(workDays);
   const travel = travelLines(dates, terms);
@@ -64,17 +66,4 @@ export function earningsIn(ledger: Ledger, month: Month, from: Day = -Infinity):
       hours.total + wageItems + exact(totalOf(travel) + totalOf(oneOff.additions) + recuperation),
     regularPay: hours.regular + wageItems,
   };
-}
-
-/** Pay for second shifts (7 hours from 14:00 on) and third shifts (6 hours through the night). */
-export function laterShiftPay(workDays: readonly WorkDay[]): Exact {
-  const later: Segment[] = [];
-  for (const { shifts } of workDays) {
-    for (const { start, end, segments } of shifts) {
-      const time = timeOfDayAt(start);
-      const third = (time >= 21 * HOUR || time < 2 * HOUR) && end - start >= 6 * HOUR;
-      if (third || (time >= 14 * HOUR && end - start >= 7 * HOUR)) later.push(...segments);
-    }
-  }
-  return wageOf(later);
 }

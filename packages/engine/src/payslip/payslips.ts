@@ -5,13 +5,12 @@ import { shiftsByWorkplace } from '../hours/rateDays';
 import { greatest, type Exact } from '../money/exact';
 import { addDays, addMonths } from '../time/days';
 import { dateAt } from '../time/jerusalem';
-import { assemblePayslip, type TaxContext } from './assemble';
-import { earningsIn } from './earnings';
+import { assemblePayslip, earningsIn, type TaxContext } from './assemble';
 import { ledgerOf, ledgerOver, type Ledger } from './ledger';
 import { payMonthOf } from './payMonth';
 import type { Payslip } from './payslip';
 import { firstMonthNeeded, payslipRange, usesYearToDate } from './range';
-import { earlierMonths } from './yearToDate';
+import { yearAfter, yearOpens } from './yearToDate';
 
 function mainJobGrossOf(
   { records, job }: Ledger,
@@ -43,16 +42,14 @@ export function* runPayslips(
 ): Generator<{ slip: Payslip; context: TaxContext }> {
   const { records, job } = ledger;
   const first = firstMonthNeeded(job.workplace, from);
-  const cumulative = usesYearToDate(job.workplace);
-  let context: TaxContext = { earlier: null, mainJobGross: mainJobGrossOf(ledger, first, to) };
-  let slip: Payslip | null = null;
-  for (let month = first; month <= to; month = addMonths(month, 1)) {
-    if (cumulative) {
-      const previous = slip && context.earlier && { slip, earlier: context.earlier };
-      context = { ...context, earlier: earlierMonths(records, job.workplace, month, previous) };
-    }
-    slip = assemblePayslip(ledger, month, context);
+  const mainJobGross = mainJobGrossOf(ledger, first, to);
+  let earlier = usesYearToDate(job.workplace) ? yearOpens : null;
+  for (let month = first; month <= to;) {
+    const context = { earlier, mainJobGross };
+    const slip = assemblePayslip(ledger, month, context);
     if (month >= from) yield { slip, context };
+    month = addMonths(month, 1);
+    earlier &&= yearAfter(records, job.workplace, earlier, slip, month);
   }
 }
 

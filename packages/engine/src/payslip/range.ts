@@ -4,7 +4,7 @@ import { holidayOn } from '../calendar/holidays';
 import { addMonths, dayOfDate, monthFrom, monthNumberOf, yearOf, type Day } from '../time/days';
 import type { Interval } from '../time/interval';
 import { instantOn } from '../time/jerusalem';
-import { payDaysOf, periodOf } from './payMonth';
+import { payDaysOf, payMonthOf, periodOf } from './payMonth';
 
 /** The records other than shifts, which the store always holds. */
 export type SmallRecords = Omit<RecordSet, 'shifts'>;
@@ -27,13 +27,16 @@ export function firstMonthNeeded(workplace: Workplace, month: Month): Month {
 
 function firstDayNeeded(records: SmallRecords, workplace: Workplace, from: Month, to: Month): Day {
   const month = firstMonthNeeded(workplace, from);
-  const monthsBack = (count: number) => payDaysOf(workplace, addMonths(month, -count)).first;
-  const period = periodOf({ first: monthsBack(0), end: payDaysOf(workplace, to).end });
+  let { first } = payDaysOf(workplace, month);
+  const period = periodOf({ first, end: payDaysOf(workplace, to).end });
   const { openingBalance } = workplace;
-  let first = monthsBack(0);
   for (const { workplaceId, type, from: starts, to: ends } of records.absences) {
     if (workplaceId !== workplace.id || starts > period.to || ends < period.from) continue;
-    first = Math.min(first, monthsBack(type === 'reserve' ? RESERVE_MONTHS : AVERAGED_MONTHS - 1));
+    const averagedFrom =
+      type === 'reserve'
+        ? addMonths(payMonthOf(workplace, starts), -RESERVE_MONTHS)
+        : addMonths(month, 1 - AVERAGED_MONTHS);
+    first = Math.min(first, payDaysOf(workplace, averagedFrom).first);
     if (
       (type === 'sick' || type === 'vacation') &&
       openingBalance &&

@@ -1,60 +1,56 @@
 import type { Month, RecordSet, Workplace } from '@shiftpay/records';
 
-import { exact } from '../money/exact';
+import { exact, fractionOf } from '../money/exact';
 import type { EarlierMonths } from '../tax/deductionInput';
+import { noMonths, withMonth } from '../tax/taxedPeriod';
 import { taxTermsIn } from '../terms/inForce';
-import { addMonths, monthFrom, monthOf, yearOf } from '../time/days';
+import { addMonths, monthNumberOf, monthOf, monthsBetween, yearOf } from '../time/days';
 import type { Payslip } from './payslip';
 
-const noMonths: EarlierMonths = {
-  count: 0,
-  taxablePay: 0n,
-  pension: 0n,
-  shiftPay: 0n,
-  creditPoints: 0,
-  incomeTaxPaid: 0,
-};
+export const yearOpens: EarlierMonths = { period: noMonths, incomeTaxPaid: 0 };
 
+/** Typed totals are spread evenly over their months, from January or from the start date. */
 function typedTotals(
-  records: RecordSet,
+  { taxProfile }: RecordSet,
   { startDate }: Workplace,
-  totals: NonNullable<Workplace['openingTotals']>,
+  { through, gross, pension, incomeTax }: NonNullable<Workplace['openingTotals']>,
 ): EarlierMonths {
-  const earlier = {
-    ...noMonths,
-    taxablePay: exact(totals.gross),
-    pension: exact(totals.pension),
-    incomeTaxPaid: totals.incomeTax,
-  };
-  const january = monthFrom(yearOf(totals.through), 1);
-  const first = startDate !== null && monthOf(startDate) > january ? monthOf(startDate) : january;
-  for (let month = first; month <= totals.through; month = addMonths(month, 1)) {
-    earlier.count++;
-    earlier.creditPoints += taxTermsIn(records.taxProfile, month).creditPoints;
+  const employed = startDate === null ? Infinity : monthsBetween(monthOf(startDate), through) + 1;
+  const count = Math.max(1, Math.min(monthNumberOf(through), employed));
+  let period = noMonths;
+  for (let back = 0; back < count; back++) {
+    const month = addMonths(through, -back);
+    const partOf = (total: number) =>
+      fractionOf(exact(total), back + 1, count) - fractionOf(exact(total), back, count);
+    period = withMonth(period, month, taxTermsIn(taxProfile, month), {
+      taxablePay: partOf(gross),
+      pension: partOf(pension),
+      shiftPay: 0n,
+    });
   }
-  return earlier;
+  return { period, incomeTaxPaid: incomeTax };
 }
 
-/** The tax year so far as `month` opens, given the payslip before it and what that one was given. */
-export function earlierMonths(
+/** The tax year so far as `next` opens, given the payslip before it and that one's own year so far. */
+export function yearAfter(
   records: RecordSet,
   workplace: Workplace,
-  month: Month,
-  previous: { slip: Payslip; earlier: EarlierMonths } | null,
+  earlier: EarlierMonths,
+  slip: Payslip,
+  next: Month,
 ): EarlierMonths {
-  if (!previous || yearOf(previous.slip.month) !== yearOf(month)) return noMonths;
-  const { slip, earlier } = previous;
+  if (yearOf(slip.month) !== yearOf(next)) return yearOpens;
   if (workplace.openingTotals?.through === slip.month) {
     return typedTotals(records, workplace, workplace.openingTotals);
   }
   // The year's count starts with the first month that has pay.
-  if (slip.empty && earlier.count === 0) return earlier;
+  if (slip.empty && earlier.period.months === 0) return earlier;
   return {
-    count: earlier.count + 1,
-    taxablePay: earlier.taxablePay + slip.taxablePay,
-    pension: earlier.pension + exact(slip.pension.amount),
-    shiftPay: earlier.shiftPay + slip.basis.shiftPay,
-    creditPoints: earlier.creditPoints + slip.basis.taxTerms.creditPoints,
+    period: withMonth(earlier.period, slip.month, slip.basis.taxTerms, {
+      taxablePay: slip.taxablePay,
+      pension: exact(slip.pension.amount),
+      shiftPay: slip.basis.shiftPay,
+    }),
     incomeTaxPaid: earlier.incomeTaxPaid + slip.incomeTax.amount,
   };
 }

@@ -1,5 +1,5 @@
 import data from './localities.json';
-import { plainPlaceName as plain } from './placeName';
+import { plainPlaceName as plain, soundOfPlaceName } from './placeName';
 
 export interface Locality {
   code: string;
@@ -36,7 +36,11 @@ export function searchLocalities(typed: string): Locality[] {
     else if (names.some((name) => name.startsWith(wanted))) groups[1]?.push(locality);
     else if (names.some((name) => name.includes(wanted))) groups[2]?.push(locality);
   }
-  return groups.flat();
+  const sound = soundOfPlaceName(typed);
+  const found = groups.flat();
+  return found.length > 0 || sound === ''
+    ? found
+    : all().filter(({ nameEn }) => soundOfPlaceName(nameEn) === sound);
 }
 
 /** The locality that a code or a name means beyond doubt, else the candidates. */
@@ -50,18 +54,34 @@ export function localitiesNamed(typed: string): Locality[] {
   return whole.length > 0 ? whole : found;
 }
 
-const JERUSALEM = { code: '3000', radiusKm: 8 };
+export const JERUSALEM = '3000';
 const ABROAD_KM = 40;
-/** Nearer than this to a neighbouring locality's centre, a fix is in that locality. */
-const OWN_GROUND_KM = 0.7;
 
-/** Jerusalem's outer neighbourhoods lie nearer to other localities' centres than to its own. */
+/** Rough centres of the neighbourhoods that lie nearer to another locality's centre than to the city's. */
+const outerJerusalem = {
+  kafrAqab: { lat: 31.877, lon: 35.22 },
+  atarot: { lat: 31.857, lon: 35.218 },
+  neveYaakov: { lat: 31.841, lon: 35.245 },
+  pisgatZeev: { lat: 31.823, lon: 35.246 },
+  atTur: { lat: 31.783, lon: 35.25 },
+  surBaher: { lat: 31.738, lon: 35.232 },
+  arnona: { lat: 31.745, lon: 35.221 },
+  harHoma: { lat: 31.724, lon: 35.221 },
+  beitSafafa: { lat: 31.741, lon: 35.206 },
+  gilo: { lat: 31.731, lon: 35.184 },
+  givatMassuah: { lat: 31.752, lon: 35.167 },
+  hadassah: { lat: 31.765, lon: 35.149 },
+  einKerem: { lat: 31.768, lon: 35.163 },
+  harNof: { lat: 31.785, lon: 35.174 },
+  ramot: { lat: 31.817, lon: 35.189 },
+};
+
 export function nearestLocality(lat: number, lon: number): Locality | undefined {
-  const km = (place: Locality): number =>
+  const km = (place: { lat: number; lon: number }): number =>
     Math.hypot((place.lat - lat) * 111.2, (place.lon - lon) * 94.5);
-  const nearest = all().reduce((best, place) => (km(place) < km(best) ? place : best));
-  const jerusalem = localityByCode(JERUSALEM.code);
-  if (jerusalem && km(jerusalem) < JERUSALEM.radiusKm && km(nearest) > OWN_GROUND_KM)
-    return jerusalem;
-  return km(nearest) < ABROAD_KM ? nearest : undefined;
+  const nearest = [
+    ...all(),
+    ...Object.values(outerJerusalem).map((centre) => ({ ...centre, code: JERUSALEM })),
+  ].reduce((best, place) => (km(place) < km(best) ? place : best));
+  return km(nearest) < ABROAD_KM ? localityByCode(nearest.code) : undefined;
 }

@@ -1,7 +1,8 @@
 import type { Absence, Agorot, Instant, Month, RecordSet } from '@shiftpay/records';
 
-import { usualWeekdays } from '../absences/absenceDates';
+import { isAbsentOn, usualWeekdays } from '../absences/absenceDates';
 import { payForDays } from '../absences/absenceLines';
+import { inHundredths } from '../absences/balances';
 import { averageDay } from '../absences/dayValue';
 import type { HolidayId } from '../calendar/holidays';
 import { observedHoliday } from '../calendar/restWindows';
@@ -17,7 +18,15 @@ import { WHOLE } from '../money/exact';
 import { ledgerOf, type Ledger } from '../payslip/ledger';
 import { daysIn, payDaysOf } from '../payslip/payMonth';
 import { AVERAGED_MONTHS, isRecuperationSeason, proposalRange } from '../payslip/range';
-import { HOUR, addMonths, dateOfDay, dayOfDate, fullYears, weekdayOf, yearOf } from '../time/days';
+import {
+  HOUR,
+  addMonths,
+  dateOfDay,
+  fullYears,
+  monthsAfter,
+  weekdayOf,
+  yearOf,
+} from '../time/days';
 import { dayAt } from '../time/jerusalem';
 
 /** Pay that depends on facts the app cannot see. Saving `absence` confirms it; `dismiss(key)` declines. */
@@ -31,7 +40,7 @@ export interface Proposal {
 }
 
 /** Holiday pay is owed after three months' service. */
-const SERVICE_DAYS = 90;
+const SERVICE_MONTHS = 3;
 /** With no start date, a log that reaches back this far is reason enough to ask. */
 const LOGGED_DAYS = 60;
 
@@ -43,7 +52,7 @@ function holidayProposals(ledger: Ledger, month: Month): Proposal[] {
   const entitledFrom =
     startDate === null
       ? (worked[0] ?? Infinity) + LOGGED_DAYS
-      : dayOfDate(startDate) + SERVICE_DAYS;
+      : monthsAfter(startDate, SERVICE_MONTHS);
   const proposals: Proposal[] = [];
   for (let day = Math.max(first, entitledFrom); day < Math.min(end, dayAt(job.now) + 1); day++) {
     const terms = job.termsOn(day);
@@ -51,12 +60,7 @@ function holidayProposals(ledger: Ledger, month: Month): Proposal[] {
     const date = dateOfDay(day);
     if (!holiday || weekdayOf(day) === restWeekday(terms.weeklyRest)) continue;
     if (!worked.includes(day) && !usualWeekdays(worked, day)?.has(weekdayOf(day))) continue;
-    if (
-      absences.some(
-        ({ from, to, skipped }) => from <= date && date <= to && !skipped.includes(date),
-      )
-    )
-      continue;
+    if (absences.some((absence) => isAbsentOn(absence, date))) continue;
     proposals.push({
       key: `holiday:${date}`,
       absence: { workplaceId, type: 'holiday', from: date, to: date, days: null },
@@ -88,7 +92,7 @@ function recuperationProposals({ job, workDays, absences }: Ledger, month: Month
   const monthlyPay = (average * job.termsOn(payDays.first).hourlyRate) / HOUR;
   const owed =
     (recuperationDays(years) * share) / WHOLE - recuperationDaysWithheld(date, share, monthlyPay);
-  const days = Math.round(owed * 100) / 100;
+  const days = inHundredths(owed);
   return [
     {
       key: `recuperation:${yearOf(date)}`,

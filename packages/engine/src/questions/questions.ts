@@ -1,10 +1,13 @@
 import type { Agorot, Instant, Month, RecordSet, Terms, Workplace } from '@shiftpay/records';
 
 import { workplaceIn } from '../hours/job';
+import { shiftsIn, type Segment } from '../hours/workDay';
 import type { Payslip } from '../payslip/payslip';
 import { payslipOf } from '../payslip/payslips';
 import { changeFrom, wasEntered, withTerms } from '../terms/changes';
 import { weeklyRests } from '../terms/startingPoints';
+import { HOUR, SATURDAY, weekdayOf } from '../time/days';
+import { dayAt, timeOfDayAt } from '../time/jerusalem';
 
 const answers = {
   restDay: {
@@ -41,16 +44,20 @@ export interface Question {
   answers: Answer[];
 }
 
-/** The smaller of two jobs that are both taxed as the main one. */
-function isSmallerMainJob(records: RecordSet, slip: Payslip, now: Instant): boolean {
-  return records.workplaces.some(({ id }) => {
-    if (id === slip.workplaceId) return false;
-    const { gross, terms } = payslipOf(records, id, slip.month, now);
-    return (
-      terms.taxRole === 'main' &&
-      (gross > slip.gross || (gross === slip.gross && id < slip.workplaceId))
-    );
+/** Another job that paid this month is taxed as the main one, and is larger or was named as such. */
+function mayBeSecondJob(records: RecordSet, slip: Payslip, now: Instant): boolean {
+  return records.workplaces.some((other) => {
+    if (other.id === slip.workplaceId) return false;
+    const { gross, terms } = payslipOf(records, other.id, slip.month, now);
+    const larger = gross > slip.gross || (gross === slip.gross && other.id < slip.workplaceId);
+    return gross > 0 && terms.taxRole === 'main' && (larger || wasEntered(other.terms, 'taxRole'));
   });
+}
+
+/** In summer 36 hours reach an ordinary Sunday morning, which is no reason to ask. */
+function isSaturdayNight({ start, rest }: Segment): boolean {
+  const weekday = weekdayOf(dayAt(start));
+  return !rest && (weekday === SATURDAY || (weekday === 0 && timeOfDayAt(start) < 4 * HOUR));
 }
 
 function openQuestions(
@@ -61,35 +68,25 @@ function openQuestions(
 ): QuestionId[] {
   const open = (id: QuestionId, term?: keyof Terms) =>
     !workplace.dismissed.includes(id) && !(term && wasEntered(workplace.terms, term));
-  const segments = slip.workDays.flatMap(({ shifts }) => shifts.flatMap((rated) => rated.segments));
+  const segments = shiftsIn(slip.workDays).flatMap((rated) => rated.segments);
   const asked: Record<QuestionId, boolean> = {
     restDay:
       open('restDay', 'weeklyRest') && segments.some(({ rest }) => rest?.reason === 'weeklyRest'),
     restEnd:
       open('restEnd') &&
       slip.terms.weeklyRest.mode === 'sky' &&
-      worksSaturdayNight(records, slip, now),
+      !slip.locationMissing &&
+      segments.some(isSaturdayNight),
     restOvertime:
       open('restOvertime', 'restOvertime') &&
       segments.some(({ rest, tier }) => rest && tier !== 'regular'),
-    secondJob: open('secondJob', 'taxRole') && isSmallerMainJob(records, slip, now),
+    secondJob: open('secondJob', 'taxRole') && mayBeSecondJob(records, slip, now),
     pensionBase:
       open('pensionBase', 'pensionBase') &&
       slip.pension.amount > 0 &&
       slip.basis.regularPay < slip.basis.gross,
   };
   return (Object.keys(asked) as QuestionId[]).filter((id) => asked[id]);
-}
-
-function worksSaturdayNight(
-  records: RecordSet,
-  { workplaceId, month, gross }: Payslip,
-  now: Instant,
-): boolean {
-  return (
-    payslipOf(withTerms(records, workplaceId, answers.restEnd.hours36), workplaceId, month, now)
-      .gross > gross
-  );
 }
 
 /** Most pressing first. An answer can change the amounts of the rest, so show one at a time. */

@@ -1,17 +1,7 @@
-import { settlementsIn } from '../law/settlements';
 import type { TaxTable } from '../law/taxTables';
-import { exact, fractionOf, greatest, least, percentOf, rounded, type Exact } from '../money/exact';
+import { exact, fractionOf, greatest, least, percentOf, rounded } from '../money/exact';
 import { shareOf, type Charge } from './charge';
-import type { DeductionInput } from './deductionInput';
-
-/** The months being taxed together: one, or the year so far. */
-export interface TaxedPeriod {
-  months: number;
-  taxablePay: Exact;
-  pension: Exact;
-  shiftPay: Exact;
-  creditPoints: number;
-}
+import type { Residence, TaxedPeriod } from './taxedPeriod';
 
 function pointsCredit({ creditPoints: points }: TaxedPeriod, { creditPoint }: TaxTable): Charge {
   const value = fractionOf(exact(creditPoint), points * 4, 4);
@@ -33,19 +23,8 @@ function pensionCredit({ months, taxablePay, pension }: TaxedPeriod, table: TaxT
   );
 }
 
-function settlementCredit(
-  { months, taxablePay }: TaxedPeriod,
-  { taxTerms, month }: DeductionInput,
-): Charge {
-  const typed = taxTerms.settlement;
-  const listed = typed?.key ? settlementsIn(month).get(typed.key) : undefined;
-  const ceiling = fractionOf(exact(typed?.annualCeiling ?? listed?.annualCeiling ?? 0), months, 12);
-  return shareOf(
-    'settlementCredit',
-    'settlementCredit',
-    least(taxablePay, ceiling),
-    typed?.rate ?? listed?.rate ?? 0,
-  );
+function settlementCredit({ rate, pay, ceiling }: Residence): Charge {
+  return shareOf('settlementCredit', 'settlementCredit', least(pay, ceiling), rate);
 }
 
 /** Shift pay is the top slice of pay, so it is the first to pass the ceiling. */
@@ -58,10 +37,10 @@ function shiftCredit({ months, taxablePay, shiftPay }: TaxedPeriod, table: TaxTa
 }
 
 /** Uncapped here: income tax floors the total at zero. */
-export function creditsFor(period: TaxedPeriod, input: DeductionInput, table: TaxTable): Charge[] {
-  const credits = [pointsCredit(period, table)];
-  if (input.taxTerms.pensionCredit) credits.push(pensionCredit(period, table));
-  if (input.taxTerms.settlement) credits.push(settlementCredit(period, input));
+export function creditsFor(period: TaxedPeriod, table: TaxTable): Charge[] {
+  const credits = [pointsCredit(period, table), pensionCredit(period, table)].concat(
+    period.residences.map(settlementCredit),
+  );
   if (period.shiftPay > 0n) credits.push(shiftCredit(period, table));
   return credits;
 }

@@ -2,16 +2,11 @@ import type { Agorot, IsoDate, Month, TaxTerms, Terms } from '@shiftpay/records'
 
 import type { Figure } from '../figures/figure';
 import type { Exact } from '../money/exact';
+import type { TaxedPeriod } from './taxedPeriod';
 
 /** The months of the same tax year before this one, for year-to-date tax. */
 export interface EarlierMonths {
-  /** The calendar months counted, this one left out. */
-  count: number;
-  taxablePay: Exact;
-  pension: Exact;
-  shiftPay: Exact;
-  /** Each month's points, added up. */
-  creditPoints: number;
+  period: TaxedPeriod;
   incomeTaxPaid: Agorot;
 }
 

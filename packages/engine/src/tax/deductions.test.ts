@@ -2,12 +2,22 @@ import { defaultTaxTerms, defaultTerms, totalOf, withheldLines } from '..';
 import { exact } from '../money/exact';
 import { taxExamples } from '../testing/taxExamples';
 import { deductionsFor } from './deductions';
+import { noMonths, withMonth } from './taxedPeriod';
 
 const money = (shekels = 0) => exact(Math.round(shekels * 100));
 
 test.each(taxExamples)('$name', (example) => {
   const { year, months = 1, gross, creditPoints = 0, settlement, expected } = example;
+  const taxTerms = {
+    ...defaultTaxTerms,
+    creditPoints,
+    settlement: settlement
+      ? { key: null, rate: Math.round(settlement.rate * 10_000), annualCeiling: 1e8 }
+      : null,
+  };
   // A whole year's pay is put in its last month, with the months before it empty.
+  let period = noMonths;
+  while (period.months < months - 1) period = withMonth(period, `${year}-01`, taxTerms, noMonths);
   const deposit = money(example.pensionDeposit);
   const found = deductionsFor({
     month: `${year}-12`,
@@ -22,22 +32,9 @@ test.each(taxExamples)('$name', (example) => {
       studyFundRate: Math.round(((example.studyFundDeposit ?? 0) / gross) * 10_000),
       taxRole: example.secondJob ? 'second' : 'main',
     },
-    taxTerms: {
-      ...defaultTaxTerms,
-      creditPoints,
-      settlement: settlement
-        ? { key: null, rate: Math.round(settlement.rate * 10_000), annualCeiling: 1e8 }
-        : null,
-    },
+    taxTerms,
     birthDate: example.insuranceClass ? `${year - 68}-01-01` : null,
-    earlier: {
-      count: months - 1,
-      taxablePay: 0n,
-      pension: 0n,
-      shiftPay: 0n,
-      creditPoints: creditPoints * (months - 1),
-      incomeTaxPaid: 0,
-    },
+    earlier: { period, incomeTaxPaid: 0 },
   });
   const part = (id) => totalOf((found.incomeTax.parts ?? []).filter((figure) => figure.id === id));
   const ours = {

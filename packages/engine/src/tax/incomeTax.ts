@@ -1,8 +1,11 @@
+import type { Agorot } from '@shiftpay/records';
+
 import type { TaxTable } from '../law/taxTables';
 import { exact, greatest, least, rounded, type Exact } from '../money/exact';
 import { partsOf, shareOf, valueOf, type Charge } from './charge';
-import { creditsFor, type TaxedPeriod } from './credits';
+import { creditsFor } from './credits';
 import type { DeductionInput } from './deductionInput';
+import { noMonths, withMonth, type TaxedPeriod } from './taxedPeriod';
 
 function bandsOf({ taxablePay, months }: TaxedPeriod, { brackets }: TaxTable): Charge[] {
   const bands: Charge[] = [];
@@ -16,34 +19,32 @@ function bandsOf({ taxablePay, months }: TaxedPeriod, { brackets }: TaxTable): C
   return bands;
 }
 
-export function incomeTax(
-  input: DeductionInput,
-  table: TaxTable,
-  taxablePay: Exact,
-  pension: Exact,
-): Charge {
-  const { terms, earlier } = input;
-  if (terms.taxRole !== 'main') {
-    const rate = terms.taxRole === 'second' ? table.secondJobRate : terms.coordinatedTaxRate;
-    return shareOf('incomeTax', 'secondJob', taxablePay, rate);
-  }
-  const period: TaxedPeriod = {
-    months: 1 + (earlier?.count ?? 0),
-    taxablePay: taxablePay + (earlier?.taxablePay ?? 0n),
-    pension: pension + (earlier?.pension ?? 0n),
-    shiftPay: input.shiftPay + (earlier?.shiftPay ?? 0n),
-    creditPoints: input.taxTerms.creditPoints + (earlier?.creditPoints ?? 0),
-  };
+/** Brackets less credits, never below zero, and then less what was `paid` already. */
+export function taxOn(period: TaxedPeriod, table: TaxTable, paid: Agorot = 0): Charge {
   const bands = bandsOf(period, table);
-  const credits = creditsFor(period, input, table);
-  const paid = earlier?.incomeTaxPaid ?? 0;
+  const credits = creditsFor(period, table);
   const value = greatest(0n, valueOf(bands) - valueOf(credits)) - exact(paid);
-  const parts = partsOf([...bands, ...credits]);
+  const parts = partsOf(bands.concat(credits));
   if (paid !== 0) parts.push({ id: 'taxPaidEarlier', amount: paid, inputs: {}, law: [] });
   const base = rounded(period.taxablePay);
-  const inputs = earlier ? { base, months: period.months } : { base };
+  const inputs = period.months > 1 ? { base, months: period.months } : { base };
   return {
     value,
     figure: { id: 'incomeTax', amount: rounded(value), inputs, law: ['taxBrackets'], parts },
   };
+}
+
+export function incomeTax(
+  { month, terms, taxTerms, shiftPay, earlier }: DeductionInput,
+  table: TaxTable,
+  taxablePay: Exact,
+  pension: Exact,
+): Charge {
+  if (terms.taxRole !== 'main') {
+    const rate = terms.taxRole === 'second' ? table.secondJobRate : terms.coordinatedTaxRate;
+    return shareOf('incomeTax', 'secondJob', taxablePay, rate);
+  }
+  const pay = { taxablePay, pension, shiftPay };
+  const period = withMonth(earlier?.period ?? noMonths, month, taxTerms, pay);
+  return taxOn(period, table, earlier?.incomeTaxPaid);
 }

@@ -96,9 +96,9 @@ export function firstDayOf(month: Month): Day {
   return dayFrom(yearOf(month), monthNumberOf(month), 1);
 }
 
-/** The day on which someone turns `age`. */
-export function anniversary(date: IsoDate, years: number): Day {
-  return dayFrom(yearOf(date) + years, monthNumberOf(date), Number(date.slice(8, 10)));
+/** A date that the month lacks rolls over. */
+export function monthsAfter(date: IsoDate, months: number): Day {
+  return dayFrom(yearOf(date), monthNumberOf(date) + months, pairAt(date, 8));
 }
 
 /** Whole years from `since` to `date`: an age, or years of service. */

@@ -14,7 +14,8 @@ export function sharedSeconds(span: Interval, start: Instant, end: Instant): Sec
   return Math.max(0, Math.min(span.end, end) - Math.max(span.start, start));
 }
 
-/** For `reduce`. */
-export function addLength(sum: Seconds, { start, end }: Interval): Seconds {
-  return sum + end - start;
+const addLength = (sum: Seconds, { start, end }: Interval): Seconds => sum + end - start;
+
+export function totalLength(spans: readonly Interval[]): Seconds {
+  return spans.reduce(addLength, 0);
 }

@@ -15,6 +15,7 @@ import {
   parseTimeRange,
   utcOffsetAt,
 } from '..';
+import { zonedOffset } from '../testing/naivePay';
 import { at, hours } from '../testing/worker';
 
 test("Israel's clock rule agrees with the time-zone database for every hour of 2013-2060", () => {
@@ -33,17 +34,6 @@ test("Israel's clock rule agrees with the time-zone database for every hour of 2
   }
   expect(wrong).toEqual([]);
 });
-
-const hourFormat = new Intl.DateTimeFormat('en-GB', {
-  timeZone: 'Asia/Jerusalem',
-  hour: 'numeric',
-  hourCycle: 'h23',
-});
-
-function zonedOffset(instant) {
-  const date = new Date(instant * 1000);
-  return hours((Number(hourFormat.format(date)) - date.getUTCHours() + 24) % 24);
-}
 
 test('a skipped time has no instant and a repeated one has two', () => {
   expect(instantsOf('2027-03-26', hours(2.5))).toEqual([]);

@@ -1,12 +1,15 @@
-import type { Agorot, Instant, Month, RecordSet, Seconds } from '@shiftpay/records';
+import type { Agorot, Instant, IsoDate, Month, RecordSet, Seconds } from '@shiftpay/records';
 
 import { taxTableFor } from '../law/taxTables';
 import { exact, fractionOf, rounded, type Exact } from '../money/exact';
 import type { Payslip } from '../payslip/payslip';
 import { payslipsOf } from '../payslip/payslips';
 import { untilNow } from '../payslip/preview';
-import { incomeTax } from '../tax/incomeTax';
+import { taxOn } from '../tax/incomeTax';
+import { noMonths, withMonth, type TaxedPay } from '../tax/taxedPeriod';
+import { taxTermsIn } from '../terms/inForce';
 import { HOUR, monthFrom } from '../time/days';
+import { dateAt } from '../time/jerusalem';
 
 export interface Totals {
   gross: Agorot;
@@ -19,7 +22,7 @@ export interface YearSummary extends Totals {
   months: (Totals & { month: Month; slips: Payslip[] })[];
   /** For an hour worked. Null with no hours. */
   effectiveRate: { gross: Agorot; net: Agorot } | null;
-  /** The logged months taxed as one period. A negative refund is tax still due. */
+  /** The logged months that are over, taxed as one period. A negative refund is tax still due. */
   tax: { months: number; withheld: Agorot; due: Agorot; refund: Agorot } | null;
 }
 
@@ -28,37 +31,46 @@ export function totalsOf(slips: readonly Totals[]): Totals {
   return { gross: sum('gross'), net: sum('net'), paidSeconds: sum('paidSeconds') };
 }
 
-/** A month that is not logged earns no points here: its income is unknown, and may have used them. */
-function yearTax(records: RecordSet, months: YearSummary['months']): YearSummary['tax'] {
-  const firsts = months.flatMap(({ slips }) => slips.slice(0, 1));
-  const last = firsts[firsts.length - 1];
+/** Tax typed from a real payslip was withheld from that payslip's gross, not from ours. */
+function taxedOn(records: RecordSet, slip: Payslip): TaxedPay & { withheld: Exact } {
+  const typed = records.employerSlips.find(
+    ({ workplaceId, month, incomeTax }) =>
+      workplaceId === slip.workplaceId && month === slip.month && incomeTax !== null,
+  );
+  return {
+    taxablePay: slip.taxablePay + exact((typed?.gross ?? slip.gross) - slip.gross),
+    pension: exact(typed?.pension ?? slip.pension.amount),
+    shiftPay: slip.basis.shiftPay,
+    withheld: exact(typed?.incomeTax ?? slip.incomeTax.amount),
+  };
+}
+
+/** A month that is not logged, or not over, earns no points here: its income may yet use them. */
+function yearTax(
+  records: RecordSet,
+  months: YearSummary['months'],
+  today: IsoDate,
+): YearSummary['tax'] {
+  const ended = months.filter(
+    ({ slips }) => slips.length > 0 && slips.every(({ period }) => period.to < today),
+  );
+  const last = ended[ended.length - 1];
   if (!last) return null;
-  const slips = months.flatMap((month) => month.slips);
-  const sum = (amount: (slip: Payslip) => Exact) =>
-    slips.reduce((total, slip) => total + amount(slip), 0n);
-  const typedTax = ({ workplaceId, month }: Payslip) =>
-    records.employerSlips.find(
-      (typed) => typed.workplaceId === workplaceId && typed.month === month,
-    )?.incomeTax;
-  const withheld = rounded(sum((slip) => exact(typedTax(slip) ?? slip.incomeTax.amount)));
-  const earlier = {
-    count: firsts.length - 1,
-    taxablePay: sum((slip) => slip.taxablePay),
-    pension: sum((slip) => exact(slip.pension.amount)),
-    shiftPay: sum((slip) => slip.basis.shiftPay),
-    creditPoints: firsts
-      .slice(0, -1)
-      .reduce((total, { basis }) => total + basis.taxTerms.creditPoints, 0),
-    incomeTaxPaid: 0,
-  };
-  const input = {
-    ...last.basis,
-    shiftPay: 0n,
-    terms: { ...last.terms, taxRole: 'main' as const },
-    earlier,
-  };
-  const due = incomeTax(input, taxTableFor(last.month), 0n, 0n).figure.amount;
-  return { months: firsts.length, withheld, due, refund: withheld - due };
+  let period = noMonths;
+  let withheld = 0;
+  for (const { month, slips } of ended) {
+    const jobs = slips.map((slip) => taxedOn(records, slip));
+    const sum = (name: keyof (typeof jobs)[number]) =>
+      jobs.reduce((total, job) => total + job[name], 0n);
+    period = withMonth(period, month, taxTermsIn(records.taxProfile, month), {
+      taxablePay: sum('taxablePay'),
+      pension: sum('pension'),
+      shiftPay: sum('shiftPay'),
+    });
+    withheld += rounded(sum('withheld'));
+  }
+  const due = taxOn(period, taxTableFor(last.month)).figure.amount;
+  return { months: period.months, withheld, due, refund: withheld - due };
 }
 
 /** Every workplace together, without shifts that are only planned. */
@@ -79,6 +91,6 @@ export function yearSummary(records: RecordSet, year: number, now: Instant): Yea
     months,
     effectiveRate:
       totals.paidSeconds === 0 ? null : { gross: hourly(totals.gross), net: hourly(totals.net) },
-    tax: yearTax(records, months),
+    tax: yearTax(records, months, dateAt(now)),
   };
 }

@@ -1,2 +1,0 @@
-export * from './settlements';
-export * from './sources';
