@@ -20,7 +20,10 @@ export const shiftHeaders = {
 } as const;
 
 /** Unpaid breaks that have ended. Two decimals are enough to get every second back. */
-export function breakMinutesOf({ breaks, breakMinutes }: Shift): number {
+export function breakMinutesOf({
+  breaks,
+  breakMinutes,
+}: Pick<Shift, 'breaks' | 'breakMinutes'>): number {
   const seconds = breaks.reduce(
     (sum, { start, end, paid }) => (paid || end === null ? sum : sum + end - start),
     0,

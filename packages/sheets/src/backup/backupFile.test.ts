@@ -48,6 +48,7 @@ test.each([
   ['with a digit changed', text.replace('4400', '4500'), 'damagedBackup'],
   ['with an impossible record', holding([{ ...everyKind[2], name: '' }]), 'damagedBackup'],
   ['with one record twice', holding([everyKind[2]!, everyKind[2]!]), 'damagedBackup'],
+  ['with its version spoiled', changed({ version: '1' }), 'damagedBackup'],
   ['of a newer format', changed({ version: 2, records: 'anything' }), 'newerBackup'],
   ['with newer records', holding([{ schemaVersion: 2 }]), 'newerBackup'],
   ['of other JSON', '{"shifts":[]}', 'notABackup'],

@@ -1,6 +1,6 @@
 import { parsed, refused, type Parsed } from '@shiftpay/engine';
 import { recordSchema, SCHEMA_VERSION, type StoredRecord } from '@shiftpay/records';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { fileLimits } from '../limits';
 import { decodeText } from '../read/decodeText';
@@ -12,12 +12,15 @@ export interface Backup {
   records: StoredRecord[];
 }
 
-const versioned = z.object({ format: z.literal(BACKUP_FORMAT), version: z.int().min(1) });
+const named = z.object({ format: z.literal(BACKUP_FORMAT) });
+const versioned = z.object({ version: z.int().min(1) });
 const contents = z.object({
   savedAt: z.string().pipe(z.coerce.date()),
   checksum: z.string(),
-  records: z.array(z.looseObject({ schemaVersion: z.int() })),
+  // Checked one at a time below: zod would gather an issue for each of millions of bad ones.
+  records: z.custom<unknown[]>(Array.isArray),
 });
+const stamped = z.object({ schemaVersion: z.int() });
 
 /** A backup file opens with a brace, whatever its encoding, and a timesheet does not. */
 export function looksLikeBackup(bytes: Uint8Array): boolean {
@@ -25,13 +28,12 @@ export function looksLikeBackup(bytes: Uint8Array): boolean {
 }
 
 function readContents(file: unknown): Parsed<Backup, BackupProblem> {
-  const version = versioned.safeParse(file).data?.version;
-  if (version === undefined) return refused('notABackup');
-  if (version > BACKUP_VERSION) return refused('newerBackup');
+  if (!named.safeParse(file).success) return refused('notABackup');
+  if (versioned.parse(file).version > BACKUP_VERSION) return refused('newerBackup');
 
   const { savedAt, checksum, records } = contents.parse(file);
   if (checksum !== checksumOf(records)) return refused('damagedBackup');
-  if (records.some(({ schemaVersion }) => schemaVersion > SCHEMA_VERSION)) {
+  if (records.some((record) => stamped.parse(record).schemaVersion > SCHEMA_VERSION)) {
     return refused('newerBackup');
   }
   const checked = records.map((record) => recordSchema.parse(record));

@@ -1,6 +1,6 @@
 import { roleOfHeader, type ColumnRole } from './headerNames';
 import { readMoment } from './moment';
-import type { Table, TableRow } from './table';
+import { isBlank, type Table, type TableRow } from './table';
 
 /** What each column holds, by position. A row may have several starts and ends, taken in pairs. */
 export type Columns = readonly (ColumnRole | null)[];
@@ -8,6 +8,9 @@ export type Columns = readonly (ColumnRole | null)[];
 export function givesTimes(columns: Columns): boolean {
   return columns.includes('range') || (columns.includes('start') && columns.includes('end'));
 }
+
+const countOf = (columns: Columns, role: ColumnRole | null): number =>
+  columns.filter((held) => held === role).length;
 
 function namedColumns(cells: readonly string[]): Columns {
   const matches = cells.map(roleOfHeader);
@@ -17,19 +20,46 @@ function namedColumns(cells: readonly string[]): Columns {
     return beaten ? null : match.role;
   });
   // With no "date" beside it, a "day" column is the date.
-  if (columns.includes('date')) return columns;
-  return columns.map((role) => (role === 'weekday' ? 'date' : role));
+  if (!columns.includes('date')) return columns.map((role) => (role === 'weekday' ? 'date' : role));
+  // Date, in, date, out.
+  if (countOf(columns, 'date') === 2 && countOf(columns, 'start') === 1) {
+    const second = columns.lastIndexOf('date');
+    if (second > columns.indexOf('start')) columns[second] = 'endDate';
+  }
+  return columns;
+}
+
+/** A header on two rows leaves some of its names in the upper one. */
+function headerNames({ cells, line }: TableRow, above?: TableRow): string[] {
+  const upper = above?.line === line - 1 && !/\d/.test(above.cells.join()) ? above.cells : [];
+  return cells.map((cell, index) => (isBlank(cell) ? (upper[index] ?? '') : cell));
 }
 
 /** Null unless the row names both a start and an end. */
-export function headerColumns({ cells }: TableRow): Columns | null {
-  const columns = namedColumns(cells);
-  return givesTimes(columns) ? columns : null;
+export function headerColumns(row: TableRow, above?: TableRow): Columns | null {
+  return givesTimes(namedColumns(row.cells)) ? namedColumns(headerNames(row, above)) : null;
 }
 
-function holdsDate({ cells }: TableRow): boolean {
-  return cells.filter(Boolean).length > 1 && cells.some((cell) => readMoment(cell)?.date);
+/** Months set side by side, each with its own date and times, are read as separate tables. */
+export function blocksOf(columns: Columns): Columns[] {
+  const dates = countOf(columns, 'date');
+  if (dates < 2 || countOf(columns, 'start') + countOf(columns, 'range') < dates) return [columns];
+  return Array.from({ length: dates }, (_, block) =>
+    columns.map((role, index) => {
+      const [before, all] = [countOf(columns.slice(0, index), role), countOf(columns, role)];
+      return all < dates || Math.floor((before * dates) / all) === block ? role : null;
+    }),
+  );
 }
+
+/** A date with something beside it, or two times of day. */
+function looksLikeShift({ cells }: TableRow): boolean {
+  const moments = cells.map(readMoment);
+  if (cells.filter((cell, index) => moments[index] && cell.includes(':')).length > 1) return true;
+  return cells.filter((cell) => /\d/.test(cell)).length > 1 && moments.some((at) => at?.date);
+}
+
+const isHeader = (row: TableRow): boolean => headerColumns(row) !== null;
 
 export interface ColumnSurvey {
   /** From the header where there is one; incomplete when the worker has to point. */
@@ -45,11 +75,12 @@ const SURVEYED_ROWS = 200;
 export function surveyColumns(tables: readonly Table[]): ColumnSurvey {
   const tops = tables.map(({ rows }) => rows.slice(0, SURVEYED_ROWS));
   const rows =
-    tops.find((top) => top.some(headerColumns)) ?? tops.find((top) => top.some(holdsDate)) ?? [];
-  const named = rows.findIndex(headerColumns);
-  const headerAt = named >= 0 ? named : rows.findIndex(holdsDate) - 1;
-  const headers = rows[headerAt]?.cells ?? [];
-  const data = rows.slice(headerAt + 1).filter(holdsDate);
+    tops.find((top) => top.some(isHeader)) ?? tops.find((top) => top.some(looksLikeShift)) ?? [];
+  const named = rows.findIndex(isHeader);
+  const headerAt = named >= 0 ? named : rows.findIndex(looksLikeShift) - 1;
+  const header = rows[headerAt];
+  const headers = header ? headerNames(header, rows[headerAt - 1]) : [];
+  const data = rows.slice(headerAt + 1).filter(looksLikeShift);
   const width = Math.max(headers.length, ...data.map(({ cells }) => cells.length));
   const padded = Array.from({ length: width }, (_, index) => headers[index]?.trim() ?? '');
   return {

@@ -1,32 +1,60 @@
 import { cleanTyped } from '@shiftpay/engine';
 
-import { headerColumns, type Columns } from './columns';
+import { blocksOf, headerColumns, type Columns } from './columns';
 import type { ColumnRole } from './headerNames';
 import { readMoment } from './moment';
+import { daysRunOneWay, periodIn, yearIn, type Period } from './period';
 import type { RowPlace } from './problems';
 import type { Table, TableRow } from './table';
 
-/** A row under a header, with the columns in force there. */
+/** A row under a header, with the columns and the title's period in force there. */
 export interface DataRow extends TableRow, RowPlace {
   columns: Columns;
+  period: Period | null;
+  /** Its start or end looks like a time, which that of a title or a day off does not. */
+  timed: boolean;
 }
 
-export function cellsOf({ cells, columns }: DataRow, role: ColumnRole): string[] {
+export const TOTAL =
+  /^(סה["״']{0,2}כ|סך הכו?ל|סיכום|ממוצע|((grand |sub ?)?totals?|sum|average)\b)/i;
+
+type Cells = Pick<DataRow, 'cells' | 'columns'>;
+
+export function cellsOf({ cells, columns }: Cells, role: ColumnRole): string[] {
   const found: string[] = [];
   columns.forEach((held, index) => held === role && found.push(cells[index] ?? ''));
   return found;
 }
 
-export function cellOf({ cells, columns }: DataRow, role: ColumnRole): string {
+export function cellOf({ cells, columns }: Cells, role: ColumnRole): string {
   const index = columns.indexOf(role);
   const cell = index < 0 ? '' : cells[index];
   return cell ? cleanTyped(cell) : '';
 }
 
-function holdsTime(row: DataRow): boolean {
+function holdsTime(row: Cells): boolean {
   return (['start', 'end', 'range'] as const).some((role) =>
-    /^[^\p{L}]*\d|\d:\d/u.test(cellOf(row, role)),
+    cellsOf(row, role).some((cell) => /^[^\p{L}]*\d|\d:\d/u.test(cell)),
   );
+}
+
+/** A total or a note may name a month that the rows below it are not for. */
+function titleIn({ cells, columns }: Cells, belowHeader: boolean): string {
+  const text = cleanTyped(cells.filter((_, index) => columns[index] !== 'note').join(' '));
+  return belowHeader && TOTAL.test(text) ? '' : text;
+}
+
+function dropDoubtfulPeriods(rows: readonly DataRow[]): void {
+  const groups = new Map<Period, DataRow[]>();
+  for (const row of rows) {
+    if (!row.period || !row.timed) continue;
+    if (!groups.has(row.period)) groups.set(row.period, []);
+    groups.get(row.period)?.push(row);
+  }
+  for (const [period, group] of groups) {
+    const dates = group.map((row) => cellOf(row, 'date'));
+    if (!daysRunOneWay(dates, period)) for (const row of group) row.period = null;
+  }
 }
 
 /**
@@ -39,21 +67,34 @@ export function dataRows(
 ): { rows: DataRow[]; headed: boolean } {
   const found: DataRow[] = [];
   let headed = false;
-  for (const { name: sheet, rows } of tables) {
-    let columns: Columns | null = null;
-    for (const row of rows) {
-      const candidate: DataRow = { ...row, sheet, columns: columns ?? pointed ?? [] };
-      const timed = holdsTime(candidate);
-      const header = timed ? null : headerColumns(row);
+  for (const { name, rows } of tables) {
+    const sheet = tables.length > 1 ? name : null;
+    let period = periodIn(name ?? '') ?? yearIn(name ?? '');
+    let columns = pointed ?? [];
+    let blocks: Columns[] = [];
+    rows.forEach((row, index) => {
+      const { line, cells, broken } = row;
+      const timed = holdsTime({ cells, columns });
+      const header = timed ? null : headerColumns(row, rows[index - 1]);
       if (header) {
         columns = pointed ?? header;
+        blocks = blocksOf(columns);
         headed = true;
-        if (row.broken) found.push(candidate);
-      } else if (columns || (timed && row.cells.some((cell) => readMoment(cell)))) {
-        columns = candidate.columns;
-        found.push(candidate);
+        if (!broken) return;
+      } else if (timed) {
+        if (blocks.length === 0 && cells.some((cell) => readMoment(cell))) {
+          blocks = blocksOf(columns);
+        }
+      } else {
+        const title = titleIn({ cells, columns }, blocks.length > 0);
+        // Below the header, a number alone is likelier an amount than a year.
+        period = periodIn(title) ?? period ?? (blocks.length === 0 ? yearIn(title) : null);
       }
-    }
+      for (const block of blocks) {
+        found.push({ line, cells, broken, sheet, columns: block, period, timed });
+      }
+    });
   }
+  dropDoubtfulPeriods(found);
   return { rows: found, headed };
 }

@@ -4,7 +4,8 @@ import type { IsoDate } from '@shiftpay/records';
 import { cellOf, type DataRow } from './dataRows';
 import { weekdayNamed } from './dateWords';
 import { readMoment } from './moment';
-import { dayOfWritten, type DateOrder, type WrittenDate } from './writtenDate';
+import { dayNear, type Period } from './period';
+import { readDate, type DateOrder, type WrittenDate } from './writtenDate';
 
 export interface DateReading {
   order: DateOrder;
@@ -17,22 +18,22 @@ export interface DateReading {
 /** Every date votes, by being possible in one order only, or by the weekday beside it. */
 export class DateOrderVote {
   private leadOfDayFirst = 0;
-  private example: { text: string; date: WrittenDate } | null = null;
+  private example: { text: string; date: WrittenDate; period: Period | null } | null = null;
 
   count(row: DataRow): void {
     for (const role of ['date', 'start', 'end', 'endDate'] as const) {
       const text = cellOf(row, role);
-      const date = readMoment(text)?.date;
-      if (!date?.swappable || date.year === null) continue;
+      const date = readMoment(text)?.date ?? (role === 'date' ? readDate(text) : null);
+      if (!date?.swappable || (date.year === null && !row.period)) continue;
       const ofStart = role === 'date' || role === 'start';
       const weekday = date.weekday ?? (ofStart ? weekdayNamed(cellOf(row, 'weekday')) : null);
       const [dayFirst, monthFirst] = (['dayFirst', 'monthFirst'] as const).map((order) =>
-        dayOfWritten(date, order),
+        dayNear(date, order, row.period),
       );
       const fit = (day: number | null = null) =>
         day === null ? 0 : 1 + Number(weekdayOf(day) === weekday);
       this.leadOfDayFirst += Math.sign(fit(dayFirst) - fit(monthFirst));
-      if (dayFirst !== monthFirst) this.example ??= { text, date };
+      if (dayFirst !== monthFirst) this.example ??= { text, date, period: row.period };
     }
   }
 
@@ -40,7 +41,7 @@ export class DateOrderVote {
   result(chosen?: DateOrder): DateReading | null {
     if (!this.example) return null;
     const order = chosen ?? (this.leadOfDayFirst < 0 ? 'monthFirst' : 'dayFirst');
-    const day = dayOfWritten(this.example.date, order);
+    const day = dayNear(this.example.date, order, this.example.period);
     return {
       order,
       settled: chosen !== undefined || this.leadOfDayFirst !== 0,

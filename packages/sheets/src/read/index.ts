@@ -10,4 +10,5 @@ export type { ReadShift } from './readRow';
 export { readTimesheet, type ReadOptions, type Timesheet } from './readTimesheet';
 export type { Table } from './table';
 export { textTables } from './textTable';
+export { plainName } from './workplaceName';
 export type { DateOrder } from './writtenDate';

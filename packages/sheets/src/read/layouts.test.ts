@@ -129,6 +129,21 @@ describe('the same table, saved in other ways', () => {
   });
 });
 
+describe('headers', () => {
+  test.each([
+    ['in two languages', 'תאריך / Date,כניסה / In,יציאה / Out\n5/1/27,20,6\n14/1/27,8,16:30'],
+    ['on two rows', 'תאריך,נוכחות,\n,כניסה,יציאה\n5/1/27,20,6\n14/1/27,8,16:30\n,,160:00'],
+    ['side by side', 'date,in,out,,date,in,out\n5/1/27,20,6,,14/1/27,8,16:30\n6/1/27,,,,,,'],
+    ['with a date for each time', 'date,in,date,out\n5/1/27,20,6/1/27,6\n14/1/27,8,14/1/27,16:30'],
+    [
+      'of planned and actual times',
+      'תאריך,התחלה,סיום,כניסה בפועל,יציאה בפועל\n5/1/27,19,5,20,6\n14/1/27,8,16,8,16:30',
+    ],
+  ])('%s', async (_, file) => {
+    expect(await summary(file)).toEqual([NIGHT, DAY]);
+  });
+});
+
 describe('pointing at columns', () => {
   const pasted = 'מתי\tמ\tל\n5/1/27\t20:00\t06:00\n14/1/27\t8:00\t16:30';
 
@@ -141,6 +156,27 @@ describe('pointing at columns', () => {
       examples: ['5/1/27', '20:00', '06:00'],
     });
     expect(await summary(pasted, { columns: ['date', 'start', 'end'] })).toEqual([NIGHT, DAY]);
+  });
+
+  test('a list with only spaces between its parts', async () => {
+    const list = 'ינואר 2027\n5/1 20:00 - 06:00\n14/1   8-16:30';
+    expect(await summary(list, { columns: ['date', 'range'] })).toEqual([NIGHT, DAY]);
+  });
+
+  test('a report whose rows give only the weekday and the day', async () => {
+    const report =
+      'תקופה,01/01/2027 - 31/01/2027\nי,סוג,כ,יצ\nג - 05,יום חול,20:00,06:00\nה - 14,יום חול,08:00,16:30\nימי נוכחות,2';
+    const tables = textTables(report);
+    expect(tables.ok && surveyColumns(tables.value).examples).toEqual([
+      'ג - 05',
+      'יום חול',
+      '20:00',
+      '06:00',
+    ]);
+    expect(await summary(report, { columns: ['date', null, 'start', 'end'] })).toEqual([
+      NIGHT,
+      DAY,
+    ]);
   });
 
   test('with no header, and both times in one cell', async () => {

@@ -21,6 +21,11 @@ const UNCLEAR_FRACTION = /^0[.,]\d\d$/;
 const TRAILING_TIME =
   /(?:^|[ T])(\d\d?(?::\d\d){1,2})(?:[.,]\d+)?( ?[ap]\.?m\.?)? ?(z|utc|gmt|[+-]0\d:?[03]0)?$/i;
 
+/** In right-to-left text, people type the time before the date. */
+const LEADING_TIME = /^(\d\d?(?::\d\d){1,2}),? (\d+[./-]\d+[./-]\d+)$/;
+
+export const isDayFraction = (text: string): boolean => DAY_FRACTION.test(text);
+
 function clockTime(text: string): Seconds | null {
   const time = parseTimeOfDay(text);
   if (!time.ok) return null;
@@ -43,7 +48,8 @@ function momentIn(cell: string): Moment | null {
     .replace(/לפנה["״]?צ/, 'am')
     .replace(/אחה["״]?צ/, 'pm')
     // Attendance systems star a time that was typed in by hand.
-    .replace(/^\* ?| ?\*$/g, '');
+    .replace(/^\* ?| ?\*$/g, '')
+    .replace(LEADING_TIME, '$2 $1');
   if (UNCLEAR_FRACTION.test(text)) return null;
 
   if (UNIX_SECONDS.test(text)) {

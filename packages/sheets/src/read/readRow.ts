@@ -1,10 +1,12 @@
 import { HOUR, MINUTE, parseHours } from '@shiftpay/engine';
 import { limits, shiftProblem, type Instant, type Shift } from '@shiftpay/records';
 
-import { cellOf, cellsOf, type DataRow } from './dataRows';
+import { breakMinutesOf } from '../shiftRow';
+import type { BreakUnits } from './breakLength';
+import { cellOf, cellsOf, TOTAL, type DataRow } from './dataRows';
 import { readMoment } from './moment';
 import { BadRow, type RowPlace } from './problems';
-import { rowBreak, type BreakUnit } from './rowBreak';
+import { withBreaks } from './rowBreak';
 import { rowSpans, timePairs, type RowContext } from './rowSpans';
 import { isBlank } from './table';
 
@@ -15,7 +17,8 @@ export interface ReadShift
   end: Instant;
 }
 
-const TOTAL = /^(סה["״']{0,2}כ|סך הכו?ל|סיכום|ממוצע|((grand |sub ?)?totals?|sum|average)\b)/i;
+/** A total with no label: too many hours for a time of day. */
+const SUM_OF_HOURS = /^(([3-9]\d|\d{3,4})[:.,]\d[\d:]*)?$/;
 /** Two fields in one cell: a line with another delimiter, or with a stray quote. */
 const UNSPLIT = /\d:\d\d"?\s*[,;\t|]\s*"?\d/;
 const NAME_PADDING = /^[\s\u200e\u200f]+|(?<![\s\u200e\u200f])[\s\u200e\u200f]+$/g;
@@ -28,6 +31,7 @@ function isCaption(row: DataRow, pairs: [string, string][]): boolean {
   if (readMoment(date)?.date) return false;
   const moments = pairs.flat().map(readMoment);
   if (moments.every(Boolean)) return false;
+  if (date === '' && pairs.flat().every((text) => SUM_OF_HOURS.test(text))) return true;
   if (row.cells.some((cell) => TOTAL.test(cell.trim()))) return !moments.some((at) => at?.date);
   return !pairs.flat().some((text) => /\d[:.]\d|^\d+$/.test(text) && !/\p{L}{3}/u.test(text));
 }
@@ -45,17 +49,17 @@ function hoursAgree(text: string, shifts: readonly ReadShift[]): boolean {
   const stated = parseHours(text);
   if (!stated.ok) return true;
   const whole = shifts.reduce((sum, { start, end }) => sum + end - start, 0);
-  const [{ breakMinutes = 0, breaks = [] } = {}] = shifts;
-  const paused = breaks.reduce((sum, { start, end }) => sum + (end ?? start) - start, 0);
+  const paused = shifts.reduce((sum, shift) => sum + breakMinutesOf(shift) * MINUTE, 0);
   const asClock = parseHours(text.replace(/[.,]/, ':'));
   const readings = [stated.value, stated.value / HOUR, asClock.ok ? asClock.value : NaN];
-  return [whole, whole - paused - breakMinutes * MINUTE].some((length) =>
+  return [whole, whole - paused].some((length) =>
     readings.some((reading) => Math.abs(reading - length) <= HOURS_TOLERANCE),
   );
 }
 
 /** Nothing for a row that tells of no shift. Throws `BadRow`. */
-export function readRow(row: DataRow, bareUnit: BreakUnit, context: RowContext): ReadShift[] {
+export function readRow(context: RowContext, units: BreakUnits): ReadShift[] {
+  const { row } = context;
   const pairs = timePairs(row);
   const hours = cellOf(row, 'hours');
   if (row.broken) throw new BadRow('unreadableRow', row.cells.join(' '));
@@ -73,15 +77,15 @@ export function readRow(row: DataRow, bareUnit: BreakUnit, context: RowContext):
   if (workplace.length > limits.nameLength) throw new BadRow('nameTooLong', workplace);
   if (note.length > limits.noteLength) throw new BadRow('noteTooLong', note);
 
-  const shifts = rowSpans(row, pairs, context).map((span, index): ReadShift => {
-    const pause = index ? { breaks: [], breakMinutes: 0 } : rowBreak(row, span, bareUnit, context);
+  const spans = withBreaks(rowSpans(pairs, context), units, context);
+  const shifts = spans.map((span, index): ReadShift => {
     const times = pairs[index]?.join(' - ') ?? '';
-    const problem = shiftProblem({ ...span, ...pause, tips: 0, cashTips: 0 });
+    const problem = shiftProblem({ ...span, tips: 0, cashTips: 0 });
     if (problem === 'endBeforeStart' || problem === 'tooLong') throw new BadRow(problem, times);
     if (problem) throw new BadRow('breakOutsideShift', times);
     if (span.end - span.start > limits.usualShiftSeconds) context.notice('veryLong', times);
     const { sheet, line } = row;
-    return { sheet, line, workplace, ...span, ...pause, note: index ? '' : note };
+    return { sheet, line, workplace, ...span, note: index ? '' : note };
   });
   if (!hoursAgree(hours, shifts)) context.notice('hoursDiffer', hours);
   return shifts;

@@ -1,12 +1,12 @@
 import { parsed, refused, type Parsed } from '@shiftpay/engine';
 
 import { fileLimits } from '../limits';
+import { breakUnitsOf } from './breakLength';
 import type { Columns } from './columns';
 import { dataRows, type DataRow } from './dataRows';
 import { DateOrderVote, type DateReading } from './dateOrder';
 import { BadRow, type RowNotice, type RowProblem, type RowRemark } from './problems';
 import { readRow, type ReadShift } from './readRow';
-import { bareBreakUnit, type BreakUnit } from './rowBreak';
 import type { Table } from './table';
 import { plainName } from './workplaceName';
 import type { DateOrder } from './writtenDate';
@@ -19,7 +19,7 @@ export interface Timesheet {
   skippedRows: number;
   dates: DateReading | null;
   /** How bare numbers were taken under a break header that gives no unit. */
-  bareBreaks: BreakUnit | null;
+  bareBreaks: 'minutes' | 'hours' | null;
 }
 
 export interface ReadOptions {
@@ -40,9 +40,11 @@ function remark<Code extends string>(row: DataRow, code: Code, text: string): Ro
 
 /** One spelling for each workplace. A file that has only one often names it only once. */
 function evenOutWorkplaces(shifts: readonly ReadShift[]): void {
+  const keys = new Map<string, string>();
   const spellings = new Map<string, string>();
   for (const shift of shifts.filter(({ workplace }) => workplace !== '')) {
-    const key = plainName(shift.workplace);
+    const key = keys.get(shift.workplace) ?? plainName(shift.workplace);
+    keys.set(shift.workplace, key);
     shift.workplace = spellings.get(key) ?? shift.workplace;
     spellings.set(key, shift.workplace);
   }
@@ -80,13 +82,14 @@ export async function readTimesheet(
 
   const vote = new DateOrderVote();
   await eachRow(0, (row) => vote.count(row));
+  const units = breakUnitsOf(rows);
   const sheet: Timesheet = {
     shifts: [],
     problems: [],
     notices: [],
     skippedRows: 0,
     dates: vote.result(dateOrder),
-    bareBreaks: bareBreakUnit(rows),
+    bareBreaks: units.break && (units.break === 'minutes' ? 'minutes' : 'hours'),
   };
 
   const order = sheet.dates?.order ?? 'dayFirst';
@@ -94,7 +97,7 @@ export async function readTimesheet(
     const notices: RowRemark<RowNotice>[] = [];
     const notice = (code: RowNotice, value: string) => notices.push(remark(row, code, value));
     try {
-      const shifts = readRow(row, sheet.bareBreaks ?? 'minutes', { order, notice });
+      const shifts = readRow({ row, order, notice }, units);
       if (shifts.length === 0) sheet.skippedRows++;
       sheet.shifts.push(...shifts);
       sheet.notices.push(...notices);

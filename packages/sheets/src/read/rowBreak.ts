@@ -1,64 +1,54 @@
-import { cleanTyped, HOUR, MINUTE, parseHours, type Interval } from '@shiftpay/engine';
-import type { Seconds, Shift } from '@shiftpay/records';
+import { cleanTyped, MINUTE, type Interval } from '@shiftpay/engine';
+import type { Shift } from '@shiftpay/records';
 
-import { cellOf, cellsOf, type DataRow } from './dataRows';
+import { breakLength, NO_BREAK, type BreakUnits } from './breakLength';
+import { cellsOf, type DataRow } from './dataRows';
 import { BadRow } from './problems';
 import { instantFrom, type RowContext } from './rowSpans';
 
-export type BreakUnit = 'minutes' | 'hours';
+type BrokenSpan = Interval & Pick<Shift, 'breaks' | 'breakMinutes'>;
 
-const NONE = /^(-*|no|none|n\/?a|null|אין|ללא|לא)$/i;
-const MINUTES_WORD = / ?(m|mins?|minutes?|דקות|דק|ד)['׳.]?$/i;
-const HOURS_WORD = / ?(h|hrs?|hours?|שעות|שעה|ש)['׳.]?$/i;
-const LONGEST_BREAK_IN_HOURS = 4 * HOUR;
+const lengthOf = ({ start, end }: Interval): number => end - start;
 
-/** Under a header with no unit, bare numbers are hours when none of them is over four. */
-export function bareBreakUnit(rows: readonly DataRow[]): BreakUnit | null {
-  const lengths = rows.flatMap((row) => {
-    const text = cellOf(row, 'break');
-    const length = parseHours(text);
-    return length.ok && length.value > 0 && !text.includes(':') ? [length.value] : [];
-  });
-  if (lengths.length === 0) return null;
-  return lengths.every((length) => length <= LONGEST_BREAK_IN_HOURS) ? 'hours' : 'minutes';
-}
-
-function lengthIn(cell: string, unit: BreakUnit): Seconds {
-  const text = cleanTyped(cell).replace(/^'/, '');
-  if (NONE.test(text)) return 0;
-  const number = text.replace(MINUTES_WORD, '').replace(HOURS_WORD, '');
-  const length = parseHours(number.replace(/([.,]\d{6})\d+$/, '$1'));
-  if (!length.ok) throw new BadRow('notABreak', text);
-  const inMinutes = MINUTES_WORD.test(text) || (unit === 'minutes' && !HOURS_WORD.test(text));
-  if (number.includes(':')) return length.value;
-  // Decimal hours are minutes rounded by whoever printed them: 0.33 is twenty.
-  return inMinutes ? Math.round(length.value / MINUTE) : Math.round(length.value / MINUTE) * MINUTE;
-}
-
-/** Throws `BadRow`. */
-export function rowBreak(
-  row: DataRow,
-  { start, end }: Interval,
-  bareUnit: BreakUnit,
-  context: RowContext,
-): Pick<Shift, 'breaks' | 'breakMinutes'> {
-  const [from, to] = [cellOf(row, 'breakStart'), cellOf(row, 'breakEnd')];
-  if (!NONE.test(from) || !NONE.test(to)) {
-    if (NONE.test(from) || NONE.test(to)) throw new BadRow('notABreak', from + to);
+function timedBreaks({ start }: Interval, context: RowContext): Interval[] {
+  const { row } = context;
+  const ends = cellsOf(row, 'breakEnd');
+  return cellsOf(row, 'breakStart').flatMap((cell, index) => {
+    const [from, to] = [cleanTyped(cell), cleanTyped(ends[index] ?? '')];
+    if (NO_BREAK.test(from) && NO_BREAK.test(to)) return [];
+    if (NO_BREAK.test(from) || NO_BREAK.test(to)) throw new BadRow('notABreak', from + to);
     const breakStart = instantFrom(from, start, context);
-    const pause = { start: breakStart, end: instantFrom(to, breakStart, context), paid: false };
-    if (pause.end > pause.start) return { breaks: [pause], breakMinutes: 0 };
-  }
+    const pause = { start: breakStart, end: instantFrom(to, breakStart, context) };
+    return lengthOf(pause) > 0 ? [pause] : [];
+  });
+}
 
+function withStatedBreak(row: DataRow, span: Interval, units: BreakUnits): BrokenSpan {
   // Two columns in different units tell of one break; two in the same unit, of two breaks.
-  const units = { breakMinutes: 'minutes', breakHours: 'hours', break: bareUnit } as const;
-  const role = (['breakMinutes', 'breakHours', 'break'] as const).find((name) =>
-    row.columns.includes(name),
-  );
-  const cells = role ? cellsOf(row, role) : [];
-  const seconds = cells.reduce((sum, cell) => sum + lengthIn(cell, units[role ?? 'break']), 0);
-  if (end > start && seconds >= end - start) throw new BadRow('breakTooLong', cells.join(' '));
-  if (seconds % MINUTE === 0) return { breaks: [], breakMinutes: seconds / MINUTE };
-  const middle = start + Math.floor((end - start - seconds) / 2);
-  return { breaks: [{ start: middle, end: middle + seconds, paid: false }], breakMinutes: 0 };
+  const role =
+    (['breakMinutes', 'breakHours'] as const).find((name) => row.columns.includes(name)) ?? 'break';
+  const cells = cellsOf(row, role);
+  const seconds = cells.reduce((sum, cell) => sum + breakLength(cell, units[role]), 0);
+  if (lengthOf(span) > 0 && seconds >= lengthOf(span)) {
+    throw new BadRow('breakTooLong', cells.join(' '));
+  }
+  if (seconds % MINUTE === 0) return { ...span, breaks: [], breakMinutes: seconds / MINUTE };
+  const start = span.start + Math.floor((lengthOf(span) - seconds) / 2);
+  return { ...span, breaks: [{ start, end: start + seconds, paid: false }], breakMinutes: 0 };
+}
+
+/** A break with times goes to the span that it starts in, and a length to the longest. Throws `BadRow`. */
+export function withBreaks(
+  spans: readonly Interval[],
+  units: BreakUnits,
+  context: RowContext,
+): BrokenSpan[] {
+  const timed = spans[0] ? timedBreaks(spans[0], context) : [];
+  const longest = spans.reduce((most, span) => (lengthOf(span) > lengthOf(most) ? span : most));
+  const holderOf = (pause: Interval) => spans.find(({ end }) => pause.start < end) ?? longest;
+  return spans.map((span) => {
+    if (timed.length === 0 && span === longest) return withStatedBreak(context.row, span, units);
+    const own = timed.filter((pause) => holderOf(pause) === span).sort((a, b) => a.start - b.start);
+    return { ...span, breaks: own.map((pause) => ({ ...pause, paid: false })), breakMinutes: 0 };
+  });
 }

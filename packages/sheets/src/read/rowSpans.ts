@@ -13,11 +13,13 @@ import {
 import { limits, type Instant } from '@shiftpay/records';
 
 import { cellOf, cellsOf, type DataRow } from './dataRows';
-import { readMoment, type Moment } from './moment';
+import { isDayFraction, readMoment, type Moment } from './moment';
+import { dayNear, dayOfMonthIn } from './period';
 import { BadRow, type RowNotice } from './problems';
-import { dayOfWritten, readDate, type DateOrder } from './writtenDate';
+import { readDate, type DateOrder } from './writtenDate';
 
 export interface RowContext {
+  row: DataRow;
   order: DateOrder;
   notice(code: RowNotice, value: string): void;
 }
@@ -50,11 +52,13 @@ export function timePairs(row: DataRow): [start: string, end: string][] {
   return pairs.filter((pair) => !isFiller(pair));
 }
 
-function dayIn(text: string, order: DateOrder): Day {
+function dayIn(text: string, { row, order }: RowContext): Day {
+  const { period } = row;
   const date = readMoment(text)?.date ?? readDate(text);
-  if (date?.year === null) throw new BadRow('noYear', text);
-  const day = date && dayOfWritten(date, order);
-  if (day === null) throw new BadRow('notADate', text);
+  const day = date
+    ? dayNear(date, order, period)
+    : period && dayOfMonthIn(text, period, cellOf(row, 'weekday'));
+  if (day === null) throw new BadRow(date?.year === null ? 'noYear' : 'notADate', text);
   const iso = dateOfDay(day);
   if (iso < limits.firstDate || iso > limits.lastDate) throw new BadRow('dateOutOfRange', text);
   return day;
@@ -85,27 +89,37 @@ function instantAt(text: string, day: Day | null, after: Instant, context: RowCo
 
 /** A clock time, such as a break's, at or after `from`. */
 export function instantFrom(text: string, from: Instant, context: RowContext): Instant {
-  const day = timeIn(text).date ? dayIn(text, context.order) : null;
+  const day = timeIn(text).date ? dayIn(text, context) : null;
   return instantAt(text, day, from - 1, context);
 }
 
+/** Beside `16`, `0.3` may be half past midnight, or a time cell that lost its format. */
+function refuseMixedNumbers(times: readonly string[]): void {
+  const fraction = times.find(isDayFraction);
+  if (fraction && times.some((text) => /^[1-9]\d?([.,]\d+)?$/.test(text))) {
+    throw new BadRow('notATime', fraction);
+  }
+}
+
 /** Throws `BadRow`. */
-export function rowSpans(row: DataRow, pairs: [string, string][], context: RowContext): Interval[] {
+export function rowSpans(pairs: [string, string][], context: RowContext): Interval[] {
+  const { row } = context;
   const spans: Interval[] = [];
   for (const [startText, endText] of pairs) {
     if (startText === '') throw new BadRow('noStart', endText);
     const dateText = timeIn(startText).date ? startText : cellOf(row, 'date');
     if (endText === '') throw new BadRow('noEnd', startText);
     if (dateText === '') throw new BadRow('noDate', startText);
+    refuseMixedNumbers([startText, endText]);
 
     const previousEnd = spans.at(-1)?.end ?? 0;
-    const rowDay = dayIn(dateText, context.order);
+    const rowDay = dayIn(dateText, context);
     const day = dateText === startText ? rowDay : Math.max(rowDay, dayAt(previousEnd));
     const start = instantAt(startText, day, 0, context);
     if (start < previousEnd) throw new BadRow('pairsOverlap', startText);
 
     const endDate = timeIn(endText).date ? endText : cellOf(row, 'endDate');
-    const endDay = endDate === '' ? null : dayIn(endDate, context.order);
+    const endDay = endDate === '' ? null : dayIn(endDate, context);
     const end = instantAt(endText, endDay, start, context);
     if (end > limits.lastInstant || start < limits.firstInstant) {
       throw new BadRow('dateOutOfRange', dateText);

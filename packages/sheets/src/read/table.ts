@@ -1,3 +1,5 @@
+import { fileLimits } from '../limits';
+
 export interface TableRow {
   line: number;
   cells: readonly string[];
@@ -19,8 +21,10 @@ export function cutCells<Cell>(row: readonly Cell[], textOf: (cell: Cell) => str
   return row.slice(0, MAX_COLUMNS).map((cell) => textOf(cell).slice(0, MAX_CELL_LENGTH));
 }
 
-/** Room for a title, a header and totals, on top of the rows that the limit counts. */
-export const SPARE_ROWS = 100;
+/** With room for titles, headers and totals, on top of the rows that the limit counts. */
+export const MAX_ROWS = fileLimits.rows + 100;
+/** A spreadsheet's last row. Blank lines do not count as rows, but they have this limit. */
+export const MAX_LINES = 1_048_576;
 
 export function isBlank(cell: string): boolean {
   return cell.trim() === '';

@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { writeXlsx, type WriteOptions } from 'hucre/xlsx';
 
 import { outcome, read, summary } from '../testing/reading';
@@ -37,6 +37,19 @@ test('every shown sheet with a header is read, and a bad row names its sheet', a
   const { shifts, problems } = await read(file);
   expect(shifts).toHaveLength(1);
   expect(problems).toEqual([{ sheet: 'פברואר', line: 2, code: 'notADate', value: '30/02/2027' }]);
+});
+
+test("a sheet's name gives its dates their year", async () => {
+  const sheets = [{ name: 'ינואר 2027', rows: [header, ['5/1', '20:00', '6:00']] }];
+  expect(await summary(await workbook({ sheets }))).toEqual([NIGHT]);
+});
+
+test("a stray cell in the sheet's last column", async () => {
+  const parts = unzipSync(await workbook({ sheets: [january] }));
+  const path = 'xl/worksheets/sheet1.xml';
+  const stray = '<row r="9000"><c r="XFD9000"><v>1</v></c></row></sheetData>';
+  parts[path] = strToU8(strFromU8(parts[path]!).replace('</sheetData>', stray));
+  expect(await summary(zipSync(parts))).toEqual([NIGHT]);
 });
 
 test('a date merged down over two shifts', async () => {

@@ -4,9 +4,22 @@ import { readXls, readXlsx, type CellValue, type Sheet } from 'hucre/xlsx';
 
 import { fileLimits } from '../limits';
 import type { FileProblem } from './problems';
-import { cutCells, isBlank, MAX_COLUMNS, SPARE_ROWS, type Table, type TableRow } from './table';
+import {
+  cutCells,
+  isBlank,
+  MAX_COLUMNS,
+  MAX_LINES,
+  MAX_ROWS,
+  type Table,
+  type TableRow,
+} from './table';
 
-const MAX_ROWS = fileLimits.rows + SPARE_ROWS;
+type WorkbookFormat = 'xlsx' | 'xls';
+
+/** CV is the last of `MAX_COLUMNS`. */
+const READ_RANGE = `A1:CV${MAX_LINES}`;
+/** Opening a sheet has a cost of its own, so thousands of empty ones are refused too. */
+const LEAST_SHEET_LINES = 2000;
 /** Excel keeps a time of day as a date at the start of its calendar, in 1900 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
 const EMPTY_PART_BYTES = 8;
@@ -36,7 +49,7 @@ function cellText(value: CellValue | undefined): string {
   return String(value ?? '');
 }
 
-function tableOf({ name, rows, merges = [] }: Sheet, named: boolean): Table {
+function tableOf({ name, rows, merges = [] }: Sheet): Table {
   // One date or workplace is often merged down over several shifts.
   const mergedDown = merges.filter(({ startCol, endCol }) => startCol === endCol);
   let room = rows.length * MAX_COLUMNS;
@@ -48,30 +61,54 @@ function tableOf({ name, rows, merges = [] }: Sheet, named: boolean): Table {
   }
   const filled: TableRow[] = [];
   rows.forEach((row, index) => {
+    if (row.every((value) => value === null)) return;
     const cells = cutCells(row, cellText);
     if (!cells.every(isBlank)) filled.push({ line: index + 1, cells });
   });
-  return { name: named ? name : null, rows: filled };
+  return { name, rows: filled };
 }
 
-export async function workbookTables(
+const isShown = ({ hidden, veryHidden }: Partial<Sheet>): boolean => !hidden && !veryHidden;
+
+/** One at a time, since the reader fills in every cell up to a sheet's farthest, however empty. */
+async function shownSheets(bytes: Uint8Array): Promise<(() => Promise<Sheet[]>)[]> {
+  const indexes: number[] = [];
+  await readXlsx(bytes, {
+    sheets(sheet, index) {
+      if (isShown(sheet)) indexes.push(index);
+      return false;
+    },
+  });
+  return indexes.map(
+    (index) => async () => (await readXlsx(bytes, { sheets: [index], range: READ_RANGE })).sheets,
+  );
+}
+
+async function readTables(
   bytes: Uint8Array,
-  format: 'xlsx' | 'xls',
+  format: WorkbookFormat,
 ): Promise<Parsed<Table[], FileProblem>> {
-  let tables: Table[];
-  try {
-    if (format === 'xlsx' && unpackedSize(bytes) > fileLimits.timesheetBytes) {
-      return refused('tooLargeUnpacked');
-    }
-    const workbook = await (format === 'xlsx' ? readXlsx : readXls)(bytes);
-    const shown = workbook.sheets.filter(({ hidden, veryHidden }) => !hidden && !veryHidden);
-    tables = shown
-      .map((sheet) => tableOf(sheet, shown.length > 1))
-      .filter(({ rows }) => rows.length > 0);
-  } catch {
-    return refused('unreadableWorkbook');
+  if (format === 'xlsx' && unpackedSize(bytes) > fileLimits.timesheetBytes) {
+    return refused('tooLargeUnpacked');
   }
-  const rowCount = tables.reduce((sum, { rows }) => sum + rows.length, 0);
-  if (rowCount > MAX_ROWS) return refused('tooManyRows');
-  return rowCount === 0 ? refused('empty') : parsed(tables);
+  const wholeXls = async (): Promise<Sheet[]> => (await readXls(bytes)).sheets.filter(isShown);
+  const tables: Table[] = [];
+  let [rows, lines] = [0, 0];
+  for (const read of format === 'xlsx' ? await shownSheets(bytes) : [wholeXls]) {
+    for (const sheet of await read()) {
+      const table = tableOf(sheet);
+      rows += table.rows.length;
+      lines += Math.max(sheet.rows.length, LEAST_SHEET_LINES);
+      if (rows > MAX_ROWS || lines > 2 * MAX_LINES) return refused('tooManyRows');
+      if (table.rows.length > 0) tables.push(table);
+    }
+  }
+  return rows === 0 ? refused('empty') : parsed(tables);
+}
+
+export function workbookTables(
+  bytes: Uint8Array,
+  format: WorkbookFormat,
+): Promise<Parsed<Table[], FileProblem>> {
+  return readTables(bytes, format).catch(() => refused('unreadableWorkbook'));
 }
