@@ -1,9 +1,9 @@
-import { checkSlip, dateAt } from '@shiftpay/engine';
-import { limits, type Workplace } from '@shiftpay/records';
+import { checkSlip, dateAt, type SlipCheck } from '@shiftpay/engine';
+import { limits, type RecordSet, type Workplace } from '@shiftpay/records';
 import type { Command } from 'commander';
 
 import { addInputOptions, type InputOptions } from '../input/inputOptions';
-import { loadRecords } from '../input/loadRecords';
+import { loadRecords, namesOf, workplacesNamed } from '../input/loadRecords';
 import { Refusal, jsonText, printMessages, type Host } from '../terminal';
 import { checkJson, checkText } from './checkOutput';
 import { blockTexts } from './findingTexts';
@@ -17,15 +17,44 @@ Examples:
   shiftpay check hours.csv --slip slip.json --rate 40 --city 5000
   shiftpay check shiftpay-backup.json --slip slip.json --workplace Cafe --json`;
 
-function workplaceOfSlip(workplaces: readonly Workplace[], name: string | undefined): Workplace {
-  const [found, other] =
-    workplaces.length === 1
-      ? workplaces
-      : workplaces.filter((one) => one.name.toLowerCase() === name?.toLowerCase());
+type CheckOptions = InputOptions & { slip: string };
+
+function workplaceOfSlip(file: string, all: readonly Workplace[], name?: string): Workplace {
+  const [found, other] = all.length > 1 && name ? workplacesNamed(name, all, file) : all;
   if (found && !other) return found;
-  throw new Refusal(
-    `say whose payslip it is, with --workplace: ${workplaces.map((one) => `"${one.name}"`).join(', ')}`,
+  throw new Refusal(`${file}: say whose payslip it is, with --workplace: ${namesOf(all)}`);
+}
+
+function blockText({ blocked }: SlipCheck, { shifts }: RecordSet): string {
+  if (!blocked) return '';
+  const dates = shifts
+    .filter(({ id }) => blocked.shiftIds.includes(id))
+    .map(({ start }) => ` ${dateAt(start)}`);
+  return `${blockTexts[blocked.reason]}${[...new Set(dates)].join()}`;
+}
+
+async function printCheck(file: string, command: Command, host: Host): Promise<void> {
+  const options = command.opts<CheckOptions>();
+  const { slip, workplace, ignored } = await readSlip(options.slip);
+  if ((options.month ?? slip.month) !== slip.month) {
+    throw new Refusal(
+      `${options.slip}: it is for ${slip.month}, and --month says ${options.month}`,
+    );
+  }
+  printMessages(
+    host,
+    ignored.map((name) => `${options.slip}: "${name}" is not a payslip field; left out`),
   );
+
+  const { records, workplaces, isTimesheet } = await loadRecords(file, command, host);
+  const workplaceId = workplaceOfSlip(file, workplaces, workplace).id;
+  // A timesheet's rows are taken as worked. Only the app plans shifts ahead.
+  const now = isTimesheet ? limits.lastInstant : Math.floor(Date.now() / 1000);
+  const check = checkSlip(records, { ...slip, workplaceId }, now, { logIsFact: true });
+  if (check.verdict === null) {
+    throw new Refusal(`${file}: no verdict for ${slip.month}: ${blockText(check, records)}`);
+  }
+  host.out(options.json ? jsonText(checkJson(check)) : checkText(check, check.verdict));
 }
 
 export function addCheckCommand(program: Command, host: Host): void {
@@ -34,38 +63,5 @@ export function addCheckCommand(program: Command, host: Host): void {
     .description("compare an employer's payslip with the shifts")
     .requiredOption('--slip <file>', "the employer's payslip, as JSON")
     .addHelpText('after', EXAMPLES);
-
-  addInputOptions(command).action(
-    async (file: string, options: InputOptions & { slip: string }) => {
-      const { slip, workplace, ignored } = await readSlip(options.slip);
-      if ((options.month ?? slip.month) !== slip.month)
-        throw new Refusal(
-          `${options.slip}: it is for ${slip.month}, and --month says ${options.month}`,
-        );
-      printMessages(
-        host,
-        ignored.map((name) => `${options.slip}: "${name}" is not a payslip field; left out`),
-      );
-      const { records, workplaces, isTimesheet } = await loadRecords(file, command, host);
-      // A timesheet's rows are taken as worked. Only the app plans shifts ahead.
-      const now = isTimesheet ? limits.lastInstant : Math.floor(Date.now() / 1000);
-      const check = checkSlip(
-        records,
-        { ...slip, workplaceId: workplaceOfSlip(workplaces, workplace).id },
-        now,
-        { logIsFact: true },
-      );
-
-      const { verdict, blocked } = check;
-      if (verdict === null) {
-        const dates = records.shifts
-          .filter(({ id }) => blocked?.shiftIds.includes(id))
-          .map(({ start }) => ` ${dateAt(start)}`);
-        throw new Refusal(
-          `${file}: no verdict for ${slip.month}: ${blocked && blockTexts[blocked.reason]}${[...new Set(dates)].join()}`,
-        );
-      }
-      host.out(options.json ? jsonText(checkJson(check)) : checkText(check, verdict));
-    },
-  );
+  addInputOptions(command).action((file: string) => printCheck(file, command, host));
 }

@@ -56,8 +56,15 @@ export interface TimesheetOptions extends Partial<
   vacation?: DateRange[];
   paidHoliday?: DateRange[];
   reserve?: DateRange[];
+  sickFullPay?: boolean;
+  recuperation?: ReturnType<typeof value.paidDays>[];
+  recuperationDay?: Agorot;
+  monthlyAddition?: Agorot;
+  monthlyDeduction?: Agorot;
   points?: number;
   settlement?: string;
+  settlementRate?: BasisPoints;
+  settlementCeiling?: Agorot;
   born?: IsoDate;
   secondJob?: boolean;
   coordinatedRate?: BasisPoints;
@@ -130,20 +137,27 @@ const groups: Record<string, Row[]> = {
     ['--no-religious-holidays', 'keep only Independence Day'],
     ['--marked-date <percent@date>', 'a date with its own pay, such as 200@2026-10-27; repeatable', value.each(value.markedDate)],
   ],
-  'Travel, tips and absences:': [
+  'Travel, tips, additions and absences:': [
     ['--travel-daily <shekels>', 'for each day worked', value.amount],
     ['--travel-monthly <shekels>', 'for each month', value.amount],
     ['--travel-pass <shekels>', 'the monthly pass that caps daily travel', value.amount],
     ['--tips <shekels>', 'for each shift', value.amount],
     ['--tips-mode <way>', 'on-top (default), fund-wage or fund-monthly-wage', value.oneOf({ 'on-top': 'onTop', 'fund-wage': 'fundWage', 'fund-monthly-wage': 'fundMonthlyWage' })],
+    ['--monthly-addition <shekels>', 'added to gross each month', value.amount],
+    ['--monthly-deduction <shekels>', 'taken off net each month', value.amount],
     ['--sick <dates>', 'a date or 2027-01-11..2027-01-13; repeatable', ranges],
     ['--vacation <dates>', 'the same for vacation', ranges],
     ['--paid-holiday <dates>', 'the same for paid holidays', ranges],
     ['--reserve <dates>', 'the same for reserve duty', ranges],
+    ['--sick-full-pay', 'sick days are paid in full from the first'],
+    ['--recuperation <days@date>', 'such as 5@2027-06-30; repeatable', value.each(value.paidDays)],
+    ['--recuperation-day <shekels>', "one day's worth (default: the legal rate)", value.amount],
   ],
   'Tax and savings:': [
     ['--points <points>', 'credit points (default: 2.25)', value.creditPoints],
-    ['--settlement <key>', 'the settlement that earns a tax credit', value.settlement],
+    ['--settlement <code-or-name>', 'the settlement that earns a tax credit', value.settlement],
+    ['--settlement-rate <percent>', "in place of the list's", value.share],
+    ['--settlement-ceiling <shekels>', "for a year, in place of the list's", value.amount],
     ['--born <date>', 'sets the rules by age', value.anyDate],
     ['--second-job', 'a second job with no tax coordination'],
     ['--coordinated-rate <percent>', 'a second job, at the rate on its certificate', value.share],

@@ -4,6 +4,7 @@ import {
   fileTables,
   givesTimes,
   looksLikeBackup,
+  plainName,
   readBackupFile,
   readTimesheet,
 } from '@shiftpay/sheets/read';
@@ -53,6 +54,20 @@ async function fromTimesheet(
   return timesheetRecords(shifts, options);
 }
 
+export const namesOf = (workplaces: readonly Workplace[]): string =>
+  workplaces.map(({ name }) => `"${name}"`).join(', ');
+
+/** Throws `Refusal` when `file` has none. */
+export function workplacesNamed(
+  wanted: string,
+  workplaces: readonly Workplace[],
+  file: string,
+): Workplace[] {
+  const found = workplaces.filter(({ name }) => plainName(name) === plainName(wanted));
+  if (found.length > 0) return found;
+  throw new Refusal(`${file}: no workplace "${wanted}"; it has ${namesOf(workplaces)}`);
+}
+
 /** Reads the file of a command set up by `addInputOptions`. Throws `Refusal`. */
 export async function loadRecords(file: string, command: Command, host: Host): Promise<Input> {
   const options = command.opts<InputOptions>();
@@ -64,13 +79,9 @@ export async function loadRecords(file: string, command: Command, host: Host): P
   );
   if (records.workplaces.length === 0) throw new Refusal(`${file}: there are no shifts in it`);
 
-  const wanted = options.workplace?.toLowerCase();
-  const workplaces = records.workplaces.filter(
-    ({ name }) => wanted === undefined || name.toLowerCase() === wanted,
-  );
-  if (workplaces.length === 0) {
-    const names = records.workplaces.map(({ name }) => `"${name}"`).join(', ');
-    throw new Refusal(`${file}: no workplace "${options.workplace}"; it has ${names}`);
-  }
+  const workplaces =
+    options.workplace === undefined
+      ? records.workplaces
+      : workplacesNamed(options.workplace, records.workplaces, file);
   return { records, workplaces, isTimesheet: !looksLikeBackup(bytes) };
 }

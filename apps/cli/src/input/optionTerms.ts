@@ -61,10 +61,17 @@ export function workplaceTerms(options: TimesheetOptions): DatedChange<Terms>[] 
 }
 
 export function taxTerms(options: TimesheetOptions): Partial<TaxTerms> {
-  const key = options.settlement;
+  const {
+    settlement: key = null,
+    settlementRate: rate = null,
+    settlementCeiling: annualCeiling = null,
+  } = options;
+  if (key === null && (rate === null) !== (annualCeiling === null)) {
+    throw new Refusal('with no --settlement, give both --settlement-rate and --settlement-ceiling');
+  }
   return given<Partial<TaxTerms>>({
     creditPoints: options.points,
-    settlement: key === undefined ? undefined : { key, rate: null, annualCeiling: null },
+    settlement: (key ?? rate) === null ? undefined : { key, rate, annualCeiling },
     pensionCredit: options.pensionCredit,
     insuranceClass: options.insuranceClass,
   });

@@ -1,6 +1,7 @@
 import {
   amountText,
   DAY,
+  dayOfDate,
   HOUR,
   localitiesNamed,
   settlementsIn,
@@ -8,6 +9,7 @@ import {
   parseHundredths,
   parseTimeOfDay,
   parseTimeRange,
+  yearOf,
 } from '@shiftpay/engine';
 import {
   limits,
@@ -20,11 +22,11 @@ import {
   type WeeklyRest,
 } from '@shiftpay/records';
 import { InvalidArgumentError } from 'commander';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const WEEKDAYS = ['sunday', 'monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday'];
 
-export function expected(what: string): never {
+function expected(what: string): never {
   throw new InvalidArgumentError(`Expected ${what}.`);
 }
 
@@ -52,11 +54,14 @@ export function city(text: string): string {
   return others.length === 0 ? found.code : expected(`one locality, such as ${choices.join(', ')}`);
 }
 
-export function settlement(key: string): string {
-  const listed = [limits.firstDate, limits.lastDate].some((day) =>
-    settlementsIn(day.slice(0, 7)).has(key),
-  );
-  return listed ? key : expected("the CBS code of a settlement on the Tax Authority's list");
+/** A settlement may be on one year's list and not the next. */
+export function settlement(text: string): string {
+  const [named, other] = /^\d+$/.test(text) ? [] : localitiesNamed(text);
+  const key = named && !other ? named.code : text;
+  for (let year = yearOf(limits.firstDate); year <= yearOf(limits.lastDate); year++) {
+    if (settlementsIn(`${year}-12`).has(key)) return key;
+  }
+  return expected("the CBS code or name of a settlement on the Tax Authority's list");
 }
 
 export function creditPoints(text: string): number {
@@ -102,9 +107,12 @@ export function month(text: string): Month {
 
 export function dateRange(text: string): { from: IsoDate; to: IsoDate } {
   const [from = '', to = from, extra] = text.split('..').map(date);
-  return extra === undefined && to >= from
+  if (extra !== undefined || to < from) {
+    expected('a date, or two in order such as 2027-01-11..2027-01-13');
+  }
+  return dayOfDate(to) - dayOfDate(from) < limits.absenceDays
     ? { from, to }
-    : expected('a date, or two in order such as 2027-01-11..2027-01-13');
+    : expected('dates that are at most a year apart');
 }
 
 export function datedRate(text: string): { from: IsoDate | null; hourlyRate: Agorot } {
@@ -118,6 +126,14 @@ export function datedRate(text: string): { from: IsoDate | null; hourlyRate: Ago
 export function markedDate(text: string): { date: IsoDate; rate: BasisPoints } {
   const [, rate, day] = /^(.+)@(.+)$/.exec(text) ?? [];
   return rate && day ? { date: date(day), rate: payRate(rate) } : expected('200@2026-10-27');
+}
+
+export function paidDays(text: string): { date: IsoDate; days: number } {
+  const what = 'up to 100 days and the date of their payslip, such as 5@2027-06-30';
+  const [, days, day] = /^(.+)@(.+)$/.exec(text) ?? [];
+  return days && day
+    ? { date: date(day), days: hundredths(days, 1, 10_000, what) / 100 }
+    : expected(what);
 }
 
 export function supplement(text: string): Supplement {

@@ -61,6 +61,7 @@ const rowText: Record<RowProblem | RowNotice, (value: string) => string> = {
 };
 
 const MOST_LINES = 100;
+export const UNNAMED_WORKPLACE = 'Workplace';
 
 export function remarkLines(
   file: string,
@@ -75,8 +76,17 @@ export function remarkLines(
 }
 
 /** Whatever the reader had to assume. */
-export function readingNotes(file: string, { dates, bareBreaks, notices }: Timesheet): string[] {
+export function readingNotes(
+  file: string,
+  { shifts, dates, bareBreaks, notices }: Timesheet,
+): string[] {
   const notes = remarkLines(file, notices);
+  const unnamed = shifts.find(({ workplace }) => workplace === '');
+  if (unnamed && shifts.some(({ workplace }) => workplace !== '')) {
+    notes.push(
+      `${file}, line ${unnamed.line}: no workplace is named; such rows are priced apart, as "${UNNAMED_WORKPLACE}"`,
+    );
+  }
   if (dates && !dates.settled) {
     notes.push(
       `${file}: dates could be day first or month first; read "${dates.example.text}" as ` +

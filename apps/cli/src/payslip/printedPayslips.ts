@@ -3,6 +3,7 @@ import {
   amountText,
   dateAt,
   hoursText,
+  payslipOf,
   type Payslip,
   type Warning,
 } from '@shiftpay/engine';
@@ -34,31 +35,28 @@ function warningText({ id, date, measure }: Warning): string {
 }
 
 function notes(slip: Payslip, { shifts }: RecordSet): string[] {
-  const running = shifts.find(
-    ({ end, workplaceId }) => end === null && workplaceId === slip.workplaceId,
-  );
+  const running =
+    slip.hasRunningShift &&
+    shifts.find(({ end, workplaceId }) => end === null && workplaceId === slip.workplaceId);
   return [
     ...(slip.locationMissing
       ? ['no locality is set, so Sabbath and holiday rates are missing']
       : []),
-    ...(slip.hasRunningShift && running
-      ? [`${dateAt(running.start)}: the clock still runs, and counts until now`]
-      : []),
+    ...(running ? [`${dateAt(running.start)}: the clock still runs, and counts until now`] : []),
   ];
 }
 
 export function printedPayslips({ records, workplaces }: Input, month?: Month): PrintedPayslip[] {
+  const now = Math.floor(Date.now() / 1000);
+  const wanted = new Set(workplaces.map(({ id }) => id));
+  const slips = month
+    ? [...wanted].map((id) => payslipOf(records, id, month, now))
+    : everyPayslip(records, now);
   const printed: PrintedPayslip[] = [];
-  for (const slip of everyPayslip(records, Math.floor(Date.now() / 1000))) {
-    if (
-      (month ?? slip.month) !== slip.month ||
-      !workplaces.some(({ id }) => id === slip.workplaceId)
-    )
-      continue;
-    printed.push({
-      ...payslipRowOf(slip),
-      warnings: [...notes(slip, records), ...slip.warnings.map(warningText)],
-    });
+  for (const slip of slips) {
+    if (slip.empty || !wanted.has(slip.workplaceId)) continue;
+    const warnings = [...notes(slip, records), ...slip.warnings.map(warningText)];
+    printed.push({ ...payslipRowOf(slip), warnings });
   }
   return printed;
 }

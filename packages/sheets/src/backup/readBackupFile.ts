@@ -12,6 +12,8 @@ export interface Backup {
   records: StoredRecord[];
 }
 
+const OPENING_BYTES = 256;
+
 const named = z.object({ format: z.literal(BACKUP_FORMAT) });
 const versioned = z.object({ version: z.int().min(1) });
 const contents = z.object({
@@ -22,9 +24,11 @@ const contents = z.object({
 });
 const stamped = z.object({ schemaVersion: z.int() });
 
-/** A backup file opens with a brace, whatever its encoding, and a timesheet does not. */
+/** It opens with a brace, or names its format after whatever was pasted in front of it. */
 export function looksLikeBackup(bytes: Uint8Array): boolean {
-  return bytes.subarray(0, 64).find((byte) => byte > 0x20 && byte < 0x80) === 0x7b;
+  const signs = bytes.subarray(0, OPENING_BYTES).filter((byte) => byte > 0x20 && byte < 0x80);
+  const opening = String.fromCharCode(...signs);
+  return opening.startsWith('{') || opening.includes(`{"format":"${BACKUP_FORMAT}"`);
 }
 
 function readContents(file: unknown): Parsed<Backup, BackupProblem> {
