@@ -2,6 +2,7 @@ import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastifyStatic from '@fastify/static';
 import swagger from '@fastify/swagger';
+import { errorReply } from '@shiftpay/records/protocol';
 import Fastify, { type FastifyError } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -79,6 +80,10 @@ export async function buildApi(context: Context, webRoot: string): Promise<Api> 
   });
   await api.register(async (owned: Api) => {
     owned.addHook('onRequest', async (_, reply) => void reply.header('cache-control', 'no-store'));
+    owned.addHook('onRoute', (route) => {
+      const response = { ...(route.schema?.response as object | undefined), '4xx': errorReply };
+      route.schema = { ...route.schema, response };
+    });
     for (const routes of [authRoutes, syncRoutes, accountRoutes])
       await owned.register(routes, context);
   });

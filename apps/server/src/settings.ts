@@ -3,6 +3,8 @@ import { join } from 'node:path';
 
 import { z } from 'zod';
 
+export const SECRET_LENGTH = 32;
+
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
 const schema = z.object({
@@ -13,7 +15,7 @@ const schema = z.object({
   /** The addresses of the proxies whose X-Forwarded-For is believed. */
   TRUST_PROXY: list.default([]),
   SHIFTPAY_DATA: z.string().default(join(homedir(), '.shiftpay')),
-  SHIFTPAY_SECRET: z.string().min(32).optional(),
+  SHIFTPAY_SECRET: z.string().min(SECRET_LENGTH).optional(),
   /** Requests a minute from one address. Sign-in gets a twentieth of them. */
   SHIFTPAY_RATE_LIMIT: z.coerce.number().int().min(20).default(600),
   DATABASE_URL: z
@@ -31,7 +33,11 @@ const schema = z.object({
   APPLE_SERVICES_ID: z.string().optional(),
   APPLE_TEAM_ID: z.string().optional(),
   APPLE_KEY_ID: z.string().optional(),
-  APPLE_PRIVATE_KEY: z.string().optional(),
+  /** Many hosts take a setting on one line only. */
+  APPLE_PRIVATE_KEY: z
+    .string()
+    .transform((text) => text.replaceAll('\\n', '\n'))
+    .optional(),
 });
 
 export type Settings = z.infer<typeof schema>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { id } from './units';
 
+/** Goes up with any new field, since an older app or server would drop a field that it does not know. */
 export const SCHEMA_VERSION = 1;
 
 /** What every stored and synced record carries. */

@@ -6,7 +6,10 @@ export const syncLimits = {
   bodyBytes: 2 * 1024 * 1024,
   pushRows: 500,
   pullRows: 2000,
+  /** A page ends with the row that takes it past this. */
+  pullBytes: 2 * 1024 * 1024,
   accountRows: 200_000,
+  accountBytes: 100 * 1024 * 1024,
 } as const;
 
 export const apiErrors = [

@@ -24,7 +24,7 @@ export type StoredRecord = z.infer<typeof recordSchema>;
 export type RecordKind = StoredRecord['kind'];
 export type RecordOf<Kind extends RecordKind> = Extract<StoredRecord, { kind: Kind }>;
 
-/** The table of each kind, on the phone and on the server. Small kinds share `entry`. */
+/** The server's table for each kind. Small kinds share `entry`. */
 export const collectionOf = {
   workplace: 'workplace',
   shift: 'shift',

@@ -16,13 +16,14 @@ async function deleteAccount(context: Context, owner: string): Promise<boolean> 
     .selectAll()
     .where('owner', '=', owner)
     .execute();
-  // Every table that has an owner follows by its foreign key.
-  await db.deleteFrom('account').where('id', '=', owner).execute();
   let revoked = true;
   for (const { provider, subject, apple_token } of identities) {
     if (provider === 'email') await forgetAddress(context, subject);
     if (provider === 'apple' && !(await revokeAppleToken(context, apple_token))) revoked = false;
   }
+  // Last, so that a retry after a crash still finds Apple's token.
+  // Every owned row follows by its foreign key.
+  await db.deleteFrom('account').where('id', '=', owner).execute();
   // SQLite's journal would keep the deleted rows' text.
   if (!settings.DATABASE_URL) await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
   return revoked;

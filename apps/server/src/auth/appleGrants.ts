@@ -11,7 +11,7 @@ async function callApple(
   path: string,
   clientId: string,
   fields: Record<string, string>,
-): Promise<string | null> {
+): Promise<{ refresh_token?: string } | null> {
   const { APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY } = settings;
   if (!APPLE_TEAM_ID || !APPLE_KEY_ID || !APPLE_PRIVATE_KEY) return null;
   try {
@@ -30,7 +30,7 @@ async function callApple(
       body,
       signal: AbortSignal.timeout(TIMEOUT_MS),
     });
-    if (response.ok) return await response.text();
+    if (response.ok) return JSON.parse((await response.text()) || '{}') as object;
     print(`Apple answered ${path} with ${response.status}`);
   } catch (error) {
     print(`The call to Apple's ${path} failed: ${(error as Error).name}`);
@@ -54,7 +54,7 @@ export async function exchangeAppleCode(
     code,
     ...(inBrowser && { redirect_uri: appleRedirectUri(context) }),
   });
-  const token = reply && (JSON.parse(reply) as { refresh_token?: string }).refresh_token;
+  const token = reply?.refresh_token;
   return token ? context.keys.seal({ clientId, token }) : null;
 }
 

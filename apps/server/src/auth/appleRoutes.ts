@@ -49,7 +49,7 @@ export async function appleRoutes(api: Api, context: Context): Promise<void> {
 
   api.post(
     '/auth/apple/events',
-    { schema: { body: z.object({ payload: z.string() }) } },
+    { schema: { body: z.object({ payload: z.string() }), response: { 200: z.undefined() } } },
     async ({ body }, reply) => {
       const { events } = await read(body.payload, ['events']);
       const event = appleEvent.parse(typeof events === 'string' ? JSON.parse(events) : events);
@@ -61,7 +61,7 @@ export async function appleRoutes(api: Api, context: Context): Promise<void> {
           .where('subject', '=', event.sub);
         await db.deleteFrom('session').where('owner', 'in', owners).execute();
       }
-      return reply.send();
+      return reply.send(undefined);
     },
   );
 
@@ -70,7 +70,13 @@ export async function appleRoutes(api: Api, context: Context): Promise<void> {
     // The handoff is useless without the nonce, which never left the app, and works once.
     forms.post(
       '/auth/apple/callback',
-      { schema: { body: callbackForm } },
+      {
+        schema: {
+          consumes: ['application/x-www-form-urlencoded'],
+          body: callbackForm,
+          response: { 303: z.undefined() },
+        },
+      },
       async ({ body }, reply) => {
         const exp = Math.floor(Date.now() / 1000) + HANDOFF_SECONDS;
         const handoff = body.id_token

@@ -2,6 +2,7 @@ import { text } from 'node:stream/consumers';
 
 import { SMTPServer } from 'smtp-server';
 
+import { readSettings } from '../settings';
 import { afterTest, engines, freshData, later, serve, storedRows } from '../testing/servers';
 import { emailMode } from './emailCodes';
 import { randomSecret } from './keys';
@@ -61,6 +62,17 @@ describe.each(engines)('on %s', (engine) => {
     expect((await server.signIn()).status).toBe(200);
   });
 
+  test("an address gets five codes an hour, and the hour's last one still works after it", async () => {
+    const server = await serve(await freshData(engine));
+    for (let asked = 0; asked < 4; asked++) await server.emailProof();
+    later(58);
+    const last = await server.emailProof();
+    expect((await server.post('/auth/email/request', last)).error).toBe('too_many_tries');
+    later(62);
+    await server.emailProof('other@example.com');
+    expect((await server.post('/auth/email/verify', last)).status).toBe(200);
+  });
+
   test('a refresh can be retried, and any other reuse ends the session', async () => {
     const server = await serve(await freshData(engine));
     const { refreshToken, accessToken } = await server.signIn();
@@ -114,10 +126,12 @@ test('with no mail server, production has no email sign-in', async () => {
 });
 
 test.each([
-  ['0.0.0.0', 'off'],
-  ['192.0.2.1', 'off'],
-  ['127.0.0.1', 'console'],
-  ['::1', 'console'],
-])('with no mail server, on %s email is %s', (HOST, mode) => {
-  expect(emailMode({ HOST })).toBe(mode);
+  [{ HOST: '0.0.0.0' }, 'off'],
+  [{ HOST: '192.0.2.1' }, 'off'],
+  [{ TRUST_PROXY: '127.0.0.1' }, 'off'],
+  [{ PUBLIC_URL: 'https://shiftpay.example' }, 'off'],
+  [{}, 'console'],
+  [{ HOST: '::1' }, 'console'],
+])('with no mail server and %j, email is %s', (env, mode) => {
+  expect(emailMode(readSettings(env))).toBe(mode);
 });

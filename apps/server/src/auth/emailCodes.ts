@@ -14,11 +14,13 @@ const CODE_LIFE_MS = 600_000;
 const LIMIT = { ms: 3_600_000, requests: 5, tries: 5 };
 const SMTP_TIMEOUT_MS = 10_000;
 
-export function emailMode({ SMTP_URL, HOST, NODE_ENV }: Settings): Providers['email'] {
+export function emailMode(settings: Settings): Providers['email'] {
+  const { SMTP_URL, HOST, NODE_ENV, PUBLIC_URL, TRUST_PROXY } = settings;
   if (SMTP_URL) return 'mail';
-  return NODE_ENV !== 'production' && /^(localhost|::1|127(\.\d+){3})$/.test(HOST)
-    ? 'console'
-    : 'off';
+  // A proxy opens a loopback server to others.
+  const isPrivate =
+    /^(localhost|::1|127(\.\d+){3})$/.test(HOST) && !PUBLIC_URL && TRUST_PROXY.length === 0;
+  return isPrivate && NODE_ENV !== 'production' ? 'console' : 'off';
 }
 
 async function deliver({ settings, print }: Context, address: string, code: string): Promise<void> {
@@ -45,8 +47,13 @@ export async function sendCode(context: Context, address: string): Promise<strin
   if (emailMode(settings) === 'off') throw new Refusal('provider_off');
   const now = Date.now();
   const address_hash = keys.hash(address);
-  for (const table of ['email_code', 'email_limit'] as const)
-    await db.deleteFrom(table).where('expires_at', '<', now).execute();
+  await db.deleteFrom('email_code').where('expires_at', '<', now).execute();
+  // A code that is still good needs its count of tries.
+  await db
+    .deleteFrom('email_limit')
+    .where('expires_at', '<', now)
+    .where('address_hash', 'not in', db.selectFrom('email_code').select('address_hash'))
+    .execute();
   const { requests, tries } = await db
     .insertInto('email_limit')
     .values({ address_hash, requests: 1, tries: 0, expires_at: now + LIMIT.ms })

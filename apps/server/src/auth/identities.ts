@@ -23,7 +23,10 @@ export async function signIn(
 ): Promise<Session> {
   const account = await context.db.transaction().execute(async (db) => {
     const fresh = randomUUID();
-    await db.insertInto('account').values({ id: fresh, email, seq: 0, row_count: 0 }).execute();
+    await db
+      .insertInto('account')
+      .values({ id: fresh, email, seq: 0, row_count: 0, byte_count: 0 })
+      .execute();
     const { owner } = await db
       .insertInto('identity')
       .values({ provider, subject, owner: signedIn ?? fresh, apple_token: appleToken })

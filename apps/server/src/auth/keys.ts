@@ -6,7 +6,7 @@ import { EncryptJWT, jwtDecrypt, type JWTPayload } from 'jose';
 
 import { keptValue } from '../db/openDatabase';
 import type { Database } from '../db/tables';
-import type { Settings } from '../settings';
+import { SECRET_LENGTH, type Settings } from '../settings';
 
 export const randomSecret = (): string => randomBytes(32).toString('hex');
 export const sha256 = (text: string): string => createHash('sha256').update(text).digest('hex');
@@ -24,7 +24,11 @@ function secretInFile(file: string): string {
     writeFileSync(`${file}.new`, randomSecret(), { mode: 0o600, flush: true });
     renameSync(`${file}.new`, file);
   }
-  return readFileSync(file, 'utf8');
+  const secret = readFileSync(file, 'utf8');
+  // Anyone could sign with an empty key.
+  if (secret.length < SECRET_LENGTH)
+    throw new Error(`${file} is damaged. Restore it, or delete it for a new key`);
+  return secret;
 }
 
 /** Instances on PostgreSQL share no folder, so without a setting they share a secret in the database. */

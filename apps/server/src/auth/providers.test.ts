@@ -1,7 +1,8 @@
-import { jwtVerify } from 'jose';
+import fc from 'fast-check';
+import { base64url, jwtVerify } from 'jose';
 
 import { identityProvider } from '../testing/identityProvider';
-import { engines, freshData, serve, storedRows } from '../testing/servers';
+import { afterTest, engines, freshData, serve, storedRows } from '../testing/servers';
 import { randomSecret, sha256 } from './keys';
 
 const claimsOf = {
@@ -11,6 +12,7 @@ const claimsOf = {
 
 async function setUp(engine, settings = {}) {
   const provider = await identityProvider();
+  afterTest(provider.close);
   const env = { ...(await freshData(engine)), ...provider.env, ...settings };
   const server = await serve(env, provider.addresses);
   async function proof(name, wrong = {}) {
@@ -69,7 +71,7 @@ describe.each(engines)('on %s', (engine) => {
   );
 
   test('one address under two providers is two accounts, unless linked while signed in', async () => {
-    const { server, proof } = await setUp(engine);
+    const { server, proof } = await setUp(engine, { PUBLIC_URL: '', APPLE_SERVICES_ID: '' });
     const mail = await server.signIn();
     expect((await server.post('/auth/google', await proof('google'))).sub).not.toBe(mail.sub);
     expect((await server.post('/auth/google', await proof('google'), mail.accessToken)).error).toBe(
@@ -162,4 +164,26 @@ test('a provider with no client id is off, and one whose keys are down is unavai
   });
   provider.down = true;
   expect((await server.post('/auth/apple', await proof('apple'))).status).toBe(503);
+});
+
+test('a damaged token or handoff is refused, and never fails the server', async () => {
+  const { server, proof } = await setUp('SQLite');
+  const { idToken, nonce } = await proof('apple');
+  const header = fc.record(
+    {
+      alg: fc.constantFrom('none', 'HS256', 'RS256', 7),
+      kid: fc.jsonValue(),
+      crit: fc.jsonValue(),
+    },
+    { requiredKeys: [] },
+  );
+  const part = fc.oneof(
+    fc.string(),
+    fc.oneof(header, fc.jsonValue()).map((value) => base64url.encode(JSON.stringify(value))),
+  );
+  for (const [at, text] of fc.sample(fc.tuple(fc.nat(2), part), { seed: 9, numRuns: 100 })) {
+    const damaged = idToken.split('.').with(at, text).join('.');
+    for (const body of [{ idToken: damaged }, { handoff: damaged }])
+      expect((await server.post('/auth/apple', { ...body, nonce })).error).toBe('bad_identity');
+  }
 });

@@ -9,6 +9,7 @@ import {
   refreshRequest,
   sessionReply,
 } from '@shiftpay/records/protocol';
+import { z } from 'zod';
 
 import type { Api, Context } from '../context';
 import { appleRedirectUri } from './appleGrants';
@@ -80,10 +81,14 @@ async function sessionRoutes(api: Api, context: Context): Promise<void> {
   api.post('/auth/refresh', { schema: { body: refreshRequest, response: session } }, ({ body }) =>
     refreshSession(context, body.refreshToken, body.nextRefreshToken),
   );
-  api.post('/auth/logout', { schema: { body: logoutRequest } }, async ({ body }, reply) => {
-    await endSession(context, body.refreshToken);
-    return reply.code(204).send();
-  });
+  api.post(
+    '/auth/logout',
+    { schema: { body: logoutRequest, response: { 204: z.undefined() } } },
+    async ({ body }, reply) => {
+      await endSession(context, body.refreshToken);
+      return reply.code(204).send(undefined);
+    },
+  );
 }
 
 export async function authRoutes(api: Api, context: Context): Promise<void> {

@@ -21,7 +21,8 @@ async function createTables({ schema }: Pick<Kysely<unknown>, 'schema'>): Promis
       .addColumn('id', 'text', key)
       .addColumn('email', 'text')
       .addColumn('seq', 'bigint', required)
-      .addColumn('row_count', 'integer', required),
+      .addColumn('row_count', 'integer', required)
+      .addColumn('byte_count', 'bigint', required),
     owned('identity')
       .addColumn('provider', 'text', required)
       .addColumn('subject', 'text', required)
@@ -51,6 +52,7 @@ async function createTables({ schema }: Pick<Kysely<unknown>, 'schema'>): Promis
           .addColumn('id', 'text', required)
           .addColumn('seq', 'bigint', required)
           .addColumn('updated_at', 'bigint', required)
+          .addColumn('bytes', 'integer', required)
           .addColumn('doc', 'text', required)
           .addPrimaryKeyConstraint(`${name}_key`, ['owner', 'id']),
         index(name, 'owner', 'seq'),

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { Kysely, Migrator, PostgresDialect, SqliteDialect, type Dialect } from 'kysely';
@@ -20,7 +20,10 @@ async function postgres(connectionString: string): Promise<Dialect> {
 async function sqlite(folder: string): Promise<Dialect> {
   const { default: Sqlite } = await import('better-sqlite3');
   mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const database = new Sqlite(join(folder, 'shiftpay.db'));
+  const file = join(folder, 'shiftpay.db');
+  // The folder may be one that others can read. SQLite gives its journals this file's mode.
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+  const database = new Sqlite(file);
   database.exec(
     'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
   );

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { collections, type Collection } from '@shiftpay/records';
+import { syncLimits } from '@shiftpay/records/protocol';
+import { sql } from 'kysely';
 
 import { keptValue } from '../db/openDatabase';
 import type { Database } from '../db/tables';
@@ -25,30 +27,31 @@ export async function pull(
     .select('value')
     .where('name', '=', 'epoch')
     .executeTakeFirstOrThrow();
-  const rows = await (collection ? [collection] : collections)
-    .map((table) =>
-      db
-        .selectFrom(
-          db
-            .selectFrom(table)
-            .select(['seq', 'doc'])
-            .where('owner', '=', owner)
-            .where('seq', '>', since)
-            .orderBy('seq')
-            .limit(limit + 1)
-            .as('page'),
-        )
-        .select(['seq', 'doc']),
-    )
-    .reduce((all, one) => all.unionAll(one))
+  const changed = (collection ? [collection] : collections)
+    .map((table) => {
+      const next = db
+        .selectFrom(table)
+        .select(['seq', 'bytes', 'doc'])
+        .where('owner', '=', owner)
+        .where('seq', '>', since)
+        .orderBy('seq')
+        .limit(limit + 1);
+      return db.selectFrom(next.as('next')).selectAll();
+    })
+    .reduce((all, one) => all.unionAll(one));
+  const docIfItFits = sql<string | null>`CASE
+    WHEN sum(bytes) OVER (ORDER BY seq) - bytes < ${syncLimits.pullBytes} THEN doc END`;
+  const rows = await db
+    .selectFrom(changed.as('changed'))
+    .select(['seq', docIfItFits.as('doc')])
     .orderBy('seq')
     .limit(limit + 1)
     .execute();
-  const page = rows.slice(0, limit);
+  const page = rows.slice(0, limit).flatMap(({ seq, doc }) => (doc === null ? [] : { seq, doc }));
   return {
     docs: page.map(({ doc }) => doc),
     checkpoint: page[page.length - 1]?.seq ?? since,
-    more: rows.length > limit,
+    more: rows.length > page.length,
     epoch,
   };
 }

@@ -28,11 +28,11 @@ export function push(
       .updateTable('account')
       .set((row) => ({ seq: row('seq', '+', rows.length) }))
       .where('id', '=', owner)
-      .returning(['seq', 'row_count'])
+      .returning(['seq', 'row_count', 'byte_count'])
       .executeTakeFirst();
     if (!account) throw new Refusal('account_deleted');
     let seq = account.seq - rows.length;
-    let rowCount = account.row_count;
+    let used = { row_count: account.row_count, byte_count: account.byte_count };
     const result = { conflicts: [] as string[], overLimit: [] as string[] };
 
     for (const collection of collections) {
@@ -40,7 +40,7 @@ export function push(
       if (own.length === 0) continue;
       const found = await db
         .selectFrom(collection)
-        .select(['id', 'updated_at', 'doc'])
+        .select(['id', 'updated_at', 'bytes', 'doc'])
         .where('owner', '=', owner)
         .where(
           'id',
@@ -54,13 +54,28 @@ export function push(
         const stored = storedById.get(doc.id);
         const text = JSON.stringify(doc);
         if (stored?.doc === text) continue;
+        const bytes = Buffer.byteLength(text);
+        const withRow = {
+          row_count: used.row_count + (stored ? 0 : 1),
+          byte_count: used.byte_count + bytes - (stored?.bytes ?? 0),
+        };
         if (stored && (stored.updated_at !== baseUpdatedAt || doc.updatedAt <= stored.updated_at)) {
           result.conflicts.push(stored.doc);
-        } else if (!stored && rowCount >= syncLimits.accountRows) {
+        } else if (
+          withRow.row_count > syncLimits.accountRows ||
+          withRow.byte_count > syncLimits.accountBytes
+        ) {
           result.overLimit.push(doc.id);
         } else {
-          if (!stored) rowCount++;
-          taken.push({ owner, id: doc.id, seq: ++seq, updated_at: doc.updatedAt, doc: text });
+          used = withRow;
+          taken.push({
+            owner,
+            id: doc.id,
+            seq: ++seq,
+            updated_at: doc.updatedAt,
+            bytes,
+            doc: text,
+          });
         }
       }
       if (taken.length === 0) continue;
@@ -76,7 +91,7 @@ export function push(
         )
         .execute();
     }
-    await db.updateTable('account').set({ row_count: rowCount }).where('id', '=', owner).execute();
+    await db.updateTable('account').set(used).where('id', '=', owner).execute();
     return result;
   });
 }

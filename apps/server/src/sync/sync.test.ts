@@ -1,15 +1,11 @@
-import { execFileSync, spawn } from 'node:child_process';
-import { once } from 'node:events';
-
 import { collectionOf, newShift } from '@shiftpay/records';
 import { syncLimits } from '@shiftpay/records/protocol';
 
 import { everyKind } from '../../../../packages/sheets/src/testing/everyKind';
 import { openDatabase } from '../db/openDatabase';
 import { readSettings } from '../settings';
-import { afterTest, clientOf, engines, freshData, serve, storedRows } from '../testing/servers';
+import { engines, freshData, later, serve, serveApart, storedRows } from '../testing/servers';
 
-jest.setTimeout(60_000);
 const shift = (id, more = {}) =>
   newShift({
     id,
@@ -74,12 +70,15 @@ describe.each(engines)('on %s', (engine) => {
     expect((await server.pull(token)).docs).toEqual([shift('a', { note: 'mine' })]);
   });
 
-  test('a bad row is rejected alone, and so is one past the limit', async () => {
+  test.each([
+    ['rows', { row_count: syncLimits.accountRows - 1 }],
+    ['bytes', { byte_count: syncLimits.accountBytes - JSON.stringify(shift('last')).length }],
+  ])('a bad row is rejected alone, and so is one past the limit on %s', async (_, used) => {
     const { env, server, token } = await signedIn();
     const db = await openDatabase(readSettings(env));
     await db
       .updateTable('account')
-      .set({ row_count: syncLimits.accountRows - 1 })
+      .set(used)
       .execute()
       .finally(() => db.destroy());
     expect(
@@ -91,9 +90,23 @@ describe.each(engines)('on %s', (engine) => {
     expect((await server.push(token, [shift('last', { updatedAt: 11 })], 10)).rejected).toEqual([]);
   });
 
+  test('large records make short pages, and none is skipped', async () => {
+    const { server, token } = await signedIn();
+    const job = everyKind.find(({ kind }) => kind === 'workplace');
+    // Each is a little over 134,000 bytes, so the sixteenth takes a page past 2 MB.
+    const large = Array.from({ length: 20 }, (_, index) => ({
+      ...job,
+      id: `job-${index}`,
+      dismissed: Array(2000).fill('x'.repeat(64)),
+    }));
+    for (const half of [large.slice(0, 10), large.slice(10)]) await server.push(token, half);
+    expect((await server.pull(token)).docs).toHaveLength(16);
+    expect(idsOf(await pullEverything(server, token))).toEqual(idsOf(large));
+  });
+
   test('two instances serve one database, and a reader misses no row of many writers', async () => {
     const { env, server, token } = await signedIn();
-    const servers = [server, await serve(env)];
+    const servers = [server, await serveApart(env)];
     const batches = Array.from({ length: 48 }, (_, index) => shifts(`w${index}`, 10));
     let writing = true;
     const written = Promise.all(
@@ -121,35 +134,48 @@ describe.each(engines)('on %s', (engine) => {
     );
     expect(replies.filter(({ status }) => status >= 500)).toEqual([]);
     expect(await storedRows(env)).toEqual({});
+    later(16);
     expect([(await remove()).status, (await server.pull(token)).error]).toEqual([
       204,
       'account_deleted',
     ]);
   });
 
+  test('an expired token deletes nothing', async () => {
+    const { env, server, token } = await signedIn();
+    later(16);
+    expect((await server.call('DELETE', '/account', undefined, token)).error).toBe('token_expired');
+    expect((await storedRows(env)).account).toHaveLength(1);
+  });
+
+  test("a database's failure is logged without the token or the record", async () => {
+    const { env, server, token } = await signedIn();
+    const db = await openDatabase(readSettings(env));
+    await db.schema
+      .dropTable('shift')
+      .execute()
+      .finally(() => db.destroy());
+    expect(await server.push(token, everyKind)).toEqual({
+      status: 503,
+      error: 'unavailable',
+      message: 'The server cannot do this now. Try again later.',
+    });
+    expect(server.printed.slice(1)).toEqual([
+      expect.stringMatching(/^POST \/sync\/push failed: \w+$/),
+    ]);
+    expect((await storedRows(env)).workplace).toBeUndefined();
+  });
+
   test('a server killed in mid-push loses no row that it acknowledged', async () => {
     const env = await freshData(engine);
-    execFileSync(process.execPath, ['scripts/shiftpay.mjs', '--version']);
-    const child = spawn(process.execPath, ['dist/cli/shiftpay.mjs', 'serve'], {
-      env: { ...process.env, ...env },
-    });
-    afterTest(() => child.kill('SIGKILL'));
-    const [url] = String((await once(child.stdout, 'data'))[0]).match(/http\S+/);
-    const code = new Promise((resolve) =>
-      child.stderr.on(
-        'data',
-        (text) => /code for/.test(text) && resolve(String(text).trim().slice(-6)),
-      ),
-    );
-    const doomed = clientOf(url, () => code);
-    const token = (await doomed.signIn()).accessToken;
+    const { token, ...doomed } = await serveApart(env);
 
     const acknowledged = [];
     const pushUntilKilled = async (writer) => {
       for (let round = 0; ; round++) {
         const batch = shifts(`${writer}-${round}`, 100);
         expect((await doomed.push(token, batch)).status).toBe(200);
-        if (acknowledged.push(...batch) >= 1500) child.kill('SIGKILL');
+        if (acknowledged.push(...batch) >= 1500) doomed.kill();
       }
     };
     await Promise.allSettled(['a', 'b', 'c'].map(pushUntilKilled));

@@ -3,8 +3,6 @@ import { text } from 'node:stream/consumers';
 
 import { SignJWT, exportJWK, exportPKCS8, generateKeyPair } from 'jose';
 
-import { afterTest } from './servers';
-
 const keys = Promise.all([
   generateKeyPair('RS256'),
   generateKeyPair('RS256'),
@@ -27,10 +25,10 @@ export async function identityProvider() {
       .end(JSON.stringify(request.method === 'GET' ? jwks : { refresh_token: 'apple-grant' }));
   });
   await new Promise((resolve) => server.listen(0, '127.0.0.1', resolve));
-  afterTest(() => server.close().closeAllConnections());
   const url = `http://127.0.0.1:${server.address().port}`;
 
   return Object.assign(provider, {
+    close: () => server.close().closeAllConnections(),
     addresses: { apple: url, googleKeys: `${url}/certs` },
     env: {
       GOOGLE_CLIENT_IDS: 'google-web, google-ios',
@@ -38,7 +36,7 @@ export async function identityProvider() {
       APPLE_SERVICES_ID: 'web.shiftpay',
       APPLE_TEAM_ID: 'TEAM',
       APPLE_KEY_ID: 'KEY',
-      APPLE_PRIVATE_KEY: await exportPKCS8(team.privateKey),
+      APPLE_PRIVATE_KEY: (await exportPKCS8(team.privateKey)).replaceAll('\n', '\\n'),
       PUBLIC_URL: 'https://shiftpay.example',
     },
     sign: ({ forged, ...claims }) =>

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -7,6 +8,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 
 import { startServer } from '..';
+import { runServer } from '../../../../bench/runningServer';
 import { openDatabase } from '../db/openDatabase';
 import { readSettings } from '../settings';
 
@@ -14,6 +16,8 @@ const postgresUrl = process.env.TEST_DATABASE_URL;
 
 /** `scripts/with-postgres.sh` adds PostgreSQL. `npm test` needs no database server. */
 export const engines = postgresUrl ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
+
+jest.setTimeout(120_000);
 
 const cleanUps = [];
 afterEach(async () => {
@@ -95,6 +99,16 @@ export async function serve(env, addresses) {
   const close = () => (closing ??= server.close());
   afterTest(close);
   return { ...clientOf(server.url, () => printed.at(-1)?.slice(-6)), printed, close };
+}
+
+/** The built command, in a process that can be killed or starved. */
+export async function serveApart(env) {
+  execFileSync(process.execPath, ['scripts/shiftpay.mjs', '--version']);
+  const server = await runServer(env);
+  afterTest(server.stop);
+  const code = server.nextCode();
+  const client = clientOf(server.url, () => code);
+  return { ...server, ...client, token: (await client.signIn()).accessToken };
 }
 
 /** The rows of every table that holds any, but for the server's own. */

@@ -4,7 +4,6 @@ import { afterTest, freshData, serve } from '../../../../server/src/testing/serv
 import { sqliteDisk, temporaryFolder } from '../../store/testing/storages';
 import { startPhone } from './phone';
 
-jest.setTimeout(120_000);
 export const folder = temporaryFolder();
 export const START = 1_800_000_000;
 export const shift = (id, more = {}) =>
