@@ -1,6 +1,6 @@
 import { getRxStorageDexie } from 'rxdb/plugins/storage-dexie';
 
-import type { Database } from '../store/rows';
+import { DATABASE_NAME, type Database } from '../store/rows';
 import { lock } from './lock';
 
 export function openDatabase(): Promise<Database> {
@@ -9,5 +9,10 @@ export function openDatabase(): Promise<Database> {
   const storage = getRxStorageDexie({
     chromeTransactionDurability: 'strict',
   }) as Database['storage'];
-  return Promise.resolve({ name: 'shiftpay', storage, multiInstance: true, inTurn: lock('store') });
+  return Promise.resolve({
+    name: DATABASE_NAME,
+    storage,
+    multiInstance: true,
+    inTurn: lock('store'),
+  });
 }

@@ -15,6 +15,9 @@ import { map, type Observable } from 'rxjs';
 import type { InTurn } from './queue';
 import type { Row } from './row';
 
+/** Part of the stored format: under another name, the app would open empty. */
+export const DATABASE_NAME = 'shiftpay';
+
 export interface Database {
   name: string;
   storage: RxStorage<object, unknown>;

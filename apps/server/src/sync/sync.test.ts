@@ -2,9 +2,15 @@ import { collectionOf, newShift } from '@shiftpay/records';
 import { syncLimits } from '@shiftpay/records/protocol';
 
 import { everyKind } from '../../../../packages/sheets/src/testing/everyKind';
-import { openDatabase } from '../db/openDatabase';
-import { readSettings } from '../settings';
-import { engines, freshData, later, serve, serveApart, storedRows } from '../testing/servers';
+import {
+  engines,
+  freshData,
+  inDatabase,
+  later,
+  serve,
+  serveApart,
+  storedRows,
+} from '../testing/servers';
 
 const shift = (id, more = {}) =>
   newShift({
@@ -75,12 +81,7 @@ describe.each(engines)('on %s', (engine) => {
     ['bytes', { byte_count: syncLimits.accountBytes - JSON.stringify(shift('last')).length }],
   ])('a bad row is rejected alone, and so is one past the limit on %s', async (_, used) => {
     const { env, server, token } = await signedIn();
-    const db = await openDatabase(readSettings(env));
-    await db
-      .updateTable('account')
-      .set(used)
-      .execute()
-      .finally(() => db.destroy());
+    await inDatabase(env, (db) => db.updateTable('account').set(used).execute());
     expect(
       (await server.push(token, [shift('bad', { end: 5 }), shift('last'), shift('over')])).rejected,
     ).toEqual([
@@ -150,11 +151,7 @@ describe.each(engines)('on %s', (engine) => {
 
   test("a database's failure is logged without the token or the record", async () => {
     const { env, server, token } = await signedIn();
-    const db = await openDatabase(readSettings(env));
-    await db.schema
-      .dropTable('shift')
-      .execute()
-      .finally(() => db.destroy());
+    await inDatabase(env, (db) => db.schema.dropTable('shift').execute());
     expect(await server.push(token, everyKind)).toEqual({
       status: 503,
       error: 'unavailable',

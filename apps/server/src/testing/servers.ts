@@ -1,14 +1,12 @@
-import { execFileSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { sql } from 'kysely';
 import pg from 'pg';
 
 import { startServer } from '..';
-import { runServer } from '../../../../bench/runningServer';
+import { buildCommand, runServer } from '../../../../bench/runningServer';
 import { openDatabase } from '../db/openDatabase';
 import { readSettings } from '../settings';
 
@@ -103,7 +101,7 @@ export async function serve(env, addresses) {
 
 /** The built command, in a process that can be killed or starved. */
 export async function serveApart(env) {
-  execFileSync(process.execPath, ['scripts/shiftpay.mjs', '--version']);
+  buildCommand();
   const server = await runServer(env);
   afterTest(server.stop);
   const code = server.nextCode();
@@ -111,18 +109,18 @@ export async function serveApart(env) {
   return { ...server, ...client, token: (await client.signIn()).accessToken };
 }
 
-/** The rows of every table that holds any, but for the server's own. */
-export async function storedRows(env) {
+export async function inDatabase(env, work) {
   const db = await openDatabase(readSettings(env));
-  const names = (await db.introspection.getTables())
-    .map(({ name }) => name)
-    .filter((name) => name !== 'server');
-  const tables = await Promise.all(
-    names.map(async (name) => [
-      name,
-      (await sql`SELECT * FROM ${sql.table(name)}`.execute(db)).rows,
-    ]),
-  );
-  await db.destroy();
-  return Object.fromEntries(tables.filter(([, rows]) => rows.length > 0));
+  return work(db).finally(() => db.destroy());
 }
+
+/** The rows of every table that holds any, but for the server's own. */
+export const storedRows = (env) =>
+  inDatabase(env, async (db) => {
+    const tables = {};
+    for (const { name } of await db.introspection.getTables()) {
+      const rows = await db.selectFrom(name).selectAll().execute();
+      if (name !== 'server' && rows.length > 0) tables[name] = rows;
+    }
+    return tables;
+  });
