@@ -56,7 +56,7 @@ budget(
   december,
   async (app) => {
     await app.tap('shift.add');
-    await app.tap('dates.previous.day');
+    await app.tap('dates.previous.day', { label: 'תאריך' });
     await app.press(app.field('shift.start'));
     await app.page.keyboard.type('1030-1415');
     await app.saveAndReturn();
@@ -130,7 +130,7 @@ budget(
   async (app) => {
     await app.tap('absence.add');
     for (const day of [19, 18]) {
-      await app.tap('מתאריך: יום קודם');
+      await app.tap('dates.previous.day', { label: 'מתאריך' });
       await expect(app.field('absence.from')).toHaveValue(`${day}.1.2027`);
     }
     await app.saveAndReturn();

@@ -9,7 +9,7 @@ async function place(app, [first, ...rest], from, to) {
   await app.tab('Calendar');
   await app.choose(`${from}–${to}`);
   for (const day of rest) await app.figure(`day-2027-01-${String(day).padStart(2, '0')}`).click();
-  await expect(app.figure(`day-2027-01-${rest.at(-1)}`)).toContainText(from);
+  await expect(app.figure(`day-2027-01-${rest.at(-1)}`)).toHaveAccessibleName(new RegExp(from));
   await app.tap('form.done');
 }
 

@@ -34,6 +34,7 @@ const icons = {
   // Android crops this to a circle of 61%.
   'assets/adaptive-icon.png': { size: 1024, fill: 0.5 },
   'assets/notification-icon.png': { size: 96, fill: 0.96, accent: white },
+  'assets/mark.png': { size: 216, fill: 0.8 },
   'public/icon-192.png': { size: 192, fill: 0.72, ground: ink },
   'public/icon-512.png': { size: 512, fill: 0.68, ground: ink },
 };

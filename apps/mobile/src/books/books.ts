@@ -1,5 +1,5 @@
 import { dateAt, firstDayOf, instantOn, payMonthOf, shiftRangeFor } from '@shiftpay/engine';
-import type { Instant, Month, StoredRecord, Workplace } from '@shiftpay/records';
+import type { Instant, Month, RecordSet, StoredRecord, Workplace } from '@shiftpay/records';
 import { createContext, useContext } from 'react';
 
 import type { Account } from '../backup/account';
@@ -66,6 +66,11 @@ export function remove(
 
 export function currentMonth({ workplace, now }: Pick<Books, 'workplace' | 'now'>): Month {
   return payMonthOf(workplace ?? { payMonthStart: 1 }, dateAt(now));
+}
+
+/** Sabbath and holiday pay is then missing from its figures. */
+export function lacksLocality({ settings }: RecordSet, workplace: Workplace | undefined): boolean {
+  return (workplace?.cityCode ?? settings.cityCode) === null;
 }
 
 /** Old years load just after launch, and until then a figure that needs them is not shown. */

@@ -3,7 +3,7 @@ import { payslipRowOf } from '@shiftpay/sheets/payslip-row';
 import type { RatedShiftRow } from '@shiftpay/sheets/xlsx';
 
 import { t } from '../messages';
-import { hoursByRate } from '../pay/lineText';
+import { hoursByRate } from '../pay/hourParts';
 import { shareFile } from '../platform/share';
 import { clearFailure, showFailure } from '../ui/toast';
 

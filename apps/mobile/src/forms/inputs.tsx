@@ -1,4 +1,4 @@
-import { clockText, dateAt } from '@shiftpay/engine';
+import { HOUR, clockText, dateAt } from '@shiftpay/engine';
 import { limits } from '@shiftpay/records';
 import type { ReactElement, ReactNode } from 'react';
 import {
@@ -34,7 +34,7 @@ export function FormScreen<Values extends FieldValues>({
 }
 
 /** One field can put another right, so after a failed save each change checks them all. */
-function useInput<Value>(name: string) {
+export function useInput<Value>(name: string) {
   const { trigger } = useFormContext();
   const {
     field: { value, onChange, ref },
@@ -51,23 +51,31 @@ function useInput<Value>(name: string) {
 export function TextInput<Value>({
   name,
   notation,
+  onBlur,
   ...props
 }: FieldProps & { name: string; notation?: Notation<Value> }): ReactElement {
   const { value, change, focusable, error } = useInput<string>(name);
-  let end: ReactNode = notation?.unit;
-  if (notation?.picker) {
-    const typed = notation.read(value);
-    const known = 'value' in typed ? typed.value : null;
-    const face =
-      notation.picker === 'time'
-        ? clockText(Number(known ?? 8 * 3600))
-        : String(known ?? dateAt(currentInstant()));
-    const pick = (picked: string): void => {
-      const read = notation.read(picked);
-      change('value' in read ? notation.show(read.value) : picked);
-    };
-    end = <PickerButton mode={notation.picker} label={props.label} value={face} onPick={pick} />;
-  }
+  const typed = notation?.picker && notation.read(value);
+  const known = typed && 'value' in typed ? typed.value : null;
+  /** A date or a time in full, which shows how it was read. */
+  const inFull = (text: string): string => {
+    const read = notation?.picker && notation.read(text);
+    return read && 'value' in read ? notation.show(read.value) : text;
+  };
+  const end = notation?.picker ? (
+    <PickerButton
+      mode={notation.picker}
+      label={props.label}
+      value={
+        notation.picker === 'time'
+          ? clockText(Number(known ?? 8 * HOUR))
+          : String(known ?? dateAt(currentInstant()))
+      }
+      onPick={(picked) => change(inFull(picked))}
+    />
+  ) : (
+    notation?.unit
+  );
   return (
     <Field
       maxLength={limits.nameLength}
@@ -77,6 +85,10 @@ export function TextInput<Value>({
       ref={focusable}
       value={value}
       onChangeText={change}
+      onBlur={(event) => {
+        if (inFull(value) !== value) change(inFull(value));
+        onBlur?.(event);
+      }}
       error={error}
     />
   );

@@ -11,8 +11,12 @@ import {
   timeOfDay,
 } from './notations';
 
+beforeAll(() => jest.spyOn(Date, 'now').mockReturnValue(Date.UTC(2027, 0, 20)));
+
 test.each([
   [date, '5.1.2027', '2027-01-05'],
+  [date, '3/2', '2027-02-03'],
+  [date, '28.12', '2026-12-28'],
   [date, '\u200f05/01/27 ', '2027-01-05'],
   [date, '2027-01-05', '2027-01-05'],
   [dateBetween('1920-01-01', '2027-01-20'), '1.5.85', '1985-05-01'],
@@ -26,6 +30,7 @@ test.each([
 test.each([
   [date, '30.2.2027', '5.1.2027'],
   [date, '1.1.2012', '1.1.2013'],
+  [month, '3', '3.2026'],
   [hourlyRate, '10001', '10,000.00'],
   [amount, '1.234', 'אלפים'],
 ])('refuses %#, and says how to fix it', (notation, text, help) => {

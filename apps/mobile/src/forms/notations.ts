@@ -2,6 +2,7 @@ import {
   amountText,
   cleanTyped,
   clockText,
+  dateAt,
   dateOfDay,
   dayFrom,
   decimalText,
@@ -19,6 +20,7 @@ import { limits, type IsoDate } from '@shiftpay/records';
 
 import { t } from '../messages';
 import { dateText, inOrder } from '../messages/format';
+import { currentInstant } from '../platform/clock';
 import type { Keypad } from '../ui/Field';
 
 /** How one kind of value is typed and shown. */
@@ -130,13 +132,27 @@ export function dateBetween(first: IsoDate, last: IsoDate): Notation<IsoDate> {
   };
 }
 
-export const date = dateBetween(limits.firstDate, limits.lastDate);
+const fullDate = dateBetween(limits.firstDate, limits.lastDate);
+
+/** `5.1` is the 5th of the nearest January. */
+function withYear(typed: string): string {
+  return cleanTyped(typed).replace(/^(\d\d?)[./, -](\d\d?)[./]?$/, (_, day, month) => {
+    const today = dateAt(currentInstant());
+    const year = yearOf(today) - Math.round((Number(month) - monthNumberOf(today)) / 12);
+    return `${day}.${month}.${year}`;
+  });
+}
+
+export const date: Notation<IsoDate> = {
+  ...fullDate,
+  read: (text) => fullDate.read(withYear(text)),
+};
 
 export const month: Notation<string> = {
   keypad: 'punctuated',
   show: (value) => `${monthNumberOf(value)}.${yearOf(value)}`,
   read(text) {
-    const first = date.read(`1.${cleanTyped(text)}`);
+    const first = fullDate.read(`1.${cleanTyped(text)}`);
     return 'value' in first ? { value: first.value.slice(0, 7) } : { error: t('problems.month') };
   },
 };

@@ -69,7 +69,7 @@ function Proposing({
       title={t(`proposals.${absence.type}`, values)}
       text={t(`proposals.${absence.type}Terms`, values)}
     >
-      <Columns align="stretch">
+      <Columns>
         <Button
           tone="quiet"
           label={t('proposals.add')}

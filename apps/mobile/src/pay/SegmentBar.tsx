@@ -1,12 +1,21 @@
 import { hourKindOf, type PricedShift, type RestWindow } from '@shiftpay/engine';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '../messages';
 import { hours, joined, ownText, percent, timeText } from '../messages/format';
-import { Row } from '../ui/layout';
+import { Dot } from '../ui/graphics';
+import { Row, Stack } from '../ui/layout';
+import { usePaint } from '../ui/paint';
 import { Text } from '../ui/Text';
-import { useTheme, type Color } from '../ui/theme';
+import { hoursBy, inWholeMinutes } from './hourParts';
+
+const styles = StyleSheet.create({
+  bar: { height: 14, justifyContent: 'center' },
+  track: { height: 7, borderRadius: 4, overflow: 'hidden' },
+  segment: { position: 'absolute', top: 0, bottom: 0 },
+  edge: { position: 'absolute', width: 2, height: 14, borderRadius: 1 },
+});
 
 export function restName({ reason, label }: RestWindow, isSabbath: boolean): string {
   if (reason === 'weeklyRest') return t(isSabbath ? 'shift.sabbath' : 'shift.weeklyRest');
@@ -40,75 +49,47 @@ export function SegmentBar({
   priced: PricedShift;
   onHero?: boolean;
 }): ReactElement {
-  const theme = useTheme();
+  const { ground } = usePaint();
   const { start, end, segments } = priced.rated;
   const share = (seconds: number) => `${(100 * seconds) / Math.max(1, end - start)}%` as const;
   return (
-    <View aria-hidden style={{ height: 14, justifyContent: 'center' }}>
-      <View
-        style={{
-          height: 7,
-          borderRadius: 4,
-          overflow: 'hidden',
-          backgroundColor: onHero ? theme.heroTint : theme.line,
-        }}
-      >
+    <View aria-hidden style={styles.bar}>
+      <View style={[styles.track, onHero ? ground.heroTint : ground.line]}>
         {segments.map((segment, index) => (
           <View
             key={index}
-            style={{
-              position: 'absolute',
-              top: 0,
-              bottom: 0,
-              start: share(segment.start - start),
-              width: share(segment.end - segment.start),
-              backgroundColor: theme[hourKindOf(segment)],
-            }}
+            style={[
+              styles.segment,
+              ground[hourKindOf(segment)],
+              { start: share(segment.start - start), width: share(segment.end - segment.start) },
+            ]}
           />
         ))}
       </View>
-      {edgesIn(priced).map(({ at }) => (
+      {edgesIn(priced).map(({ at }, index) => (
         <View
-          key={at}
-          style={{
-            position: 'absolute',
-            start: share(at - start),
-            width: 2,
-            height: 14,
-            borderRadius: 1,
-            backgroundColor: onHero ? theme.onHero : theme.text,
-          }}
+          key={index}
+          style={[styles.edge, onHero ? ground.onHero : ground.text, { start: share(at - start) }]}
         />
       ))}
     </View>
   );
 }
 
-export function Dot({ color }: { color: Color }): ReactElement {
-  return (
-    <View style={{ width: 10, height: 10, borderRadius: 5, backgroundColor: useTheme()[color] }} />
-  );
-}
-
 /** The bar in words. */
 export function SegmentLegend({ priced }: { priced: PricedShift }): ReactElement {
-  const lines = new Map<string, { color: Color; seconds: number }>();
-  for (const segment of priced.rated.segments) {
-    const label = joined(
+  const lines = hoursBy(priced.rated, (segment) =>
+    joined(
       `${t(`kinds.${hourKindOf(segment)}`)} ${percent(segment.payRate)}`,
       segment.supplement > 0 && t('working.supplement', { rate: percent(segment.supplement) }),
-    );
-    lines.set(label, {
-      color: hourKindOf(segment),
-      seconds: (lines.get(label)?.seconds ?? 0) + segment.end - segment.start,
-    });
-  }
+    ),
+  );
   return (
-    <View style={{ gap: 2 }}>
-      {Array.from(lines, ([label, { color, seconds }]) => (
-        <Row key={label}>
-          <Dot color={color} />
-          <Text grow>{label}</Text>
+    <Stack>
+      {inWholeMinutes(lines).map(({ key, first, seconds }) => (
+        <Row key={key}>
+          <Dot color={hourKindOf(first)} />
+          <Text grow>{key}</Text>
           <Text variant="strong">{hours(seconds)}</Text>
         </Row>
       ))}
@@ -117,6 +98,6 @@ export function SegmentLegend({ priced }: { priced: PricedShift }): ReactElement
           {t(`shift.rest.${edge}`, { time: timeText(at) })}
         </Text>
       ))}
-    </View>
+    </Stack>
   );
 }

@@ -1,15 +1,26 @@
-import { SATURDAY, dateAt, dayNameOn, restWeekday, type PricedShift } from '@shiftpay/engine';
+import {
+  SATURDAY,
+  dateAt,
+  dayAt,
+  dayNameOn,
+  restWeekday,
+  weekdayOf,
+  type PricedShift,
+} from '@shiftpay/engine';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { t } from '../messages';
-import { hours, money, shortDayText, timeRange } from '../messages/format';
+import { hours, money, shortDate, timeRange, weekdayLetter } from '../messages/format';
 import { Badge, Row, Stack } from '../ui/layout';
 import { Text } from '../ui/Text';
 import type { Color } from '../ui/theme';
 import { ratesText } from './lineText';
 import { SegmentBar, restName } from './SegmentBar';
 
-export interface ShiftMarks {
+const styles = StyleSheet.create({ date: { minWidth: 44, alignSelf: 'flex-start' } });
+
+interface ShiftMarks {
   planned?: boolean;
   /** Where several workplaces are listed together. */
   workplace?: string;
@@ -32,7 +43,9 @@ export function shiftBadges(
   }
   if (workDay.shifts.length > 1) badges.set(t('shift.joinedBadge'), 'ground');
   if (rated.overlaps) badges.set(t('shift.overlap'), 'dangerTint');
-  return Array.from(badges, ([label, color]) => <Badge key={label} label={label} color={color} />);
+  return Array.from(badges, ([label, color], index) => (
+    <Badge key={index} label={label} color={color} />
+  ));
 }
 
 /** A shift in a list: its day, times, pay, a bar of its segments, and badges. */
@@ -42,23 +55,33 @@ export function ShiftSummary({
 }: { priced: PricedShift } & ShiftMarks): ReactElement {
   const { rated, gross } = priced;
   const plain = rated.segments.every(({ payRate }) => payRate === 10_000);
+  const badges = shiftBadges(priced, marks);
   return (
-    <Stack>
-      <Row spread>
-        <Row gap={10}>
-          <Text variant="strong">{shortDayText(dateAt(rated.start))}</Text>
+    <Row>
+      <View style={styles.date}>
+        <Text variant="strong">{shortDate(dateAt(rated.start))}</Text>
+        <Text variant="tiny">{weekdayLetter(weekdayOf(dayAt(rated.start)))}</Text>
+      </View>
+      <Stack grow>
+        <Row wrap gap={6}>
           <Text>{timeRange(rated)}</Text>
+          <Text variant="small" grow>
+            {t('shift.shortHours', { hours: hours(rated.paidSeconds) })}
+          </Text>
+          <Text variant="strong">{money(gross)}</Text>
         </Row>
-        <Text variant="strong">{money(gross)}</Text>
-      </Row>
-      <SegmentBar priced={priced} />
-      <Row wrap gap={6}>
-        <Text variant="small" grow>
-          {t('shift.hours', { hours: hours(rated.paidSeconds) })}
-          {plain ? '' : ` · ${ratesText(rated)}`}
-        </Text>
-        {shiftBadges(priced, marks)}
-      </Row>
-    </Stack>
+        <SegmentBar priced={priced} />
+        {plain && badges.length === 0 ? null : (
+          <Row wrap gap={6}>
+            {plain ? null : (
+              <Text variant="small" grow>
+                {ratesText(rated)}
+              </Text>
+            )}
+            {badges}
+          </Row>
+        )}
+      </Stack>
+    </Row>
   );
 }

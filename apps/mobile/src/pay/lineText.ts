@@ -3,7 +3,9 @@ import {
   hourKindOf,
   hoursText,
   inputUnits,
+  MINUTE,
   sources,
+  stopwatchText,
   withheldLines,
   type Figure,
   type HoursLine,
@@ -13,16 +15,20 @@ import {
   type SourceId,
   type Warning,
 } from '@shiftpay/engine';
-import type { BasisPoints, Seconds } from '@shiftpay/records';
+import type { Seconds } from '@shiftpay/records';
 
 import { t } from '../messages';
 import { inOrder, joined, money, ownText, percent } from '../messages/format';
+import { hoursByRate, inWholeMinutes } from './hourParts';
 
 /** Employers print decimal hours, so both are shown. */
-export const bothHours = (seconds: Seconds): string =>
-  inOrder(`${hoursText(seconds)} (${decimalHoursText(seconds)})`);
+const bothHours = (seconds: Seconds, shown = seconds): string =>
+  inOrder(`${hoursText(shown)} (${decimalHoursText(seconds)})`);
 
-const unitTexts = { agorot: money, seconds: bothHours, basisPoints: percent, count: String };
+const exactHours = (seconds: Seconds): string =>
+  seconds % MINUTE === 0 ? bothHours(seconds) : inOrder(stopwatchText(seconds));
+
+const unitTexts = { agorot: money, seconds: exactHours, basisPoints: percent, count: String };
 
 export const isHours = (figure: Figure): figure is HoursLine => figure.id === 'hours';
 
@@ -43,7 +49,10 @@ export function workingText(figure: Figure): string {
   const { days, dayAmount, base, rate, payRate, points, pointValue } = figure.inputs;
   if (isHours(figure)) {
     return joined(
-      t('working.hours', { hours: bothHours(figure.seconds), rate: money(figure.hourlyRate) }),
+      t('working.hours', {
+        hours: bothHours(figure.inputs.seconds ?? 0, figure.seconds),
+        rate: money(figure.hourlyRate),
+      }),
       figure.supplement > 0 && t('working.supplement', { rate: percent(figure.supplement) }),
     );
   }
@@ -60,8 +69,9 @@ export function workingText(figure: Figure): string {
     : '';
 }
 
+/** An hours line's `seconds` are rounded for showing. Its inputs keep the exact ones. */
 export function earnedLines({ hours, absences, travel, additions }: Payslip): Figure[] {
-  return [...hours, ...absences, ...travel, ...additions];
+  return [...inWholeMinutes(hours), ...absences, ...travel, ...additions];
 }
 
 export function deductedLines(slip: Payslip): Figure[] {
@@ -84,17 +94,9 @@ export function warningText({ id, measure }: Warning): string {
   });
 }
 
-/** A shift's hours at each percentage, in the order worked. */
-export function hoursByRate({ segments }: RatedShift): { rate: BasisPoints; seconds: Seconds }[] {
-  const byRate = new Map<BasisPoints, Seconds>();
-  for (const { start, end, payRate } of segments)
-    byRate.set(payRate, (byRate.get(payRate) ?? 0) + end - start);
-  return Array.from(byRate, ([rate, seconds]) => ({ rate, seconds }));
-}
-
 export function ratesText(rated: RatedShift): string {
   return joined(
-    ...hoursByRate(rated).map(({ rate, seconds }) =>
+    ...inWholeMinutes(hoursByRate(rated)).map(({ rate, seconds }) =>
       inOrder(`${hoursText(seconds)} × ${percent(rate)}`),
     ),
   );

@@ -44,13 +44,23 @@ export function useChecks(monthOrYear: string): ReadonlyMap<string, SlipCheck> {
   return done.records === records ? done.checks : new Map();
 }
 
-export function verdictOf({ verdict, questions, shortfall }: SlipCheck): {
+interface ShownVerdict {
   mood: Mood;
   title: string;
-} {
+}
+
+export function verdictOf({ verdict, questions, shortfall }: SlipCheck): ShownVerdict {
   if (verdict === null) return { mood: 'info', title: t('verdicts.blocked') };
   if (verdict === 'underpaid')
     return { mood: 'bad', title: t('verdicts.underpaid', { amount: money(shortfall) }) };
   if (questions.length > 0) return { mood: 'ask', title: t('verdicts.asking') };
   return { mood: verdict === 'unexplained' ? 'warn' : 'good', title: t(`verdicts.${verdict}`) };
+}
+
+/** Null while nothing is typed from that month's payslip. */
+export function useVerdict(workplaceId: string, month: Month): ShownVerdict | null {
+  const typed = slipFor(useBooks().records, workplaceId, month);
+  const check = useChecks(month).get(typed?.id ?? '');
+  if (!typed) return null;
+  return check ? verdictOf(check) : { mood: 'info', title: t('check.checking') };
 }

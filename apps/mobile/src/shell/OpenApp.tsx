@@ -6,6 +6,7 @@ import { setLanguage, t } from '../messages';
 import { currentInstant } from '../platform/clock';
 import { onForeground } from '../platform/foreground';
 import { DialogHost } from '../ui/dialog';
+import { Later } from '../ui/Later';
 import { showFailure } from '../ui/toast';
 import { Column } from './Column';
 import { Navigator } from './Navigator';
@@ -19,20 +20,25 @@ function snapshotOf({ contents }: Services['store']) {
   return { ...contents.value, now: currentInstant() };
 }
 
+function LoadOldYears({ store }: Pick<Services, 'store'>): null {
+  useEffect(() => void store.whole().catch(() => showFailure(t('openFailed'))), [store]);
+  return null;
+}
+
 export function OpenApp({ store, account }: Services): ReactElement {
   const [snapshot, setSnapshot] = useState(() => snapshotOf(store));
+  const [opened] = useState(store.contents.value);
   useEffect(() => {
     const refresh = (): void => setSnapshot(snapshotOf(store));
-    const subscription = store.contents.subscribe(refresh);
+    const subscription = store.contents.subscribe((contents) => contents !== opened && refresh());
     const timer = setInterval(refresh, MINUTE_MS);
     const stopListening = onForeground(refresh);
-    store.whole().catch(() => showFailure(t('openFailed')));
     return () => {
       subscription.unsubscribe();
       clearInterval(timer);
       stopListening();
     };
-  }, [store]);
+  }, [store, opened]);
   useBackupInBackground(account);
 
   const books = useMemo((): Books => {
@@ -54,6 +60,9 @@ export function OpenApp({ store, account }: Services): ReactElement {
           accepted={snapshot.device.disclaimerAcceptedAt !== null}
         />
         <DialogHost />
+        <Later>
+          <LoadOldYears store={store} />
+        </Later>
       </Column>
     </BooksContext>
   );

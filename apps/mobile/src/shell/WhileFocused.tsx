@@ -1,15 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { BooksContext, useBooks } from '../books/books';
+import { outOfSight } from '../ui/flow';
+import { common } from '../ui/paint';
 
-/** A screen out of sight keeps the records that it last showed, so that a write redraws only the one in view. */
-export function WhileFocused({ children }: { children: ReactElement }): ReactElement {
+/**
+ * A screen out of sight keeps the records that it last showed, so that a write redraws only the one
+ * in view, and that one without holding up a tap.
+ */
+function WhileFocused({ children }: { children: ReactElement }): ReactElement {
   const books = useBooks();
   const [shown, setShown] = useState(books);
   const focused = useIsFocused();
   if (focused && shown !== books) setShown(books);
-  return <BooksContext value={focused ? books : shown}>{children}</BooksContext>;
+  return (
+    <View style={[common.fill, !focused && outOfSight]}>
+      <BooksContext value={useDeferredValue(focused ? books : shown)}>{children}</BooksContext>
+    </View>
+  );
 }
 
 export const whileFocused = ({ children }: { children: ReactElement }): ReactElement => (

@@ -7,6 +7,6 @@ export function headerLook({ ground, text }: Theme) {
     headerStyle: { backgroundColor: ground },
     headerShadowVisible: false,
     headerTintColor: text,
-    headerTitleStyle: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: fontSize(20, 1.2) },
+    headerTitleStyle: { fontFamily: fonts.bold, fontWeight: 'normal', fontSize: fontSize(21, 1.2) },
   } as const;
 }

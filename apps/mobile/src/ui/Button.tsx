@@ -1,7 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { common, usePaint } from './paint';
 import { Text } from './Text';
 import { useTheme, type Color } from './theme';
 
@@ -15,6 +16,23 @@ const tones = {
 } satisfies Record<string, [ground: Color | null, ink: Color]>;
 
 export type Tone = keyof typeof tones;
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 50,
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: 14,
+  },
+  bare: { minHeight: 44 },
+  icon: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center' },
+  disabled: { opacity: 0.3 },
+});
 
 /** A spinner for anything quicker would only flicker. */
 const SLOW_MS = 300;
@@ -54,6 +72,7 @@ export function Button({
   disabled = false,
 }: Props): ReactElement {
   const theme = useTheme();
+  const paint = usePaint();
   const { press, slow } = usePress(onPress);
   const [ground, ink] = disabled ? (['line', 'muted'] as const) : tones[tone];
   return (
@@ -61,19 +80,11 @@ export function Button({
       role="button"
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => ({
-        minHeight: tone === 'plain' ? 44 : 50,
-        flexGrow: 1,
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: 6,
-        paddingHorizontal: 10,
-        paddingVertical: 6,
-        borderRadius: 14,
-        opacity: pressed ? 0.7 : 1,
-        backgroundColor: ground ? theme[ground] : undefined,
-      })}
+      style={({ pressed }) => [
+        styles.button,
+        ground ? paint.ground[ground] : styles.bare,
+        pressed && common.pressed,
+      ]}
     >
       {slow ? (
         <ActivityIndicator aria-hidden color={theme[ink]} />
@@ -101,13 +112,7 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => ({
-        width: 44,
-        height: 44,
-        alignItems: 'center',
-        justifyContent: 'center',
-        opacity: disabled ? 0.3 : pressed ? 0.5 : 1,
-      })}
+      style={({ pressed }) => [styles.icon, disabled ? styles.disabled : pressed && common.pressed]}
     >
       <Icon name={icon} color={color} />
     </Pressable>

@@ -1,13 +1,33 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { Stack } from './layout';
+import { common, usePaint } from './paint';
 import { Text } from './Text';
-import { useTheme } from './theme';
 
 export type Options<Value extends string> = readonly (readonly [value: Value, label: string])[];
 
-export const chipRow = { flexDirection: 'row', flexWrap: 'wrap', gap: 8 } as const;
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  // It runs out to the edges of what holds it, so that a cut chip shows that there are more.
+  strip: { flexGrow: 0, marginHorizontal: -16 },
+  stripContent: { gap: 8, paddingHorizontal: 16 },
+  chip: {
+    minHeight: 44,
+    minWidth: 44,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: 13,
+    borderRadius: 22,
+    borderWidth: 1,
+  },
+});
+
+export const chipRow = styles.row;
 
 /** Chips on one line, which scrolls. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
@@ -16,8 +36,8 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={{ gap: 8 }}
-      style={{ flexGrow: 0 }}
+      contentContainerStyle={styles.stripContent}
+      style={styles.strip}
     >
       {children}
     </ScrollView>
@@ -36,28 +56,18 @@ export function Chip({
   icon?: IconName;
   onPress: () => void;
 }): ReactElement {
-  const theme = useTheme();
+  const { ground, edge } = usePaint();
   const shown = chosen ? 'check' : icon;
   return (
     <Pressable
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
       onPress={onPress}
-      style={({ pressed }) => ({
-        minHeight: 44,
-        minWidth: 44,
-        maxWidth: '100%',
-        flexDirection: 'row',
-        alignItems: 'center',
-        justifyContent: 'center',
-        gap: 5,
-        paddingHorizontal: 13,
-        borderRadius: 22,
-        borderWidth: 1,
-        borderColor: chosen ? theme.accent : theme.line,
-        backgroundColor: chosen ? theme.accent : theme.card,
-        opacity: pressed ? 0.7 : 1,
-      })}
+      style={({ pressed }) => [
+        styles.chip,
+        chosen ? [ground.accent, edge.accent] : [ground.card, edge.line],
+        pressed && common.pressed,
+      ]}
     >
       {shown ? <Icon name={shown} color={chosen ? 'onAccent' : 'accent'} size={16} /> : null}
       <Text color={chosen ? 'onAccent' : 'text'}>{label}</Text>
@@ -82,7 +92,7 @@ export function Choice<Value extends string>({
   onChange,
 }: ChoiceProps<Value> & { value: string; onChange: (value: Value) => void }): ReactElement {
   return (
-    <View style={{ gap: 6 }}>
+    <Stack gap={6}>
       {bare ? null : <Text variant="small">{label}</Text>}
       <View role="radiogroup" aria-label={label} style={chipRow}>
         {options.map(([option, text]) => (
@@ -95,6 +105,6 @@ export function Choice<Value extends string>({
         ))}
       </View>
       {hint ? <Text variant="small">{hint}</Text> : null}
-    </View>
+    </Stack>
   );
 }

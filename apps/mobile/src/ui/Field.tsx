@@ -1,9 +1,10 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { direction } from '../messages';
 import { fontSize } from './flow';
 import { fonts } from './fonts';
+import { usePaint } from './paint';
 import { Text } from './Text';
 import { useTheme } from './theme';
 
@@ -21,6 +22,31 @@ const keypads: Record<Keypad, TextInputProps> = {
   }),
   email: { inputMode: 'email', autoCapitalize: 'none', autoComplete: 'email', autoCorrect: false },
 };
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  box: { flexDirection: 'row', alignItems: 'center', borderRadius: 12, borderWidth: 1, padding: 1 },
+  ringed: { borderWidth: 2, padding: 0 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    paddingHorizontal: 11,
+    paddingVertical: 8,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+    fontFamily: fonts.regular,
+    fontSize: fontSize(17),
+    textAlignVertical: 'center',
+  },
+  multiline: { minHeight: 76, textAlignVertical: 'top' },
+  // A field's alignment is never swapped.
+  rtl: { writingDirection: 'rtl', textAlign: 'right' },
+  ltr: { writingDirection: 'ltr', textAlign: 'left' },
+  // Figures run left to right, and still start at the label's side.
+  figures: { writingDirection: 'ltr' },
+  unit: { marginHorizontal: 12, flexShrink: 0 },
+});
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -43,21 +69,12 @@ export function Field({
 }: FieldProps): ReactElement {
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
-  const ring = error ? theme.danger : focused ? theme.accent : null;
+  const { ground, edge, ink } = usePaint();
+  const ring = error ? edge.danger : focused ? edge.accent : null;
   return (
-    <View style={{ gap: 4 }}>
+    <View style={styles.field}>
       <Text variant="small">{label}</Text>
-      <View
-        style={{
-          flexDirection: 'row',
-          alignItems: 'center',
-          borderRadius: 12,
-          backgroundColor: theme.card,
-          borderWidth: ring ? 2 : 1,
-          padding: ring ? 0 : 1,
-          borderColor: ring ?? theme.outline,
-        }}
-      >
+      <View style={[styles.box, ground.card, ring ? [styles.ringed, ring] : edge.outline]}>
         <TextInput
           autoComplete="off"
           selectTextOnFocus={keypad !== 'text'}
@@ -71,27 +88,18 @@ export function Field({
             onBlur?.(event);
           }}
           placeholderTextColor={theme.muted}
-          style={{
-            flex: 1,
-            minWidth: 0,
-            minHeight: input.multiline ? 76 : 46,
-            paddingHorizontal: 11,
-            paddingVertical: 8,
-            outlineWidth: 0,
-            outlineStyle: 'solid',
-            color: theme.text,
-            fontFamily: fonts.regular,
-            fontSize: fontSize(17),
-            // Figures run left to right, and still start at the label's side. A field's alignment is never swapped.
-            writingDirection: keypad === 'text' ? direction() : 'ltr',
-            textAlign: direction() === 'rtl' ? 'right' : 'left',
-            textAlignVertical: input.multiline ? 'top' : 'center',
-          }}
+          style={[
+            styles.input,
+            ink.text,
+            input.multiline && styles.multiline,
+            styles[direction()],
+            keypad !== 'text' && styles.figures,
+          ]}
         />
         {typeof end === 'string' ? (
-          <View style={{ paddingEnd: 12 }}>
-            <Text color="muted">{end}</Text>
-          </View>
+          <Text color="muted" style={styles.unit}>
+            {end}
+          </Text>
         ) : (
           end
         )}

@@ -14,8 +14,10 @@ import clock from 'lucide-react-native/icons/clock';
 import cloud from 'lucide-react-native/icons/cloud';
 import coffee from 'lucide-react-native/icons/coffee';
 import download from 'lucide-react-native/icons/download';
+import differs from 'lucide-react-native/icons/equal-not';
 import sheet from 'lucide-react-native/icons/file-spreadsheet';
 import file from 'lucide-react-native/icons/file-text';
+import candle from 'lucide-react-native/icons/flame';
 import home from 'lucide-react-native/icons/house';
 import info from 'lucide-react-native/icons/info';
 import language from 'lucide-react-native/icons/languages';
@@ -31,6 +33,7 @@ import repeat from 'lucide-react-native/icons/repeat';
 import search from 'lucide-react-native/icons/scan-search';
 import settings from 'lucide-react-native/icons/settings';
 import share from 'lucide-react-native/icons/share-2';
+import star from 'lucide-react-native/icons/sparkle';
 import stop from 'lucide-react-native/icons/square';
 import trash from 'lucide-react-native/icons/trash-2';
 import absence from 'lucide-react-native/icons/tree-palm';
@@ -49,6 +52,7 @@ const icons = {
   alert,
   bell,
   calendar,
+  candle,
   chart,
   check,
   checked,
@@ -56,6 +60,7 @@ const icons = {
   close,
   cloud,
   coffee,
+  differs,
   down,
   download,
   edit,
@@ -74,6 +79,7 @@ const icons = {
   settings,
   share,
   sheet,
+  star,
   stop,
   tax,
   trash,

@@ -1,18 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, Pressable, View, type PressableProps } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 
 import { usePress } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row, Stack } from './layout';
+import { usePaint } from './paint';
 import { Text } from './Text';
-import { useTheme, type Color } from './theme';
+import type { Color } from './theme';
 
-const padding = {
-  minHeight: 54,
-  paddingHorizontal: 16,
-  paddingVertical: 10,
-  justifyContent: 'center',
-} as const;
+const styles = StyleSheet.create({
+  padding: { minHeight: 54, paddingHorizontal: 16, paddingVertical: 10, justifyContent: 'center' },
+});
 
 /** A row of a `List`, with any content. */
 export function Tappable({
@@ -23,14 +21,14 @@ export function Tappable({
   children: ReactNode;
   onPress?: () => void;
 }): ReactElement {
-  const { tint } = useTheme();
-  if (!onPress) return <View style={padding}>{children}</View>;
+  const { ground } = usePaint();
+  if (!onPress) return <View style={styles.padding}>{children}</View>;
   return (
     <Pressable
       role="button"
       {...props}
       onPress={onPress}
-      style={({ pressed }) => [padding, pressed && { backgroundColor: tint }]}
+      style={({ pressed }) => [styles.padding, pressed && ground.tint]}
     >
       {children}
     </Pressable>

@@ -1,15 +1,21 @@
 import { addMonths, monthFrom, monthOf, yearOf } from '@shiftpay/engine';
 import { limits, type Month } from '@shiftpay/records';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { t } from '../messages';
 import { monthName, monthText } from '../messages/format';
-import { Button, IconButton } from './Button';
+import { IconButton } from './Button';
 import { Choice } from './Choice';
-import { Row } from './layout';
+import { Icon } from './Icon';
+import { common } from './paint';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+
+const styles = StyleSheet.create({
+  steps: { flexDirection: 'row', alignItems: 'center', marginEnd: -12 },
+  title: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: 4 },
+});
 
 const inRange = (month: Month): boolean =>
   month >= monthOf(limits.firstDate) && month <= monthOf(limits.lastDate);
@@ -30,21 +36,21 @@ function Steps({
     addMonths(month, unit === 'year' ? 12 : 1),
   ];
   return (
-    <Row>
+    <View style={styles.steps}>
+      <View style={common.fill}>{children}</View>
       <IconButton
         icon="back"
         label={t(`dates.previous.${unit}`)}
         disabled={!inRange(before)}
         onPress={() => onChange(before)}
       />
-      <View style={{ flex: 1 }}>{children}</View>
       <IconButton
         icon="forward"
         label={t(`dates.next.${unit}`)}
         disabled={!inRange(after)}
         onPress={() => onChange(after)}
       />
-    </Row>
+    </View>
   );
 }
 
@@ -57,9 +63,7 @@ export function YearSwitcher({
 }): ReactElement {
   return (
     <Steps unit="year" month={monthFrom(year, 1)} onChange={(month) => onChange(yearOf(month))}>
-      <Text variant="title" align="center">
-        {year}
-      </Text>
+      <Text variant="header">{year}</Text>
     </Steps>
   );
 }
@@ -78,7 +82,14 @@ export function MonthSwitcher({
   };
   return (
     <Steps unit="month" month={month} onChange={onChange}>
-      <Button tone="plain" label={monthText(month)} onPress={() => setYear(yearOf(month))} />
+      <Pressable
+        role="button"
+        onPress={() => setYear(yearOf(month))}
+        style={({ pressed }) => [styles.title, pressed && common.pressed]}
+      >
+        <Text variant="header">{monthText(month)}</Text>
+        <Icon name="down" color="muted" size={18} />
+      </Pressable>
       {year === null ? null : (
         <Sheet title={t('dates.pickMonth')} onClose={() => setYear(null)}>
           <YearSwitcher year={year} onChange={setYear} />

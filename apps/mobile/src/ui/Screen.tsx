@@ -1,13 +1,30 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  ActivityIndicator,
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../messages';
+import { common, usePaint } from './paint';
+import { Text } from './Text';
 import { useTheme } from './theme';
 import { ToastSlot } from './toast';
+
+/** Leaves room for the last row to scroll clear of a toast. */
+export const contentPadding = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 72 };
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, paddingHorizontal: 20, justifyContent: 'center' },
+  content: { ...contentPadding, gap: 12 },
+  footer: { gap: 8, paddingHorizontal: 16, paddingVertical: 10, borderTopWidth: 1 },
+  loading: { flex: 1, minHeight: 120 },
+});
 
 function FocusedToast(): ReactElement | null {
   return useIsFocused() ? <ToastSlot /> : null;
@@ -21,26 +38,17 @@ interface Props {
   fixed?: boolean;
 }
 
-/** Leaves room for the last row to scroll clear of a toast. */
-export const contentPadding = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 72 };
-
-export function Screen({ children, footer, fixed = false }: Props): ReactElement {
-  const theme = useTheme();
-  const { bottom } = useSafeAreaInsets();
-  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+function Body({ children, footer, fixed = false }: Props): ReactElement {
+  const { edge } = usePaint();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={useContext(HeaderHeightContext)}
-      style={{ flex: 1, backgroundColor: theme.ground }}
-    >
-      <View style={{ flex: 1 }}>
+    <>
+      <View style={common.fill}>
         {fixed ? (
           children
         ) : (
           <ScrollView
             tabIndex={0}
-            contentContainerStyle={{ ...contentPadding, gap: 12 }}
+            contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
           >
             {children}
@@ -48,28 +56,46 @@ export function Screen({ children, footer, fixed = false }: Props): ReactElement
         )}
         <FocusedToast />
       </View>
-      <View
-        style={{
-          gap: 8,
-          paddingHorizontal: 16,
-          paddingTop: footer ? 10 : 0,
-          borderTopWidth: footer ? 1 : 0,
-          borderColor: theme.line,
-          paddingBottom: (footer ? 10 : 0) + (inTabs ? 0 : bottom),
-        }}
-      >
-        {footer}
-      </View>
+      {footer ? <View style={[styles.footer, edge.line]}>{footer}</View> : null}
+    </>
+  );
+}
+
+/** A screen that opens over the tabs, under the navigator's header. */
+export function Screen(props: Props): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useContext(HeaderHeightContext)}
+      style={[common.fill, { marginBottom: bottom }]}
+    >
+      <Body {...props} />
     </KeyboardAvoidingView>
+  );
+}
+
+/** A tab draws its own header: a title, or a control in its place. */
+export function TabScreen({ header, ...props }: Props & { header: ReactNode }): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <>
+      <View style={[styles.header, { marginTop: top }]}>
+        {typeof header === 'string' ? (
+          <Text variant="header" role="heading">
+            {header}
+          </Text>
+        ) : (
+          header
+        )}
+      </View>
+      <Body {...props} />
+    </>
   );
 }
 
 export function Loading(): ReactElement {
   return (
-    <ActivityIndicator
-      aria-label={t('loading')}
-      color={useTheme().accent}
-      style={{ flex: 1, minHeight: 120 }}
-    />
+    <ActivityIndicator aria-label={t('loading')} color={useTheme().accent} style={styles.loading} />
   );
 }

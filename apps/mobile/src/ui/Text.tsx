@@ -1,22 +1,48 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Text as NativeText } from 'react-native';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 
 import { direction } from '../messages';
 import { fontSize, textAlign } from './flow';
 import { fonts } from './fonts';
-import { useTheme, type Color } from './theme';
+import { usePaint } from './paint';
+import type { Color } from './theme';
+
+/** `maxScale` bounds the system's text size, for text whose room cannot grow with it. */
+function face(size: number, fontFamily: string, color: Color, maxScale?: number) {
+  const sheet = StyleSheet.create({
+    face: {
+      fontFamily,
+      fontSize: fontSize(size, maxScale),
+      fontVariant: ['tabular-nums'],
+      flexShrink: 1,
+    },
+  });
+  return { style: sheet.face, color, maxScale };
+}
 
 const variants = {
-  tiny: { size: 11.5, font: fonts.regular },
-  tinyStrong: { size: 11.5, font: fonts.bold },
-  small: { size: 14, font: fonts.regular },
-  label: { size: 14, font: fonts.bold },
-  body: { size: 16, font: fonts.regular },
-  strong: { size: 16, font: fonts.bold },
-  title: { size: 19, font: fonts.bold },
-  figure: { size: 24, font: fonts.bold, maxScale: 1.5 },
-  hero: { size: 42, font: fonts.bold, maxScale: 1.15 },
+  tiny: face(11.5, fonts.regular, 'muted', 1.25),
+  tinyStrong: face(11.5, fonts.bold, 'text', 1.25),
+  cell: face(14, fonts.regular, 'text', 1.25),
+  cellStrong: face(14, fonts.bold, 'text', 1.25),
+  small: face(14, fonts.regular, 'muted'),
+  label: face(14, fonts.bold, 'text'),
+  body: face(16, fonts.regular, 'text'),
+  strong: face(16, fonts.bold, 'text'),
+  title: face(19, fonts.bold, 'text'),
+  header: face(21, fonts.bold, 'text', 1.2),
+  figure: face(24, fonts.bold, 'text', 1.5),
+  hero: face(42, fonts.bold, 'text', 1.15),
 };
+
+const styles = StyleSheet.create({
+  start: { textAlign: textAlign.start },
+  center: { textAlign: 'center' },
+  end: { textAlign: textAlign.end },
+  rtl: { writingDirection: 'rtl' },
+  ltr: { writingDirection: 'ltr' },
+  grow: { flexGrow: 1 },
+});
 
 interface Props {
   children: ReactNode;
@@ -25,43 +51,39 @@ interface Props {
   align?: 'start' | 'center' | 'end';
   /** Takes the room that is left in a row. */
   grow?: boolean;
-  /** For cells whose width cannot grow with the text. */
-  maxScale?: number;
+  /** Its box: padding, corners and ground. */
+  style?: StyleProp<TextStyle>;
   role?: 'heading' | 'alert';
   testID?: string;
 }
 
-export function Text({
+export const Text = memo(function Text({
   children,
   variant = 'body',
-  color,
+  color = variants[variant].color,
   align = 'start',
   grow,
-  maxScale,
+  style,
   role,
   testID,
 }: Props): ReactElement {
-  const theme = useTheme();
-  const { size, font, ...limits } = variants[variant];
-  const scale = maxScale ?? ('maxScale' in limits ? limits.maxScale : undefined);
+  const { ink } = usePaint();
   return (
     <NativeText
       testID={testID}
       role={role}
       aria-level={role === 'heading' ? 2 : undefined}
-      maxFontSizeMultiplier={scale}
-      style={{
-        color: theme[color ?? (variant === 'small' || variant === 'tiny' ? 'muted' : 'text')],
-        fontFamily: font,
-        fontSize: fontSize(size, scale),
-        fontVariant: ['tabular-nums'],
-        textAlign: align === 'center' ? align : textAlign[align],
-        writingDirection: direction(),
-        flexShrink: 1,
-        flexGrow: grow ? 1 : 0,
-      }}
+      maxFontSizeMultiplier={variants[variant].maxScale}
+      style={[
+        variants[variant].style,
+        ink[color],
+        styles[align],
+        styles[direction()],
+        grow && styles.grow,
+        style,
+      ]}
     >
       {children}
     </NativeText>
   );
-}
+});

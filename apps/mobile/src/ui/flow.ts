@@ -1,4 +1,4 @@
-import type { TextStyle, ViewProps } from 'react-native';
+import type { TextStyle, ViewProps, ViewStyle } from 'react-native';
 
 import { direction } from '../messages';
 
@@ -13,3 +13,6 @@ export const textAlign: Record<'start' | 'end', TextStyle['textAlign']> = {
 
 /** The phone scales text itself, up to `maxFontSizeMultiplier`. */
 export const fontSize: (size: number, maxScale?: number) => number = (size) => size;
+
+/** For a screen that another covers. A phone's navigator detaches it by itself. */
+export const outOfSight: ViewStyle | null = null;

@@ -10,3 +10,6 @@ export const textAlign = { start: 'start', end: 'end' } as unknown as typeof Pho
 /** In rem, which follows the browser's text size. */
 export const fontSize: typeof Phone.fontSize = (size, maxScale = 9) =>
   `min(${size / 16}rem, ${size * maxScale}px)` as unknown as number;
+
+/** The browser then neither styles, draws nor focuses anything in it, and keeps its layout. */
+export const outOfSight = { contentVisibility: 'hidden' } as typeof Phone.outOfSight;

@@ -1,28 +1,46 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { common, usePaint } from './paint';
 import { Text } from './Text';
-import { useTheme, type Color } from './theme';
+import type { Color } from './theme';
 
 interface Props {
   children: ReactNode;
 }
+
+const gaps = StyleSheet.create({
+  0: {},
+  2: { gap: 2 },
+  6: { gap: 6 },
+  8: { gap: 8 },
+  12: { gap: 12 },
+  24: { gap: 24 },
+});
+
+type Gap = keyof typeof gaps;
+
+const styles = StyleSheet.create({
+  card: { borderRadius: 18, padding: 16, gap: 12 },
+  hero: { padding: 20 },
+  list: { borderRadius: 18, overflow: 'hidden' },
+  ruled: { borderTopWidth: 1 },
+  heading: { paddingHorizontal: 4, paddingTop: 6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap', rowGap: 4 },
+  spread: { justifyContent: 'space-between' },
+  columns: { flexDirection: 'row', gap: 10 },
+  badge: { borderRadius: 6, paddingHorizontal: 7, overflow: 'hidden' },
+});
 
 export function Card({
   children,
   color = 'card',
   testID,
 }: Props & { color?: Color; testID?: string }): ReactElement {
+  const { ground } = usePaint();
   return (
-    <View
-      testID={testID}
-      style={{
-        backgroundColor: useTheme()[color],
-        borderRadius: 18,
-        padding: color === 'hero' ? 20 : 16,
-        gap: 12,
-      }}
-    >
+    <View testID={testID} style={[styles.card, color === 'hero' && styles.hero, ground[color]]}>
       {children}
     </View>
   );
@@ -30,18 +48,15 @@ export function Card({
 
 /** A card of rows with lines between them, under an optional heading. */
 export function List({ title, children }: Props & { title?: string }): ReactElement | null {
-  const theme = useTheme();
+  const { ground, edge } = usePaint();
   const rows = Children.toArray(children);
   if (rows.length === 0) return null;
   return (
-    <View style={{ gap: 6 }}>
+    <View style={gaps[6]}>
       {title ? <Heading>{title}</Heading> : null}
-      <View style={{ backgroundColor: theme.card, borderRadius: 18, overflow: 'hidden' }}>
+      <View style={[styles.list, ground.card]}>
         {rows.map((row, index) => (
-          <View
-            key={(row as ReactElement).key}
-            style={index > 0 && { borderTopWidth: 1, borderColor: theme.line }}
-          >
+          <View key={(row as ReactElement).key} style={index > 0 && [styles.ruled, edge.line]}>
             {row}
           </View>
         ))}
@@ -52,11 +67,9 @@ export function List({ title, children }: Props & { title?: string }): ReactElem
 
 export function Heading({ children }: Props): ReactElement {
   return (
-    <View style={{ paddingHorizontal: 4, paddingTop: 6 }}>
-      <Text variant="label" color="muted" role="heading">
-        {children}
-      </Text>
-    </View>
+    <Text variant="label" color="muted" role="heading" style={styles.heading}>
+      {children}
+    </Text>
   );
 }
 
@@ -66,18 +79,9 @@ export function Row({
   spread = false,
   wrap = spread,
   gap = 8,
-}: Props & { spread?: boolean; wrap?: boolean; gap?: number }): ReactElement {
+}: Props & { spread?: boolean; wrap?: boolean; gap?: Gap }): ReactElement {
   return (
-    <View
-      style={{
-        flexDirection: 'row',
-        flexWrap: wrap ? 'wrap' : 'nowrap',
-        alignItems: 'center',
-        justifyContent: spread ? 'space-between' : 'flex-start',
-        columnGap: gap,
-        rowGap: Math.min(gap, 4),
-      }}
-    >
+    <View style={[styles.row, gaps[gap], wrap && styles.wrap, spread && styles.spread]}>
       {children}
     </View>
   );
@@ -87,19 +91,16 @@ export function Stack({
   children,
   gap = 2,
   grow = false,
-}: Props & { gap?: number; grow?: boolean }): ReactElement {
-  return <View style={[{ gap }, grow && { flex: 1 }]}>{children}</View>;
+}: Props & { gap?: Gap; grow?: boolean }): ReactElement {
+  return <View style={[gaps[gap], grow && common.fill]}>{children}</View>;
 }
 
 /** Equal columns. */
-export function Columns({
-  children,
-  align = 'flex-start',
-}: Props & { align?: 'flex-start' | 'stretch' }): ReactElement {
+export function Columns({ children }: Props): ReactElement {
   return (
-    <View style={{ flexDirection: 'row', gap: 10, alignItems: align }}>
+    <View style={styles.columns}>
       {Children.toArray(children).map((child) => (
-        <View key={(child as ReactElement).key} style={{ flex: 1 }}>
+        <View key={(child as ReactElement).key} style={common.fill}>
           {child}
         </View>
       ))}
@@ -107,43 +108,11 @@ export function Columns({
   );
 }
 
-/** A small label over its figure. */
-export function Stat({
-  label,
-  value,
-  onHero = false,
-  testID,
-}: {
-  label: string;
-  value: string;
-  onHero?: boolean;
-  testID?: string;
-}): ReactElement {
-  return (
-    <View>
-      <Text variant="small" color={onHero ? 'heroMuted' : 'muted'}>
-        {label}
-      </Text>
-      <Text variant="title" color={onHero ? 'onHero' : 'text'} testID={testID}>
-        {value}
-      </Text>
-    </View>
-  );
-}
-
 export function Badge({ label, color = 'tint' }: { label: string; color?: Color }): ReactElement {
+  const { ground } = usePaint();
   return (
-    <View
-      style={{
-        backgroundColor: useTheme()[color],
-        borderRadius: 6,
-        paddingHorizontal: 7,
-        flexShrink: 1,
-      }}
-    >
-      <Text variant="small" color="text">
-        {label}
-      </Text>
-    </View>
+    <Text variant="small" color="text" style={[styles.badge, ground[color]]}>
+      {label}
+    </Text>
   );
 }

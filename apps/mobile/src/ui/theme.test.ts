@@ -10,10 +10,10 @@ function luminance(hex) {
 
 const inksOn = {
   ground: 'text muted accent danger',
-  card: 'text muted accent danger good warn',
+  card: 'text muted accent danger good warn restInk',
   tint: 'text muted accent',
   line: 'text muted',
-  restTint: 'text muted',
+  restTint: 'text muted restInk',
   accent: 'onAccent',
   hero: 'onHero heroMuted',
   heroTint: 'onHero',

@@ -3,9 +3,10 @@ import type { IsoDate, Shift } from '@shiftpay/records';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { isLoaded, remove, save, useBooks } from '../../books/books';
+import { isLoaded, lacksLocality, remove, save, useBooks } from '../../books/books';
 import { t } from '../../messages';
 import { useRoutes } from '../../navigation/routes';
+import { LocationNotice } from '../../pay/LocationNotice';
 import { shiftFrom, usualText } from '../../pay/usuals';
 import { WorkplaceSwitcher } from '../../pay/WorkplaceSwitcher';
 import { currentInstant } from '../../platform/clock';
@@ -14,10 +15,11 @@ import { queue } from '../../store/queue';
 import type { Store } from '../../store/store';
 import { Button } from '../../ui/Button';
 import { Chip, ChipStrip } from '../../ui/Choice';
+import { Later } from '../../ui/Later';
 import { List, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { MonthSwitcher } from '../../ui/MonthSwitcher';
-import { Loading, Screen } from '../../ui/Screen';
+import { Loading, TabScreen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { showFailure } from '../../ui/toast';
 import { DayDetails } from './DayDetails';
@@ -121,37 +123,39 @@ export function CalendarScreen(): ReactElement {
   );
 
   return (
-    <Screen footer={footer}>
+    <TabScreen footer={footer} header={<MonthSwitcher month={month} onChange={setMonth} />}>
       <WorkplaceSwitcher />
-      <MonthSwitcher month={month} onChange={setMonth} />
-      {ready ? (
-        <MonthGrid
-          days={days}
-          workplaceId={workplaceId}
-          now={now}
-          today={today}
-          selected={brush ? null : selected}
-          onPress={press}
-        />
-      ) : (
-        <Loading />
-      )}
-      {day && !brush ? <DayDetails day={day} /> : null}
-      <List>
-        <ListRow
-          icon="repeat"
-          title={t('screens.Repeat')}
-          onPress={() => routes.navigate('Repeat', { workplaceId })}
-        />
-        {usuals.map((usual, index) => (
-          <ListRow
-            key={index}
-            icon="edit"
-            title={t('calendar.editUsual', { shift: usualText(usual) })}
-            onPress={() => edit(usual)}
+      <Later>
+        {ready ? (
+          <MonthGrid
+            days={days}
+            workplaceId={workplaceId}
+            now={now}
+            today={today}
+            selected={brush ? null : selected}
+            onPress={press}
           />
-        ))}
-      </List>
-    </Screen>
+        ) : (
+          <Loading />
+        )}
+        {lacksLocality(records, books.workplace) ? <LocationNotice /> : null}
+        {day && !brush ? <DayDetails day={day} /> : null}
+        <List>
+          <ListRow
+            icon="repeat"
+            title={t('screens.Repeat')}
+            onPress={() => routes.navigate('Repeat', { workplaceId })}
+          />
+          {usuals.map((usual, index) => (
+            <ListRow
+              key={index}
+              icon="edit"
+              title={t('calendar.editUsual', { shift: usualText(usual) })}
+              onPress={() => edit(usual)}
+            />
+          ))}
+        </List>
+      </Later>
+    </TabScreen>
   );
 }

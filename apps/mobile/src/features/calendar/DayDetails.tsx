@@ -8,7 +8,7 @@ import { useRoutes } from '../../navigation/routes';
 import { ShiftSummary } from '../../pay/ShiftSummary';
 import { List } from '../../ui/layout';
 import { ListRow, Tappable } from '../../ui/ListRow';
-import { dayNotes } from './MonthGrid';
+import { dayNotes } from './dayFace';
 import type { CalendarDay } from './monthDays';
 
 export function DayDetails({ day }: { day: CalendarDay }): ReactElement {
@@ -24,7 +24,6 @@ export function DayDetails({ day }: { day: CalendarDay }): ReactElement {
           <Tappable key={shift.id} onPress={() => routes.navigate('ShiftEdit', { id: shift.id })}>
             <ShiftSummary
               priced={previewShift(records, shift, now)}
-
               planned={(shift.end ?? 0) > now}
               workplace={records.workplaces.length > 1 ? ownText(workplace.name) : undefined}
             />

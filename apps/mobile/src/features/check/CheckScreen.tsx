@@ -6,31 +6,27 @@ import { save, useBooks } from '../../books/books';
 import { shareDocument } from '../../documents';
 import { sharing } from '../../files/sharing';
 import { inHebrew, t } from '../../messages';
-import { inOrder, joined, money, monthText, ownText } from '../../messages/format';
+import { joined, money, monthText, ownText } from '../../messages/format';
 import { useRoutes, type ScreenProps } from '../../navigation/routes';
 import { slipFor, useChecks, verdictOf } from '../../pay/useChecks';
 import { shareText } from '../../platform/share';
 import { Button } from '../../ui/Button';
 import { Card, Columns, Heading, List } from '../../ui/layout';
-import { ListRow, Tappable } from '../../ui/ListRow';
+import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/notices';
 import { Loading, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 import { Toggle } from '../../ui/Toggle';
 import { checkDocument } from './checkDocument';
-import {
-  comparedCells,
-  findingTitle,
-  lineName,
-  messageToEmployer,
-  worthAsking,
-} from './checkTexts';
+import { findingTitle, lineName, messageToEmployer, worthAsking } from './checkTexts';
+import { Comparison } from './Comparison';
 import { FindingCard } from './FindingCard';
 
 function Verdict({ check }: { check: SlipCheck }): ReactElement {
   const routes = useRoutes();
-  const { verdict, blocked, questions, lowestLawful } = check;
+  const { verdict, blocked, questions, lowestLawful, shortfall, payslip } = check;
+  const byOwnTerms = shortfall + payslip.gross - lowestLawful;
   const [id] = blocked?.shiftIds ?? [];
   const asking = questions.length > 0 && verdict !== 'underpaid';
   const text = blocked
@@ -38,6 +34,11 @@ function Verdict({ check }: { check: SlipCheck }): ReactElement {
     : verdict && t(`verdicts.${asking ? 'asking' : verdict}.why`, { lowest: money(lowestLawful) });
   return (
     <Notice {...verdictOf(check)} text={text ?? undefined} testID="verdict">
+      {verdict === 'underpaid' && byOwnTerms > shortfall ? (
+        <Text variant="small" color="text">
+          {t('check.byOwnTerms', { amount: money(byOwnTerms) })}
+        </Text>
+      ) : null}
       {id ? (
         <Button
           tone="quiet"
@@ -53,45 +54,6 @@ function Verdict({ check }: { check: SlipCheck }): ReactElement {
         />
       ) : null}
     </Notice>
-  );
-}
-
-function Comparison({ lines }: Pick<SlipCheck, 'lines'>): ReactElement {
-  return (
-    <List title={t('check.lines')}>
-      <Tappable>
-        <Columns>
-          <></>
-          <Text variant="small" align="end">
-            {t('check.ours')}
-          </Text>
-          <Text variant="small" align="end">
-            {t('check.theirs')}
-          </Text>
-        </Columns>
-        {lines.map((line, index) => {
-          const [name, ours, theirs] = comparedCells(line);
-          return (
-            <Columns key={index}>
-              <Text variant="small" color="text" maxScale={1.3}>
-                {name}
-              </Text>
-              <Text align="end" maxScale={1.1}>
-                {ours}
-              </Text>
-              <Text
-                align="end"
-                maxScale={1.1}
-                variant={line.same ? 'body' : 'strong'}
-                color={line.same ? 'text' : 'danger'}
-              >
-                {line.same ? theirs : inOrder(`≠${theirs}`)}
-              </Text>
-            </Columns>
-          );
-        })}
-      </Tappable>
-    </List>
   );
 }
 
@@ -208,7 +170,7 @@ export function CheckScreen({
         toast({ text: t('check.copied') }),
     );
   const footer = check && worthAsking(check).length > 0 && (
-    <Columns align="stretch">
+    <Columns>
       <Button icon="share" label={t('check.sendMessage')} onPress={() => send(check)} />
       <Button
         tone="quiet"

@@ -153,7 +153,7 @@ export function ClockCard({
           onPress={() => stop(running, expected)}
         />
       ) : null}
-      <Columns align="stretch">
+      <Columns>
         {running.breakMinutes === 0 &&
         !forgotten &&
         (onBreak || running.breaks.length < limits.breaksPerShift) ? (

@@ -2,7 +2,7 @@ import { DAY } from '@shiftpay/engine';
 import { isSample } from '@shiftpay/records';
 import { useMemo, type ReactElement } from 'react';
 
-import { attempt, remove, useBooks } from '../../books/books';
+import { attempt, lacksLocality, remove, useBooks } from '../../books/books';
 import { saveBackupFile } from '../../files/backupFile';
 import { t } from '../../messages';
 import { useRoutes } from '../../navigation/routes';
@@ -41,7 +41,7 @@ export function UrgentNotices(): ReactElement {
         </Notice>
       ) : null}
       {unreadable > 0 ? <Notice mood="bad" text={t('unreadable', { count: unreadable })} /> : null}
-      {(workplace?.cityCode ?? records.settings.cityCode) === null ? <LocationNotice /> : null}
+      {lacksLocality(records, workplace) ? <LocationNotice /> : null}
     </>
   );
 }
@@ -63,7 +63,7 @@ export function BackupReminder(): ReactElement | null {
   if (!due || device.backupEnabled) return null;
   return (
     <Notice text={t('backupFile.reminder')}>
-      <Columns align="stretch">
+      <Columns>
         <Button tone="quiet" label={t('backupFile.save')} onPress={() => saveBackupFile(store)} />
         <Button
           tone="plain"

@@ -1,11 +1,13 @@
 import { dateAt, payMonthOf, payslipOf, totalsOf, untilNow } from '@shiftpay/engine';
-import type { RecordSet, Shift } from '@shiftpay/records';
+import type { Agorot, RecordSet, Shift } from '@shiftpay/records';
 import { useMemo, type ReactElement } from 'react';
 
 import { currentMonth, useBooks } from '../../books/books';
 import { t } from '../../messages';
 import { hours, joined, money, monthName, ownText } from '../../messages/format';
-import { Card, Row, Stack, Stat } from '../../ui/layout';
+import { HeroCard } from '../../pay/HeroCard';
+import { Meter } from '../../ui/graphics';
+import { Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { useLiveClock } from './useLiveClock';
 
@@ -35,45 +37,44 @@ export function MonthCard({ running }: { running: Shift | undefined }): ReactEle
   const onHero = running === undefined;
   const [ink, muted] = onHero ? (['onHero', 'heroMuted'] as const) : (['text', 'muted'] as const);
 
+  const line = (label: string, amount: Agorot, testID: string): ReactElement => (
+    <Row key={testID} spread>
+      <Text variant="small" color={muted}>
+        {label}
+      </Text>
+      <Text variant="label" color={ink} testID={testID}>
+        {money(amount)}
+      </Text>
+    </Row>
+  );
+
   return (
-    <Card color={onHero ? 'hero' : 'card'}>
-      <Stack gap={0}>
-        <Text color={muted}>
-          {joined(
-            t('home.earned', { month: monthName(currentMonth(books)) }),
-            paying.length > 1 && t('home.allJobs'),
-          )}
-        </Text>
-        <Text variant={onHero ? 'hero' : 'figure'} color={ink} testID="month-gross">
-          {money(gross)}
-        </Text>
-      </Stack>
-      <Row wrap gap={24}>
-        <Stat onHero={onHero} label={t('payslip.net')} value={money(net)} testID="month-net" />
-        <Stat onHero={onHero} label={t('payslip.hours')} value={hours(paidSeconds)} />
-        {planned > 0 ? (
-          <Stat
-            onHero={onHero}
-            label={t('home.forecast')}
-            value={money(gross + planned)}
-            testID="month-forecast"
-          />
-        ) : null}
-      </Row>
+    <HeroCard
+      quiet={!onHero}
+      label={joined(
+        t('home.earned', { month: monthName(currentMonth(books)) }),
+        paying.length > 1 && t('home.allJobs'),
+      )}
+      amount={gross}
+      testID="month-gross"
+      stats={[
+        { label: t('payslip.net'), value: money(net), testID: 'month-net' },
+        { label: t('payslip.hours'), value: hours(paidSeconds) },
+      ]}
+    >
       {records.workplaces.length > 1 && paying.length > 0 ? (
         <Stack>
-          {paying.map((slip) => (
-            <Row key={slip.workplaceId} spread>
-              <Text variant="small" color={muted}>
-                {ownText(slip.workplaceName)}
-              </Text>
-              <Text variant="label" color={ink}>
-                {money(slip.gross)}
-              </Text>
-            </Row>
-          ))}
+          {paying.map((slip) =>
+            line(ownText(slip.workplaceName), slip.gross, `gross-${slip.workplaceId}`),
+          )}
         </Stack>
       ) : null}
-    </Card>
+      {planned > 0 ? (
+        <Stack gap={6}>
+          <Meter onHero={onHero} label={t('home.forecast')} share={gross / (gross + planned)} />
+          {line(t('home.forecast'), gross + planned, 'month-forecast')}
+        </Stack>
+      ) : null}
+    </HeroCard>
   );
 }

@@ -1,6 +1,5 @@
 import type { StoredRecord } from '@shiftpay/records';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { attempt, useBooks } from '../../books/books';
 import { t } from '../../messages';
@@ -9,42 +8,15 @@ import { nextTask } from '../../platform/clock';
 import type { Undo } from '../../store/store';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
+import { Meter } from '../../ui/graphics';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/notices';
 import { Loading, Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
 import { toast } from '../../ui/toast';
 import { ImportPreview } from './ImportPreview';
 import { ReadingChoices } from './ReadingChoices';
 import { useTimesheet } from './useTimesheet';
-
-function Progress({ done }: { done: number }): ReactElement {
-  const theme = useTheme();
-  const share = Math.round(done * 100);
-  return (
-    <Card>
-      <Text>{t('import.reading')}</Text>
-      <View
-        role="progressbar"
-        aria-label={t('import.reading')}
-        aria-valuenow={share}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        style={{ height: 8, borderRadius: 4, backgroundColor: theme.line }}
-      >
-        <View
-          style={{
-            width: `${Math.max(4, share)}%`,
-            height: 8,
-            borderRadius: 4,
-            backgroundColor: theme.accent,
-          }}
-        />
-      </View>
-    </Card>
-  );
-}
 
 export function ImportScreen(): ReactElement {
   const { store } = useBooks();
@@ -92,7 +64,10 @@ export function ImportScreen(): ReactElement {
   if (progress !== null)
     return (
       <Screen>
-        <Progress done={progress} />
+        <Card>
+          <Text>{t('import.reading')}</Text>
+          <Meter label={t('import.reading')} share={progress} />
+        </Card>
       </Screen>
     );
   if (reading) {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import mark from '../../../assets/mark.png';
 import { attempt, useBooks } from '../../books/books';
 import { t } from '../../messages';
 import { LanguageChoice } from '../../pay/LanguageChoice';
@@ -26,6 +27,7 @@ export function WelcomeScreen(): ReactElement {
       <View style={{ height: useSafeAreaInsets().top + 4 }} />
       <LanguageChoice />
       <Card color="hero">
+        <Image aria-hidden source={mark} style={{ width: 72, height: 72, margin: -8 }} />
         <Stack>
           <Text variant="figure" color="onHero" role="heading">
             {t('welcome.title')}
@@ -34,7 +36,7 @@ export function WelcomeScreen(): ReactElement {
         </Stack>
         <View style={{ gap: 16, paddingVertical: 12 }}>
           {promises.map(([icon, id]) => (
-            <Row key={id} gap={14}>
+            <Row key={id} gap={12}>
               <Icon name={icon} color="onHero" size={26} />
               <Text color="onHero">{t(id)}</Text>
             </Row>

@@ -21,10 +21,10 @@ import {
   shortDayText,
   timeRange,
 } from '../../messages/format';
+import { hoursByRate, inWholeMinutes } from '../../pay/hourParts';
 import {
   deductedLines,
   earnedLines,
-  hoursByRate,
   lineLabel,
   warningText,
   workingText,
@@ -62,9 +62,12 @@ function attendance(slip: Payslip, subtitle: string): Sheet {
   const rates = [...new Set(slip.hours.map(({ payRate }) => payRate))].sort((a, b) => a - b);
   const cell = (seconds = 0) => (seconds === 0 ? '' : hours(seconds));
   const atRate = (rate: number) =>
-    slip.hours.reduce((sum, line) => sum + (line.payRate === rate ? line.seconds : 0), 0);
+    inWholeMinutes(slip.hours).reduce(
+      (sum, line) => sum + (line.payRate === rate ? line.seconds : 0),
+      0,
+    );
   const rows = shifts.map(({ rated, workDay }) => {
-    const byRate = hoursByRate(rated);
+    const byRate = inWholeMinutes(hoursByRate(rated));
     const named = dayNameOn(workDay.date);
     const remarks = joined(workDay.night && t('shift.night'), named && t(`days.${named}`));
     return {

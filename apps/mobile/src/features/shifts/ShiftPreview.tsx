@@ -2,7 +2,7 @@ import { dateAt, monthOfShift, previewShift } from '@shiftpay/engine';
 import type { Shift } from '@shiftpay/records';
 import type { ReactElement } from 'react';
 
-import { isLoaded, useBooks } from '../../books/books';
+import { isLoaded, lacksLocality, useBooks } from '../../books/books';
 import { t } from '../../messages';
 import { dayText, hours, joined, money } from '../../messages/format';
 import { lawText, warningText } from '../../pay/lineText';
@@ -55,7 +55,7 @@ export function ShiftPreview({ shift }: { shift: Shift }): ReactElement | null {
           text={warning.law ? lawText(warning.law) : undefined}
         />
       ))}
-      {(workplace.cityCode ?? records.settings.cityCode) === null ? <LocationNotice /> : null}
+      {lacksLocality(records, workplace) ? <LocationNotice /> : null}
     </>
   );
 }

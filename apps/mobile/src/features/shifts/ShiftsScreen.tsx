@@ -1,87 +1,31 @@
 import { everyPayslip } from '@shiftpay/engine';
-import { FlashList } from '@shopify/flash-list';
-import { memo, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { isLoaded, useBooks } from '../../books/books';
 import { shareCsv, sharing } from '../../files/sharing';
 import { t } from '../../messages';
-import { dateRange, hours, joined, money, monthText, ownText } from '../../messages/format';
-import { useRoutes, type Routes } from '../../navigation/routes';
+import { useRoutes } from '../../navigation/routes';
 import { LocationNotice } from '../../pay/LocationNotice';
-import { ShiftSummary } from '../../pay/ShiftSummary';
 import { workplaceOptions } from '../../pay/WorkplaceSwitcher';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
-import { Columns, Row, Stack } from '../../ui/layout';
-import { ListRow, Tappable } from '../../ui/ListRow';
+import { Later } from '../../ui/Later';
+import { Columns } from '../../ui/layout';
 import { Empty } from '../../ui/notices';
-import { Loading, Screen, contentPadding } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
+import { Loading, TabScreen, contentPadding } from '../../ui/Screen';
+import { ListItemRow } from './ListItemRow';
 import { listOf, type ListItem } from './listItems';
 
-const ROWS_A_STEP = 40;
+const ROWS_A_STEP = 20;
 
-const Item = memo(function Item({
-  item,
-  named,
-  planned,
-  routes,
-}: {
-  item: ListItem;
-  named: boolean;
-  planned: boolean;
-  routes: Routes;
-}): ReactElement {
-  const { card } = useTheme();
-  if (item.kind === 'month') {
-    return (
-      <View style={{ paddingTop: 14, paddingBottom: 8, paddingHorizontal: 4 }}>
-        <Row spread>
-          <Text variant="title" role="heading">
-            {monthText(item.month)}
-          </Text>
-          <Text color="muted">
-            {joined(t('shift.hours', { hours: hours(item.paidSeconds) }), money(item.gross))}
-          </Text>
-        </Row>
-      </View>
-    );
-  }
-  const workplace = named ? ownText(item.workplace) : undefined;
-  return (
-    <View style={{ marginBottom: 6, borderRadius: 14, overflow: 'hidden', backgroundColor: card }}>
-      {item.kind === 'shift' ? (
-        <Tappable
-          testID="shift-row"
-          onPress={() => routes.navigate('ShiftEdit', { id: item.priced.rated.shift.id })}
-        >
-          <ShiftSummary
-            priced={item.priced}
-
-            planned={planned}
-            workplace={workplace}
-          />
-        </Tappable>
-      ) : (
-        <ListRow
-          strong
-          icon="absence"
-          end={null}
-          title={t(`absence.${item.absence.type}`)}
-          value={money(item.line.amount)}
-          subtitle={joined(dateRange(item.absence.from, item.absence.to), workplace)}
-          onPress={() => routes.navigate('AbsenceEdit', { id: item.absence.id })}
-        />
-      )}
-    </View>
-  );
-});
+const styles = StyleSheet.create({ filter: { paddingHorizontal: 16, paddingVertical: 4 } });
 
 export function ShiftsScreen(): ReactElement {
   const { records, loadedFrom, store, now } = useBooks();
   const routes = useRoutes();
+  const scroller = useRef<FlashListRef<ListItem>>(null);
   const [chosen, setChosen] = useState('');
   const [rows, setRows] = useState(ROWS_A_STEP);
   const filter = records.workplaces.some(({ id }) => id === chosen) ? chosen : '';
@@ -105,6 +49,7 @@ export function ShiftsScreen(): ReactElement {
   const choose = (workplaceId: string): void => {
     setChosen(workplaceId);
     setRows(ROWS_A_STEP);
+    scroller.current?.scrollToTop();
   };
   const exportCsv = () =>
     sharing(async () =>
@@ -115,7 +60,7 @@ export function ShiftsScreen(): ReactElement {
       ),
     );
   const footer = (
-    <Columns align="stretch">
+    <Columns>
       <Button icon="add" label={t('shift.add')} onPress={() => routes.navigate('ShiftEdit', {})} />
       {items.length > 0 ? (
         <Button tone="quiet" icon="share" label={t('shift.exportCsv')} onPress={exportCsv} />
@@ -124,43 +69,46 @@ export function ShiftsScreen(): ReactElement {
   );
 
   return (
-    <Screen fixed footer={footer}>
-      <FlashList
-        data={items}
-        keyExtractor={({ key }) => key}
-        getItemType={({ kind }) => kind}
-        contentContainerStyle={contentPadding}
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => setRows(items.length + ROWS_A_STEP)}
-        onEndReachedThreshold={2}
-        ListEmptyComponent={
-          loadedFrom === 0 ? <Empty icon="list" text={t('home.empty')} /> : <Loading />
-        }
-        ListHeaderComponent={
-          <Stack gap={8}>
-            {several ? (
-              <Choice
-                bare
-                label={t('shift.filter')}
-                options={[['', t('shift.all')], ...workplaceOptions(records.workplaces)]}
-                value={filter}
-                onChange={choose}
-              />
-            ) : null}
-            {items.some((item) => item.kind === 'month' && item.locationMissing) ? (
-              <LocationNotice />
-            ) : null}
-          </Stack>
-        }
-        renderItem={({ item }) => (
-          <Item
-            item={item}
-            routes={routes}
-            named={several && filter === ''}
-            planned={item.kind === 'shift' && (item.priced.rated.shift.end ?? 0) > now}
+    <TabScreen fixed header={t('screens.Shifts')} footer={footer}>
+      {several ? (
+        <View style={styles.filter}>
+          <Choice
+            bare
+            label={t('shift.filter')}
+            options={[['', t('shift.all')], ...workplaceOptions(records.workplaces)]}
+            value={filter}
+            onChange={choose}
           />
-        )}
-      />
-    </Screen>
+        </View>
+      ) : null}
+      <Later>
+        <FlashList
+          ref={scroller}
+          data={items}
+          keyExtractor={({ key }) => key}
+          getItemType={({ kind }) => kind}
+          contentContainerStyle={contentPadding}
+          maintainVisibleContentPosition={{ disabled: true }}
+          onEndReached={() => setRows(items.length + ROWS_A_STEP)}
+          onEndReachedThreshold={2}
+          ListEmptyComponent={
+            loadedFrom === 0 ? <Empty icon="list" text={t('home.empty')} /> : <Loading />
+          }
+          ListHeaderComponent={
+            items.some((item) => item.kind === 'month' && item.locationMissing) ? (
+              <LocationNotice />
+            ) : null
+          }
+          drawDistance={250}
+          renderItem={({ item }) => (
+            <ListItemRow
+              item={item}
+              named={several && filter === ''}
+              planned={item.kind === 'shift' && (item.priced.rated.shift.end ?? 0) > now}
+            />
+          )}
+        />
+      </Later>
+    </TabScreen>
   );
 }

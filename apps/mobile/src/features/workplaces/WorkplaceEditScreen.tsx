@@ -22,6 +22,7 @@ import { recordsOfWorkplace } from '../../store/workplaces';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
 import { confirmDelete } from '../../ui/dialog';
+import { Later } from '../../ui/Later';
 import { Card } from '../../ui/layout';
 import { Text } from '../../ui/Text';
 import { flatten } from './flatWorkplace';
@@ -142,21 +143,23 @@ export function WorkplaceEditScreen({
           }
         />
       </Card>
-      <TermGroups
-        texts={values}
-        usual={textsAt('general')}
-        showsError={draft.showsError}
-        extras={{ rest: ownLocation }}
-      />
-      {stored ? <WorkplaceRecords workplace={stored} onRemoveChange={removeChange} /> : null}
-      {stored ? (
-        <Button
-          tone="danger"
-          icon="trash"
-          label={t('workplace.remove')}
-          onPress={removeWorkplace}
+      <Later>
+        <TermGroups
+          texts={values}
+          usual={textsAt('general')}
+          showsError={draft.showsError}
+          extras={{ rest: ownLocation }}
         />
-      ) : null}
+        {stored ? <WorkplaceRecords workplace={stored} onRemoveChange={removeChange} /> : null}
+        {stored ? (
+          <Button
+            tone="danger"
+            icon="trash"
+            label={t('workplace.remove')}
+            onPress={removeWorkplace}
+          />
+        ) : null}
+      </Later>
       {askingWhen && result ? (
         <FromWhenSheet
           today={today}

@@ -6,10 +6,13 @@ import { shareWorkbook, sharing } from '../../files/sharing';
 import { t } from '../../messages';
 import { hours, joined, money, monthName } from '../../messages/format';
 import { useRoutes, type ScreenProps } from '../../navigation/routes';
+import { HeroCard } from '../../pay/HeroCard';
+import { LocationNotice } from '../../pay/LocationNotice';
 import { useChecks, verdictOf } from '../../pay/useChecks';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { Card, List, Row, Stack, Stat } from '../../ui/layout';
+import { Later } from '../../ui/Later';
+import { List, Row } from '../../ui/layout';
 import { ListRow, Tappable } from '../../ui/ListRow';
 import { YearSwitcher } from '../../ui/MonthSwitcher';
 import { Empty, lookOf } from '../../ui/notices';
@@ -28,18 +31,18 @@ function Summary({ year, summary }: { year: number; summary: YearSummary }): Rea
   );
   return (
     <>
-      <Card color="hero">
-        <Stack gap={0}>
-          <Text color="heroMuted">{t('year.gross')}</Text>
-          <Text variant="hero" color="onHero" testID="year-gross">
-            {money(gross)}
-          </Text>
-        </Stack>
-        <Row wrap gap={24}>
-          <Stat onHero label={t('payslip.net')} value={money(net)} />
-          <Stat onHero label={t('payslip.hours')} value={hours(paidSeconds)} />
-        </Row>
-      </Card>
+      <HeroCard
+        label={t('year.gross')}
+        amount={gross}
+        testID="year-gross"
+        stats={[
+          { label: t('payslip.net'), value: money(net) },
+          { label: t('payslip.hours'), value: hours(paidSeconds) },
+        ]}
+      />
+      {months.some(({ slips }) => slips.some((slip) => slip.locationMissing)) ? (
+        <LocationNotice />
+      ) : null}
       <YearChart months={months} />
       <List>
         {effectiveRate ? (
@@ -139,7 +142,9 @@ export function YearScreen({ route }: ScreenProps<'Year'>): ReactElement {
       ) : slips.length === 0 ? (
         <Empty icon="chart" text={t('year.empty')} />
       ) : (
-        <Summary year={year} summary={summary} />
+        <Later>
+          <Summary year={year} summary={summary} />
+        </Later>
       )}
     </Screen>
   );

@@ -1,0 +1,70 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { t } from '../messages';
+import type { TabRoutes } from '../navigation/routes';
+import { Icon, type IconName } from '../ui/Icon';
+import { common, usePaint } from '../ui/paint';
+import { Text } from '../ui/Text';
+
+const icons: Record<keyof TabRoutes, IconName> = {
+  Home: 'home',
+  Calendar: 'calendar',
+  Shifts: 'list',
+  Payslip: 'receipt',
+  Settings: 'settings',
+};
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', paddingVertical: 6, gap: 1 },
+  pill: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: 16 },
+});
+
+const Tab = memo(function Tab({
+  name,
+  chosen,
+  navigation,
+}: { name: keyof TabRoutes; chosen: boolean } & Pick<
+  BottomTabBarProps,
+  'navigation'
+>): ReactElement {
+  const { ground } = usePaint();
+  const color = chosen ? 'accent' : 'muted';
+  return (
+    <Pressable
+      role="tab"
+      aria-selected={chosen}
+      testID={`tab-${name}`}
+      onPress={() => navigation.navigate(name, undefined, { merge: true })}
+      style={({ pressed }) => [styles.tab, pressed && common.pressed]}
+    >
+      <View style={[styles.pill, chosen ? ground.tint : ground.card]}>
+        <Icon name={icons[name]} color={color} />
+      </View>
+      <Text variant={chosen ? 'tinyStrong' : 'tiny'} color={color} align="center">
+        {t(`screens.${name}`)}
+      </Text>
+    </Pressable>
+  );
+});
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { ground, edge } = usePaint();
+  return (
+    <View
+      role="tablist"
+      style={[styles.bar, ground.card, edge.line, { paddingBottom: insets.bottom }]}
+    >
+      {state.routes.map(({ name }, index) => (
+        <Tab
+          key={name}
+          name={name as keyof TabRoutes}
+          chosen={index === state.index}
+          navigation={navigation}
+        />
+      ))}
+    </View>
+  );
+}
