@@ -46,7 +46,10 @@ function sunTime(place: GeoLocation, zenith: number): SunTime {
 const suns = new Map<string, { sunset: SunTime; nightfall: SunTime }>();
 
 /** Null without a known locality. */
-export function skyOver(cityCode: string | null, settings: Settings): Sky | null {
+export function skyOver(
+  cityCode: string | null,
+  settings: Pick<Settings, 'sabbathEnd' | 'candleMinutes'>,
+): Sky | null {
   if (cityCode === null) return null;
   let sun = suns.get(cityCode);
   if (!sun) {

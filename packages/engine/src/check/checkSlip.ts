@@ -1,16 +1,13 @@
 import type { Instant, RecordSet } from '@shiftpay/records';
 
-import { workplaceIn } from '../hours/job';
+import { shiftsIn } from '../hours/workDay';
 import { totalOf, type Payslip } from '../payslip/payslip';
-import { payslipOf } from '../payslip/payslips';
 import { allConfirmed, answersFor } from './doubts';
-import { HOURS_ROUNDING, evidenceOf, sameAmount } from './evidence';
-import { shiftsPaidIn } from './faults';
+import { HOURS_ROUNDING, sameAmount } from './evidence';
+import { inquiryInto, type Inquiry } from './inquiry';
 import { judgeDeductions } from './judgeDeductions';
 import { judgeGross } from './judgeGross';
-import { lawfulRange } from './lawfulRange';
-import { recomputer, type Outcome } from './recompute';
-import type { Inquiry } from './searchCauses';
+import type { Outcome } from './recompute';
 import {
   slipLines,
   type ComparedLine,
@@ -21,7 +18,7 @@ import {
 } from './slipCheck';
 
 function blockOf(payslip: Payslip, now: Instant): SlipCheck['blocked'] {
-  const shifts = shiftsPaidIn(payslip);
+  const shifts = shiftsIn(payslip.workDays).map(({ shift }) => shift);
   const concerned = {
     runningShift: shifts.filter(({ end }) => end === null).map(({ id }) => id),
     overlap: payslip.warnings.flatMap(({ id, shiftIds }) => (id === 'overlap' ? shiftIds : [])),
@@ -34,8 +31,9 @@ function blockOf(payslip: Payslip, now: Instant): SlipCheck['blocked'] {
   return payslip.locationMissing ? { reason: 'noLocation', shiftIds: [] } : null;
 }
 
-function compareLines(payslip: Payslip, ours: Outcome, typed: TypedSlip): ComparedLine[] {
-  const { hours } = evidenceOf(typed);
+function compareLines({ payslip, evidence, recompute }: Inquiry): ComparedLine[] {
+  const { hours } = evidence;
+  const ours = recompute([]);
   const rates = hours
     ? [...new Set([...ours.hours.keys(), ...hours.keys()])].sort((a, b) => a - b)
     : [];
@@ -61,7 +59,7 @@ function compareLines(payslip: Payslip, ours: Outcome, typed: TypedSlip): Compar
       };
     }),
     ...(Object.keys(amounts) as (keyof typeof amounts)[]).flatMap((line) => {
-      const theirs = typed[line];
+      const theirs = evidence[line];
       return theirs === null
         ? []
         : [{ line, ours: amounts[line], theirs, same: sameAmount(amounts[line], theirs) }];
@@ -109,11 +107,9 @@ export function checkSlip(
   now: Instant,
   { logIsFact = false } = {},
 ): SlipCheck {
-  const { workplaceId, month } = typed;
-  const workplace = workplaceIn(records, workplaceId);
-  const payslip = payslipOf(records, workplaceId, month, now);
-  const recompute = recomputer(records, workplaceId, month, now);
-  const lines = compareLines(payslip, recompute([]), typed);
+  const inquiry = inquiryInto(records, typed, now);
+  const { payslip, recompute } = inquiry;
+  const lines = compareLines(inquiry);
   const blocked = blockOf(payslip, now);
   if (blocked) {
     return {
@@ -130,17 +126,9 @@ export function checkSlip(
     };
   }
 
-  const inquiry: Inquiry = {
-    workplace,
-    payslip,
-    typed,
-    evidence: evidenceOf(typed),
-    recompute,
-    lawful: lawfulRange(records, payslip, recompute),
-  };
-  const answers = logIsFact ? allConfirmed : answersFor(records, typed, inquiry);
+  const answers = logIsFact ? allConfirmed : answersFor(inquiry);
   const { causes, findings: ofGross, questions, ...gross } = judgeGross(inquiry, answers);
-  const deducted = judgeDeductions(records, inquiry, recompute(causes), answers, now);
+  const deducted = judgeDeductions(inquiry, recompute(causes), answers);
   const waiting = deducted.flatMap(({ question }) =>
     question && answers[question] === undefined ? [question] : [],
   );

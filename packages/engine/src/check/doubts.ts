@@ -1,15 +1,14 @@
-import type { RecordSet } from '@shiftpay/records';
-
 import { totalOf } from '../payslip/payslip';
 import { wasEntered } from '../terms/changes';
-import { breaksDeducted, otherPayMonth, paidOnly, ratingFaults } from './faults';
+import { clocksLeeway } from './clocks';
+import type { Explanation } from './explain';
+import { isStated, paidAsTyped } from './faults/moneyFaults';
+import { breaksDeducted } from './faults/timeFaults';
+import type { Inquiry } from './inquiry';
 import { cheapest } from './lawfulRange';
-import type { Cause } from './recompute';
-import type { Inquiry } from './searchCauses';
-import type { CheckQuestion, TypedSlip } from './slipCheck';
-
-/** True confirms the log or the default. */
-export type Answers = Partial<Record<CheckQuestion, boolean>>;
+import { leanestPayMonth } from './payMonths';
+import { isFault, type Cause } from './recompute';
+import type { Answers, CheckQuestion } from './slipCheck';
 
 export const allConfirmed: Required<Answers> = {
   noBreaks: true,
@@ -21,11 +20,8 @@ export const allConfirmed: Required<Answers> = {
 };
 
 /** A term that the worker entered is an answer, and one about the job holds for its other months. */
-export function answersFor(
-  records: RecordSet,
-  typed: TypedSlip,
-  { workplace }: Pick<Inquiry, 'workplace'>,
-): Answers {
+export function answersFor({ ledger: { records, job }, evidence }: Inquiry): Answers {
+  const { workplace } = job;
   const answers: Answers = {};
   const others = records.employerSlips.filter(({ workplaceId }) => workplaceId === workplace.id);
   for (const question of ['restDay', 'payMonth', 'dailyTravel', 'mainJob'] as const) {
@@ -33,50 +29,72 @@ export function answersFor(
   }
   return {
     ...answers,
-    ...typed.answers,
+    ...evidence.answers,
     ...(wasEntered(workplace.terms, 'weeklyRest') && { restDay: true }),
     ...(wasEntered(workplace.terms, 'taxRole') && { mainJob: true }),
     ...(workplace.payMonthStart !== 1 && { payMonth: true }),
   };
 }
 
-/** The most that each wrong default, or gap in the log, could take off the lowest lawful gross. */
-export function doubtsAbout(
-  { workplace, payslip, typed, recompute, lawful }: Inquiry,
-  answers: Answers,
-): Map<CheckQuestion, Cause> {
-  const { terms, absences } = payslip;
-  const estimated = totalOf(absences);
-  const worstCases: Record<Exclude<CheckQuestion, 'mainJob'>, () => Cause[]> = {
-    noBreaks: () => [breaksDeducted(60)],
-    restDay: () =>
-      ratingFaults()
-        .flat()
-        .filter(({ question }) => question === 'restDay'),
-    dailyTravel: () =>
-      terms.travelMode === 'daily' && terms.travelPassCap === null && typed.travel !== 0
-        ? [paidOnly('travel', typed.travel ?? 0)]
-        : [],
-    absencePay: () => [
-      {
-        id: 'unknownCause',
-        lawful: true,
-        afterwards: (outcome) => ({ ...outcome, gross: outcome.gross - estimated }),
-      },
-    ],
-    payMonth: () => [11, 16, 21, 24, 25, 26, 28].map((day) => otherPayMonth(workplace.id, day)),
+/** Someone who rests on another day may have no Sabbath, no Friday eve and other holidays. */
+function otherRestDay({ recompute }: Inquiry): Cause[] {
+  const noWindows: Cause = {
+    id: 'missedSabbath',
+    kind: 'fault',
+    form: 'andHolidays',
+    ignoresWindow: ({ reason }) => reason !== 'independence' && reason !== 'marked',
   };
-  const doubts = new Map<CheckQuestion, Cause>();
-  for (const [question, worstCase] of Object.entries(worstCases) as [
-    CheckQuestion,
-    () => Cause[],
-  ][]) {
-    if (answers[question] === true) continue;
-    const [cause] = cheapest(recompute, [
-      lawful.lowest,
-      ...worstCase().map((one) => [...lawful.lowest, one]),
-    ]).slice(lawful.lowest.length);
-    if (cause) doubts.set(question, cause);
-  }
-  return doubts;
+  const noEves: Cause = { id: 'eveStandard', kind: 'fault', terms: { eveStandard: null } };
+  return cheapest(recompute, [[noWindows, noEves], [noWindows]]);
+}
+
+interface Doubt {
+  question: CheckQuestion;
+  /** The most that a wrong default, or a gap in the log, could take off gross. */
+  causes: Cause[];
+}
+
+/** What the worker has not confirmed, and the slip's lines do not rule out. */
+export function doubtsAbout(
+  inquiry: Inquiry,
+  { sets, hours, gross }: Explanation,
+  answers: Answers,
+): Doubt[] {
+  const { payslip, evidence, recompute } = inquiry;
+  const { terms, absences } = payslip;
+  const faults = sets.flat().filter(isFault);
+  const allStated = gross && faults.length > 0 && faults.every((fault) => isStated(inquiry, fault));
+  const hoursKnown = hours === 'exact' || allStated;
+  const grossKnown =
+    gross && (hours !== 'none' || allStated) && !sets[0]?.some(({ guessed }) => guessed);
+  const everyHourPaid = evidence.seconds >= payslip.paidSeconds - clocksLeeway(inquiry);
+  const mayBePass =
+    terms.travelMode === 'daily' && terms.travelPassCap === null && evidence.travel !== 0;
+  const unpaidAbsences: Cause = {
+    id: 'unknownCause',
+    kind: 'method',
+    afterwards: (outcome) => ({ ...outcome, gross: outcome.gross - totalOf(absences) }),
+  };
+  const worstCases: [CheckQuestion, open: boolean, () => Cause[]][] = [
+    ['noBreaks', !hoursKnown && !everyHourPaid, () => [breaksDeducted(60)]],
+    ['restDay', !hoursKnown, () => otherRestDay(inquiry)],
+    ['dailyTravel', !grossKnown && mayBePass, () => [paidAsTyped(inquiry, 'travel')]],
+    ['absencePay', !grossKnown, () => [unpaidAbsences]],
+    [
+      'payMonth',
+      !hoursKnown || faults.some(({ isolated }) => isolated),
+      () => leanestPayMonth(inquiry),
+    ],
+  ];
+  return worstCases
+    .filter(([question]) => answers[question] !== true)
+    .map(([question, open, worstCase]) => {
+      const found = sets.map((set) => set.filter((cause) => cause.question === question));
+      const raised = found.filter(({ length }) => length > 0);
+      const possible = [...raised, ...(open ? [worstCase()] : [])].filter(
+        (causes) => raised.length > 0 || recompute(causes).gross < payslip.gross,
+      );
+      return { question, causes: possible.length > 0 ? cheapest(recompute, possible) : [] };
+    })
+    .filter(({ causes }) => causes.length > 0);
 }

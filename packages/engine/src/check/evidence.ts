@@ -1,17 +1,19 @@
 import type { Agorot, BasisPoints, Seconds } from '@shiftpay/records';
 
-import { WHOLE } from '../money/exact';
-import { HOUR, MINUTE } from '../time/days';
+import { totalOf } from '../payslip/payslip';
+import { MINUTE } from '../time/days';
 import type { Outcome } from './recompute';
 import { PAYROLL_ROUNDING, type TypedSlip } from './slipCheck';
 
 /** Payslips print hours to the minute or the hundredth, and Sabbath times to the minute. */
 export const HOURS_ROUNDING: Seconds = 2 * MINUTE;
 
+type HoursByRate = ReadonlyMap<BasisPoints, Seconds>;
+
 /** What the employer's payslip says, ready to be held against an outcome. */
 export interface Evidence extends Omit<TypedSlip, 'hours'> {
   /** Null when the worker typed no hours. */
-  hours: Map<BasisPoints, Seconds> | null;
+  hours: HoursByRate | null;
   seconds: Seconds;
   /** The sum of the hours lines, when each has its amount. */
   hoursPay: Agorot | null;
@@ -30,79 +32,69 @@ export function evidenceOf(typed: TypedSlip): Evidence {
 }
 
 export function sameTotalHours({ hours, seconds }: Evidence, total: Seconds): boolean {
-  return hours === null || Math.abs(seconds - total) <= MINUTE * (hours.size + 1);
+  return hours === null || Math.abs(seconds - total) <= MINUTE * hours.size;
 }
 
-function within(value: number, values: readonly number[], leeway: number): boolean {
+/** False for no values. */
+export function within(value: number, values: readonly number[], leeway: number): boolean {
   return value >= Math.min(...values) - leeway && value <= Math.max(...values) + leeway;
 }
 
+/** How far apart two sets of hours are, line by line. */
+export function hoursGap(hours: HoursByRate, outcome: Outcome): Seconds {
+  let gap = outcome.seconds;
+  hours.forEach((seconds, rate) => {
+    const ours = outcome.hours.get(rate) ?? 0;
+    gap += Math.abs(seconds - ours) - ours;
+  });
+  return gap;
+}
+
 /** A rest window's edge moves hours between rates, but never into or out of the first overtime hours. */
-function sameFirstOvertime(
-  hours: Map<BasisPoints, Seconds>,
-  outcomes: readonly Outcome[],
-): boolean {
-  const lines = outcomes.flatMap(({ earnings }) => earnings.hours);
-  const rates = [
-    ...new Set(lines.filter(({ tier }) => tier === 'overtime125').map(({ payRate }) => payRate)),
-  ];
-  if (lines.some(({ tier, payRate }) => tier !== 'overtime125' && rates.includes(payRate)))
-    return true;
-  const total = (all: Map<BasisPoints, Seconds>) =>
-    rates.reduce((sum, rate) => sum + (all.get(rate) ?? 0), 0);
-  return within(
-    total(hours),
-    outcomes.map((outcome) => total(outcome.hours)),
-    HOURS_ROUNDING * rates.length,
-  );
+export function sameFirstOvertime({ hours }: Evidence, outcome: Outcome): boolean {
+  // At other rest-day rates, a percentage does not tell its tier.
+  if (hours === null || outcome.terms.restRate !== 15_000) return true;
+  const total = (all: HoursByRate) =>
+    [12_500, 17_500, 18_750].reduce((sum, rate) => sum + (all.get(rate) ?? 0), 0);
+  return Math.abs(total(hours) - total(outcome.hours)) <= 2 * HOURS_ROUNDING;
 }
 
 /** With several outcomes, hours that lie anywhere between them fit. */
-export function hoursFit(evidence: Evidence, outcomes: readonly Outcome[]): boolean {
+export function hoursFit(evidence: Evidence, ...outcomes: Outcome[]): boolean {
   const { hours } = evidence;
   if (hours === null) return true;
   if (!outcomes.some(({ seconds }) => sameTotalHours(evidence, seconds))) return false;
-  if (outcomes.length > 1 && !sameFirstOvertime(hours, outcomes)) return false;
-  const rates = [...hours.keys(), ...outcomes.flatMap((outcome) => [...outcome.hours.keys()])];
-  return rates.every((rate) =>
+  const lineFits = (rate: BasisPoints) =>
     within(
       hours.get(rate) ?? 0,
       outcomes.map((outcome) => outcome.hours.get(rate) ?? 0),
       HOURS_ROUNDING,
-    ),
-  );
+    );
+  return [{ hours }, ...outcomes].every((one) => [...one.hours.keys()].every(lineFits));
 }
 
 /** Roughly what the employer's own hours add to the outcome's gross. Never shown. */
 export function worthOfTheirHours({ hours }: Evidence, outcome: Outcome): Agorot {
   if (hours === null) return 0;
-  const weigh = (all: Map<BasisPoints, Seconds>) =>
-    [...all].reduce((sum, [rate, seconds]) => sum + rate * seconds, 0) / (WHOLE * HOUR);
-  const pay = outcome.earnings.hours.reduce((sum, { amount }) => sum + amount, 0);
+  const weigh = (all: HoursByRate) =>
+    [...all].reduce((sum, [rate, seconds]) => sum + rate * seconds, 0);
   const ours = weigh(outcome.hours);
-  return ours === 0 ? 0 : ((weigh(hours) - ours) * pay) / ours;
+  return ours === 0 ? 0 : ((weigh(hours) - ours) * totalOf(outcome.lines)) / ours;
 }
 
 export function sameAmount(ours: Agorot, theirs: Agorot | null): boolean {
   return theirs === null || Math.abs(ours - theirs) <= PAYROLL_ROUNDING;
 }
 
-export function moneyFits(evidence: Evidence, outcomes: readonly [Outcome, ...Outcome[]]): boolean {
-  const [first] = outcomes;
-  const grosses =
-    evidence.hours === null
-      ? outcomes.map(({ gross }) => gross)
-      : [first.gross + worthOfTheirHours(evidence, first)];
-  // Where tips fund the wage, or hours were rounded only in print, gross does not follow the hours.
-  const grossFits =
-    within(evidence.gross, grosses, PAYROLL_ROUNDING) || sameAmount(first.gross, evidence.gross);
-  return (
-    grossFits &&
-    sameAmount(first.travel, evidence.travel) &&
-    sameAmount(first.additions, evidence.additions)
-  );
+export function itemsFit(evidence: Evidence, { travel, additions }: Outcome): boolean {
+  return sameAmount(travel, evidence.travel) && sameAmount(additions, evidence.additions);
 }
 
-export function fits(evidence: Evidence, outcomes: readonly [Outcome, ...Outcome[]]): boolean {
-  return hoursFit(evidence, outcomes) && moneyFits(evidence, outcomes);
+/** Where tips fund the wage, or hours were rounded only in print, gross does not follow the hours. */
+export function moneyFits(evidence: Evidence, outcome: Outcome): boolean {
+  return (
+    itemsFit(evidence, outcome) &&
+    (sameAmount(outcome.gross, evidence.gross) ||
+      sameAmount(outcome.gross + worthOfTheirHours(evidence, outcome), evidence.gross))
+  );
 }

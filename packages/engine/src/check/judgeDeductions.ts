@@ -1,35 +1,38 @@
-import type { Agorot, Instant, RecordSet, Terms } from '@shiftpay/records';
+import type { Agorot, Month, Terms } from '@shiftpay/records';
 import { limits } from '@shiftpay/records/limits';
 
 import { taxTableFor } from '../law/taxTables';
 import { exact, least } from '../money/exact';
-import { totalOf, withheldLines } from '../payslip/payslip';
+import { totalOf, withheldLines, type Payslip } from '../payslip/payslip';
 import { payslipOf } from '../payslip/payslips';
 import type { DeductionInput, Deductions } from '../tax/deductionInput';
 import { deductionsFor } from '../tax/deductions';
 import { withTerms } from '../terms/changes';
-import type { Answers } from './doubts';
-import { sameAmount } from './evidence';
+import { addMonths, fullYears } from '../time/days';
+import { sameAmount, type Evidence } from './evidence';
 import { kindOf, openFinding } from './findings';
-import { combinations } from './lawfulMethods';
+import type { Inquiry } from './inquiry';
 import type { Cause, Outcome } from './recompute';
-import type { Inquiry } from './searchCauses';
-import type { Finding, LawfulId, TypedSlip } from './slipCheck';
+import { combinations } from './sets';
+import type { Answers, Finding, LawfulId } from './slipCheck';
 
-interface Variant extends Pick<Cause, 'id' | 'lawful' | 'question' | 'terms' | 'value'> {
+interface Variant extends Pick<Cause, 'id' | 'kind' | 'question' | 'terms' | 'value'> {
   input?: Partial<DeductionInput>;
 }
+
+/** Two calculations that round to the agora at different steps. */
+const ROUNDED_APART: Agorot = 2;
 
 const withheldNames = ['incomeTax', 'nationalInsurance', 'healthTax', 'pension'] as const;
 
 /** Deductions are judged on the gross that the employer paid, so that one fault is not told twice. */
 function onTheirGross(
-  { payslip: { basis, gross }, typed }: Inquiry,
-  { earnings }: Outcome,
+  { payslip: { basis, gross }, evidence: typed }: Inquiry,
+  paid: Outcome,
 ): DeductionInput {
   if (typed.gross === gross) return basis;
   const theirs = exact(typed.gross);
-  const regularPay = least(earnings.regularPay, theirs);
+  const regularPay = least(paid.regularPay, theirs);
   const whole = basis.pensionable.gross === basis.gross;
   return {
     ...basis,
@@ -39,17 +42,30 @@ function onTheirGross(
   };
 }
 
-function variantsFor(records: RecordSet, { payslip }: Inquiry, now: Instant): Variant[][] {
+/** No source at hand says how the month of an 18th birthday is insured, so it is never held against anyone. */
+function isExempt({ basis: { birthDate, month }, nationalInsurance }: Payslip): boolean {
+  const ageIn = (one: Month) => birthDate && fullYears(birthDate, `${one}-01`);
+  return (
+    nationalInsurance.amount === 0 && !(ageIn(month) === 17 && ageIn(addMonths(month, 1)) === 18)
+  );
+}
+
+function variantsFor({ ledger: { records, job }, payslip }: Inquiry): Variant[][] {
   const { terms, workplaceId, month, basis } = payslip;
-  const method = (id: LawfulId, set: Partial<Terms>): Variant => ({ id, lawful: true, terms: set });
+  const method = (id: LawfulId, set: Partial<Terms>): Variant => ({
+    id,
+    kind: 'method',
+    terms: set,
+  });
   const yearSoFar = payslipOf(
     withTerms(records, workplaceId, { yearToDateTax: true }),
     workplaceId,
     month,
-    now,
+    job.now,
   ).basis.earlier;
-  const asAdult = {
+  const asAdult: Variant['input'] = {
     birthDate: null,
+    taxTerms: { ...basis.taxTerms, insuranceClass: 'byAge' },
     terms: { ...terms, pensionRate: terms.pensionRate ?? payslip.pension.inputs.rate ?? 0 },
   };
   return [
@@ -62,17 +78,15 @@ function variantsFor(records: RecordSet, { payslip }: Inquiry, now: Instant): Va
     [method('pensionCapped', { pensionCapped: true })],
     [
       { ...method('yearToDateTax', { yearToDateTax: true }), input: { earlier: yearSoFar } },
-      { id: 'topRateTax', lawful: false, question: 'mainJob', terms: { taxRole: 'second' } },
+      { id: 'topRateTax', kind: 'fault', question: 'mainJob', terms: { taxRole: 'second' } },
       {
         id: 'topRateTax',
-        lawful: false,
+        kind: 'fault',
         question: 'mainJob',
         terms: { taxRole: 'second', insuranceCoordinated: true },
       },
     ],
-    basis.birthDate === null || payslip.healthTax.amount > 0
-      ? []
-      : [{ id: 'insuranceNotOwed', lawful: false, input: asAdult }],
+    isExempt(payslip) ? [{ id: 'insuranceNotOwed', kind: 'fault', input: asAdult }] : [],
   ];
 }
 
@@ -86,24 +100,18 @@ function apply(base: DeductionInput, variants: readonly Variant[]): DeductionInp
 
 const taken = (deductions: Deductions): Agorot => totalOf(withheldLines(deductions));
 
-function isWholeShekels(typed: TypedSlip, ours: Deductions): boolean {
+function isWholeShekels(typed: Evidence, ours: Deductions): boolean {
   const lines = withheldNames.flatMap((name) =>
     typed[name] === null ? [] : [{ theirs: typed[name], ours: ours[name].amount }],
   );
   return (
     lines.every(({ theirs }) => theirs % 100 === 0) &&
-    lines.some((line) => Math.abs(line.theirs - line.ours) > 2)
+    lines.some((line) => Math.abs(line.theirs - line.ours) > ROUNDED_APART)
   );
 }
 
-export function judgeDeductions(
-  records: RecordSet,
-  inquiry: Inquiry,
-  paid: Outcome,
-  answers: Answers,
-  now: Instant,
-): Finding[] {
-  const { typed, payslip } = inquiry;
+export function judgeDeductions(inquiry: Inquiry, paid: Outcome, answers: Answers): Finding[] {
+  const { evidence: typed, payslip } = inquiry;
   const base = onTheirGross(inquiry, paid);
   const ours = deductionsFor(base);
   const otherDeductions = typed.deductions ?? totalOf(payslip.deductions);
@@ -129,8 +137,11 @@ export function judgeDeductions(
 
   /** The points that would bring the tax to the employer's figure. */
   const otherPoints = (variants: Variant[]): Variant => {
-    const withPoints = (creditPoints: number) => ({ taxTerms: { ...base.taxTerms, creditPoints } });
-    const none = deductionsFor({ ...apply(base, variants), ...withPoints(0) });
+    const input = apply(base, variants);
+    const withPoints = (creditPoints: number) => ({
+      taxTerms: { ...input.taxTerms, creditPoints },
+    });
+    const none = deductionsFor({ ...input, ...withPoints(0) });
     const credit =
       typed.incomeTax === null
         ? taken(none) - (theirTotal ?? 0)
@@ -143,12 +154,20 @@ export function judgeDeductions(
         (typed.incomeTax === 0 ? Math.ceil(quarters) : Math.round(quarters)) / 4,
       ),
     );
-    return { id: 'creditPoints', lawful: true, value, input: withPoints(value) };
+    return { id: 'creditPoints', kind: 'method', value, input: withPoints(value) };
   };
-  const sets = combinations(variantsFor(records, inquiry, now));
+  const sets = combinations(variantsFor(inquiry));
+  // Some mix comes within rounding of almost any net, so a net with no lines must be met exactly.
+  const netAlone = withheldNames.every((name) => typed[name] === null);
   const found = [...sets, ...sets.map((set) => [...set, otherPoints(set)])]
     .sort((a, b) => a.length - b.length)
-    .find((set) => fits(deductionsFor(apply(base, set))));
+    .find((set) => {
+      const deductions = deductionsFor(apply(base, set));
+      const guess = netAlone && (set.length > 1 || set[0]?.id === 'creditPoints');
+      return guess
+        ? Math.abs(taken(deductions) - (theirTotal ?? 0)) <= ROUNDED_APART
+        : fits(deductions);
+    });
   if (!found) {
     const typedMore = withheldNames.reduce(
       (sum, name) => sum + (typed[name] ?? ours[name].amount) - ours[name].amount,

@@ -1,134 +1,145 @@
 import type { Agorot } from '@shiftpay/records';
 
-import { doubtsAbout, type Answers } from './doubts';
-import { hoursFit, sameAmount, sameTotalHours } from './evidence';
-import { shiftsPaidIn } from './faults';
+import { clocksLeeway, grossWithSlowClocks } from './clocks';
+import { doubtsAbout } from './doubts';
+import { sameAmount } from './evidence';
+import { explain, type Explanation } from './explain';
+import { isStated } from './faults/moneyFaults';
 import { findingsOf, openFinding } from './findings';
-import { grossWithSlowClocks } from './lawfulRange';
-import type { Cause } from './recompute';
-import { faultyCauses, lawfulCauses, type Inquiry } from './searchCauses';
+import type { Inquiry } from './inquiry';
+import { lawfulCauses, lawfulRange, type LawfulRange } from './lawfulRange';
+import { isFault, type Cause } from './recompute';
+import { distinctBy } from './sets';
 import {
-  CLOCKS_MAY_DIFFER,
   PAYROLL_ROUNDING,
-  type CheckQuestion,
-  type Finding,
+  type Answers,
   type FindingId,
+  type OpenId,
+  type SlipCheck,
 } from './slipCheck';
 
-export interface GrossJudgement {
+type GrossJudgement = Pick<
+  SlipCheck,
+  'findings' | 'equallyLikely' | 'questions' | 'lowestLawful' | 'shortfall'
+> & {
   causes: Cause[];
-  findings: Finding[];
-  equallyLikely: FindingId[][];
-  questions: CheckQuestion[];
-  lowestLawful: Agorot;
-  shortfall: Agorot;
-}
+};
 
 /** Another shift that would leave the same figures counts as another cause; another break length does not. */
-function rivalsOf([best = [], ...others]: readonly Cause[][]): FindingId[][] {
+function rivalsOf(sets: readonly Cause[][]): FindingId[][] {
   const name = (set: Cause[]) =>
     set
       .map(({ id, form }) => (id === 'missingShift' ? form : id))
       .sort()
       .join();
-  const rivals = others
-    .filter((set) => name(set) !== name(best))
-    .map((set) => set.map(({ id }) => id).sort());
-  return [...new Map(rivals.map((ids) => [ids.join(), ids])).values()];
+  const rivals = distinctBy(sets, name).slice(1);
+  return distinctBy(
+    rivals.map((set) => set.map(({ id }) => id).sort()),
+    String,
+  );
 }
 
-/** Whether the slip's own lines show these faults, as against a total that happens to fit. */
-function isShown({ evidence }: Inquiry, causes: readonly Cause[]): boolean {
-  const itemised: Partial<Record<FindingId, number | null>> = {
-    missingTravel: evidence.travel,
-    missingAdditions: evidence.additions,
-    lowerRate: evidence.hourlyRate,
-  };
+/** Half a minute, to which a line of hours is rounded at worst. */
+const LINE_ROUNDING = 30;
+
+/** Whether the slip's hours may be off only because two clocks differ. */
+function clocksMayDiffer(inquiry: Inquiry, lawful: LawfulRange, found: Explanation): boolean {
+  const { evidence, recompute } = inquiry;
+  if (evidence.hours === null) {
+    return (
+      !found.gross || found.sets.flat().some((cause) => isFault(cause) && !isStated(inquiry, cause))
+    );
+  }
+  const apart = Math.min(
+    ...lawful.sets.map((set) => Math.abs(recompute(set).seconds - evidence.seconds)),
+  );
   return (
-    causes.length > 0 &&
-    (evidence.hours !== null ||
-      causes.every(({ id, lawful }) => lawful || typeof itemised[id] === 'number'))
+    apart <= clocksLeeway(inquiry) &&
+    (found.hours !== 'exact' || apart > LINE_ROUNDING * evidence.hours.size)
   );
 }
 
-/** Whether the hours may be off only because two clocks differ. */
-function clocksMayDiffer(inquiry: Inquiry, causes: readonly Cause[]): boolean {
-  const { evidence, recompute, payslip, lawful } = inquiry;
-  if (evidence.hours === null) return !isShown(inquiry, causes);
-  const totals = lawful.sets.map((set) => recompute(set).seconds);
-  if (causes.length > 0 && totals.some((total) => sameTotalHours(evidence, total))) return false;
-  if (lawful.sets.some((set) => hoursFit(evidence, [recompute(set)]))) return false;
-  const leeway = CLOCKS_MAY_DIFFER * (shiftsPaidIn(payslip).length + 0.5);
-  return totals.some((total) => Math.abs(total - evidence.seconds) <= leeway);
-}
+function judgeUnlawful(inquiry: Inquiry, lawful: LawfulRange, answers: Answers): GrossJudgement {
+  const { evidence, recompute } = inquiry;
+  const found = explain(inquiry, lawful, answers);
+  const [causes = []] = found.sets;
+  const doubts = doubtsAbout(inquiry, found, answers);
+  const conceded = doubts.flatMap((doubt) => doubt.causes);
+  const clocks = clocksMayDiffer(inquiry, lawful, found);
 
-export function judgeGross(inquiry: Inquiry, answers: Answers): GrossJudgement {
-  const { evidence, recompute, payslip, lawful } = inquiry;
-  const less = payslip.gross - evidence.gross;
-  const lawfulSets = lawfulCauses(inquiry);
-  const [method] = lawfulSets;
-  if (method) {
-    const findings = findingsOf(inquiry, method, answers);
-    if (method.length === 0 && !sameAmount(payslip.gross, evidence.gross))
-      findings.push(openFinding('clocksDiffer', less));
-    return {
-      causes: method,
-      findings,
-      equallyLikely: rivalsOf(lawfulSets),
-      questions: [],
-      lowestLawful: recompute(lawful.lowest).gross,
-      shortfall: 0,
-    };
-  }
+  const isBelow = (gross: Agorot) => evidence.gross < gross - PAYROLL_ROUNDING;
+  const isShort = (given: Cause[], onAnyClock: boolean) =>
+    isBelow(recompute(lawful.lowestWith(given)).gross) &&
+    (!onAnyClock ||
+      isBelow(grossWithSlowClocks(inquiry, (clock) => lawful.lowestWith([...given, clock]))));
+  const shortByTheLog = isShort([], clocks);
+  const underpaid =
+    shortByTheLog &&
+    (conceded.length === 0 || isShort(conceded, clocks || found.hours !== 'exact'));
+  const lowestLawful = recompute(lawful.lowestWith(underpaid ? conceded : [])).gross;
 
-  const sets = faultyCauses(inquiry, answers.payMonth !== true);
-  const [causes = []] = sets;
-  const shown = isShown(inquiry, causes);
-  const raised = new Set(sets.flat().flatMap(({ question }) => question ?? []));
-  // Lines that show the cause rule the other doubts out.
-  const doubts = [...doubtsAbout(inquiry, answers)].filter(
-    ([question]) => less > PAYROLL_ROUNDING && (!shown || raised.has(question)),
-  );
-  const open = [...new Set([...raised, ...doubts.map(([question]) => question)])].filter(
-    (question) => answers[question] === undefined,
-  );
+  const reproduced = found.hours === 'exact' && found.gross;
+  const raised = found.sets.flat().map(({ question }) => question);
+  const questions = doubts
+    .map(({ question }) => question)
+    .filter((question) => answers[question] === undefined)
+    .filter((question) => shortByTheLog || (reproduced && raised.includes(question)));
 
-  const floor = [...lawful.lowest, ...doubts.map(([, cause]) => cause)];
-  const conceded = causes.filter(({ question }) => question && answers[question] !== true);
-  const lowestLawful = Math.min(recompute(floor).gross, recompute(conceded).gross);
-  const clocks = clocksMayDiffer(inquiry, causes);
-  const withClocks = (set: Cause[]) =>
-    (clocks ? grossWithSlowClocks(recompute, set) : recompute(set).gross) - PAYROLL_ROUNDING;
-  const underpaid = evidence.gross < Math.min(withClocks(floor), lowestLawful - PAYROLL_ROUNDING);
-  const shortUnlessDoubted = evidence.gross < withClocks(lawful.lowest);
-  const questions = open.filter(
-    (question) => shortUnlessDoubted || (shown && raised.has(question)),
-  );
+  // A fault that the lines do not show is named only once no doubt is left.
+  const isNamed = (cause: Cause): boolean => {
+    const { question, isolated, guessed } = cause;
+    if (question && answers[question] !== true) return answers[question] === false;
+    if (isolated && doubts.some((doubt) => doubt.question === 'payMonth')) return false;
+    if (isStated(inquiry, cause) || (underpaid && questions.length === 0)) return true;
+    if (!isFault(cause)) return found.hours !== 'none';
+    return reproduced && (!guessed || doubts.length === 0);
+  };
+  const named = causes.filter(isNamed);
+  const findings = findingsOf(inquiry, named, answers);
 
-  // A cause that only happens to fit a bare total is not offered while the log could still explain it.
-  const settled = ({ question }: Finding) =>
-    shown ? !question || answers[question] !== undefined : questions.length === 0 && underpaid;
-  const findings = findingsOf(inquiry, causes, answers).filter(settled);
-  if (findings.length === 0 && (underpaid || questions.length === 0)) {
-    const slowClocks = clocks && Math.abs(less) <= payslip.gross - withClocks([]);
-    const id = underpaid
-      ? 'unknownCause'
-      : slowClocks || (clocks && evidence.hours !== null && less > 0)
+  const left = recompute(named).gross - evidence.gross;
+  const accounted = found.gross && named.length === causes.length;
+  const whatIsLeft = (): OpenId | null => {
+    if (underpaid && !findings.some(({ kind }) => kind === 'fault')) return 'unknownCause';
+    if (questions.length > 0) return null;
+    if (accounted)
+      return found.hours === 'near' || (clocks && !underpaid) || named.length === 0
         ? 'clocksDiffer'
-        : less < -PAYROLL_ROUNDING
-          ? 'paidMore'
-          : 'linesDiffer';
-    findings.push(openFinding(id, less));
-  } else if (clocks && !underpaid && questions.length === 0) {
-    findings.push(openFinding('clocksDiffer', less));
-  }
-  const named = findings.some(({ kind }) => kind !== 'open');
+        : null;
+    const slowClocks = () =>
+      recompute(named).gross - grossWithSlowClocks(inquiry, (clock) => [...named, clock]);
+    if (clocks && Math.abs(left) <= slowClocks() + PAYROLL_ROUNDING) return 'clocksDiffer';
+    if (left < -PAYROLL_ROUNDING) return 'paidMore';
+    return underpaid && left > PAYROLL_ROUNDING ? 'unknownCause' : 'linesDiffer';
+  };
+  const open = whatIsLeft();
   return {
     causes,
-    findings,
-    equallyLikely: named ? rivalsOf(sets) : [],
+    findings: open ? [...findings, openFinding(open, left)] : findings,
+    equallyLikely: named.some(isFault) ? rivalsOf(found.sets) : [],
     questions,
     lowestLawful,
     shortfall: underpaid ? lowestLawful - evidence.gross : 0,
+  };
+}
+
+export function judgeGross(inquiry: Inquiry, answers: Answers): GrossJudgement {
+  const { evidence, recompute, payslip } = inquiry;
+  const lawful = lawfulRange(inquiry);
+  const sets = lawfulCauses(inquiry, lawful);
+  const [causes] = sets;
+  if (!causes) return judgeUnlawful(inquiry, lawful, answers);
+  const findings =
+    causes.length === 0 && !sameAmount(payslip.gross, evidence.gross)
+      ? [openFinding('clocksDiffer', payslip.gross - evidence.gross)]
+      : findingsOf(inquiry, causes, answers);
+  const lowestLawful = recompute(lawful.lowestWith([])).gross;
+  return {
+    causes,
+    findings,
+    equallyLikely: rivalsOf(sets),
+    questions: [],
+    lowestLawful,
+    shortfall: 0,
   };
 }

@@ -1,200 +1,203 @@
-import type { RecordSet, Terms } from '@shiftpay/records';
+import type { Instant, Shift, Terms } from '@shiftpay/records';
 
 import { holidayOn } from '../calendar/holidays';
+import { skyOver } from '../calendar/sky';
 import { restWeekday } from '../calendar/weeklyRest';
-import { touching } from '../payslip/ledger';
-import { totalOf, type Payslip } from '../payslip/payslip';
+import { shiftsIn, type WorkDay } from '../hours/workDay';
+import { payDaysOf } from '../payslip/payMonth';
+import { totalOf } from '../payslip/payslip';
 import { defaultTerms } from '../terms/defaults';
-import { DAY, HOUR, MINUTE, SATURDAY, dayOfDate, weekdayOf } from '../time/days';
-import { dayAt, instantOn } from '../time/jerusalem';
-import type { Cause } from './recompute';
+import { HOUR, SATURDAY, weekdayOf, type Day } from '../time/days';
+import { instantOn } from '../time/jerusalem';
+import type { Inquiry } from './inquiry';
+import { daysBearingOn, type Cause } from './recompute';
+import { distinctBy } from './sets';
+import { SKY_LEEWAY } from './skyEdges';
 import type { LawfulId } from './slipCheck';
 
-export const SKY_LEEWAY = 30 * MINUTE;
+type Options = [applies: boolean, ...forms: Cause[]];
 
 const method = (id: LawfulId, terms: Partial<Terms>, form?: string): Cause => ({
   id,
-  lawful: true,
+  kind: 'method',
   terms,
   form,
 });
+const floor = (id: LawfulId, how: Omit<Cause, 'id' | 'kind'>): Cause => ({
+  id,
+  kind: 'floor',
+  ...how,
+});
 
-export function skyEdges(restEntryShift: number, restExitShift: number): Cause {
-  return method(
-    'skyEdges',
-    { restEntryShift, restExitShift },
-    `${restEntryShift} ${restExitShift}`,
-  );
+/** Terms can change in mid-month, so each day's count. */
+const ever = (days: readonly WorkDay[], holds: (terms: Terms) => unknown): boolean =>
+  days.some(({ terms }) => holds(terms));
+
+function otherValues<Name extends 'independenceDay' | 'saturdayNight' | 'lastNight'>(
+  days: readonly WorkDay[],
+  id: LawfulId,
+  name: Name,
+  values: Terms[Name][],
+): Cause[] {
+  return values
+    .filter((value) => ever(days, (terms) => terms[name] !== value))
+    .map((value) => method(id, { [name]: value }, value));
 }
 
-/** Each edge as far as it may move, the narrowest window first. */
-export const skyCorners = [
-  [1, -1],
-  [-1, 1],
-  [-1, -1],
-  [1, 1],
-].map(([entry = 0, exit = 0]) => skyEdges(entry * SKY_LEEWAY, exit * SKY_LEEWAY));
+/** No law says from what hour a shift is Saturday night's, so earlier and later readings are tried too. */
+function otherSaturdayNights({ ledger: { job } }: Inquiry, saturdays: readonly WorkDay[]): Cause[] {
+  const exit = job.calendar.sky?.exit ?? (() => Infinity);
+  const early = (day: Day) => Math.min(exit(day) - SKY_LEEWAY, instantOn(day, 18 * HOUR));
+  const chosen = (from: (day: Day) => Instant) =>
+    saturdays.map(({ day, start }) => start >= from(day)).join();
+  const covered = [chosen(job.saturdayNightFrom), chosen(() => Infinity)];
+  return distinctBy([early, exit], chosen)
+    .filter((from) => !covered.includes(chosen(from)))
+    .map((saturdayNightFrom) => ({
+      ...method('saturdayNight', { saturdayNight: 'nextWeek' }, chosen(saturdayNightFrom)),
+      job: () => ({ saturdayNightFrom }),
+    }));
+}
 
-type Options = [applies: boolean, ...Cause[]];
-
-function lawsMethods(
-  records: RecordSet,
-  { terms, workDays, period, workplaceId, deductions }: Payslip,
-): Options[] {
-  const [opens = 0, closes = 0] = [dayOfDate(period.from), dayOfDate(period.to) + 1].map((day) =>
-    instantOn(day, 0),
-  );
-  const shifts = touching(records.shifts, { start: opens - 8 * DAY, end: closes + DAY }).filter(
-    (shift) => shift.workplaceId === workplaceId,
-  );
-  const crossesMonth = shifts.some(({ start, end }) =>
-    [opens, closes].some((edge) => start < edge + 3 * HOUR && (end ?? start) > edge),
-  );
-  const worksSaturday = shifts.some(({ start }) => weekdayOf(dayAt(start)) === SATURDAY);
-  const worksRestDay = workDays.some(({ restWindows }) => restWindows.length > 0);
-  const cash = totalOf(deductions.filter(({ id }) => id === 'cashTips'));
-  const others = <Value extends string>(all: Value[], own: Value) =>
-    all.filter((value) => value !== own);
+function methodsOfTheLaw(inquiry: Inquiry, days: readonly WorkDay[]): Options[] {
+  const { first, end } = payDaysOf(inquiry.ledger.job.workplace, inquiry.payslip.month);
+  const saturdays = days.filter(({ day }) => weekdayOf(day) === SATURDAY);
+  const worksRestDay = days.some(({ restWindows }) => restWindows.length > 0);
+  const cash = totalOf(inquiry.payslip.deductions.filter(({ id }) => id === 'cashTips'));
   return [
     [
-      worksRestDay && terms.restOvertime === 'multiplied',
+      ever(days, ({ restOvertime }) => restOvertime === 'multiplied'),
       method('addedRestRates', { restOvertime: 'added' }),
     ],
     [
-      worksRestDay && terms.restOvertime === 'added',
+      worksRestDay && ever(days, ({ restOvertime }) => restOvertime === 'added'),
       method('multipliedRestRates', { restOvertime: 'multiplied' }),
     ],
     [
-      terms.workWeek === 5 && terms.dailyStandard < 9 * HOUR,
+      ever(days, ({ workWeek, dailyStandard }) => workWeek === 5 && dailyStandard < 9 * HOUR),
       method('nineHourDay', { dailyStandard: 9 * HOUR }),
     ],
     [
-      workDays.some(({ day }) => [day, day + 1].some((near) => holidayOn(near) === 'independence')),
-      ...others<Terms['independenceDay']>(['clock', 'midnight', 'sky'], terms.independenceDay).map(
-        (independenceDay) => method('independenceHours', { independenceDay }, independenceDay),
+      days.some(
+        ({ day }) => holidayOn(day) === 'independence' || holidayOn(day + 1) === 'independence',
       ),
+      ...otherValues(days, 'independenceHours', 'independenceDay', ['clock', 'midnight', 'sky']),
     ],
     [
-      terms.joinSplitDays && workDays.some((workDay) => workDay.shifts.length > 1),
+      days.some(({ terms, shifts }) => terms.joinSplitDays && shifts.length > 1),
       method('separateDays', { joinSplitDays: false }),
     ],
     [
-      worksSaturday,
-      ...others<Terms['saturdayNight']>(['nextWeek', 'sameWeek'], terms.saturdayNight).map(
-        (saturdayNight) => method('saturdayNight', { saturdayNight }),
-      ),
+      saturdays.some(({ day, start }) => start >= instantOn(day, 16 * HOUR)),
+      ...otherValues(days, 'saturdayNight', 'saturdayNight', ['nextWeek', 'sameWeek']),
+      ...otherSaturdayNights(inquiry, saturdays),
     ],
     [
-      crossesMonth,
-      ...others<Terms['lastNight']>(['split', 'nextMonth', 'whole'], terms.lastNight).map(
-        (lastNight) => method('lastNight', { lastNight }, lastNight),
-      ),
+      days.some((one) => [first, end].includes(one.day + 1) && one.end > instantOn(one.day + 1, 0)),
+      ...otherValues(days, 'lastNight', 'lastNight', ['split', 'nextMonth', 'whole']),
     ],
-    [terms.tipsMode === 'fundWage', method('monthlyTips', { tipsMode: 'fundMonthlyWage' })],
+    [
+      ever(days, ({ tipsMode }) => tipsMode === 'fundWage'),
+      method('monthlyTips', { tipsMode: 'fundMonthlyWage' }),
+    ],
     // The worker has this money already, whether or not the payslip lists it.
     [
       cash > 0,
       {
         id: 'cashTips',
-        lawful: true,
+        kind: 'method',
         afterwards: (outcome) => ({ ...outcome, gross: outcome.gross - cash }),
       },
     ],
   ];
 }
 
-/** The law's own floor, wherever the worker entered something better. */
-function legalFloors(
-  { markedDates, settings }: RecordSet,
-  { terms, period, workplaceId }: Payslip,
-): Options[] {
-  const {
-    firstOvertimeSpan,
-    eveStandard,
-    weeklyStandard,
-    shortWeekday,
-    nightStart,
-    nightEnd,
-    nightMinimum,
-    nightStandard,
-  } = defaultTerms;
-  const standards: Partial<Terms> = {
-    firstOvertimeSpan,
-    eveStandard,
-    weeklyStandard,
-    shortWeekday,
-    nightStart,
-    nightEnd,
-    nightMinimum,
-    nightStandard,
-  };
-  const marked = markedDates.some(
-    (mark) =>
-      mark.workplaceId === workplaceId && mark.date >= period.from && mark.date <= period.to,
+const standardNames = [
+  'dailyStandard',
+  'firstOvertimeSpan',
+  'eveStandard',
+  'weeklyStandard',
+  'shortWeekday',
+  'nightStart',
+  'nightEnd',
+  'nightMinimum',
+  'nightStandard',
+] as const;
+
+const hasPaidBreak = ({ breaks }: Shift): boolean => breaks.some(({ paid }) => paid);
+const withBreaksUnpaid = (shift: Shift): Shift =>
+  hasPaidBreak(shift)
+    ? { ...shift, breaks: shift.breaks.map((pause) => ({ ...pause, paid: false })) }
+    : shift;
+const notJoinedByHand = (shift: Shift): Shift =>
+  shift.workDay === 'join' ? { ...shift, workDay: 'auto' } : shift;
+
+function floorsOfTheLaw({ ledger, payslip }: Inquiry, days: readonly WorkDay[]): Options[] {
+  const { settings } = ledger.records;
+  const shifts = shiftsIn(days).map(({ shift }) => shift);
+  const standards: Partial<Terms> = Object.fromEntries(
+    standardNames.map((name) => [name, defaultTerms[name]]),
   );
-  const longerRest = restWeekday(terms.weeklyRest) === SATURDAY && terms.weeklyRest.mode !== 'sky';
-  const nightfall: Cause['records'] = (records) => ({
-    ...records,
-    settings: { ...settings, sabbathEnd: 'nightfall', candleMinutes: null },
+  if (payslip.terms.workWeek === 6) standards.dailyStandard = 8 * HOUR;
+  const sky = skyOver(ledger.job.workplace.cityCode ?? settings.cityCode, {
+    sabbathEnd: 'nightfall',
+    candleMinutes: null,
   });
   return [
     [
-      terms.restRate > defaultTerms.restRate,
-      method('legalRestRate', { restRate: defaultTerms.restRate }),
+      ever(days, ({ restRate }) => restRate > defaultTerms.restRate),
+      floor('legalRestRate', { terms: { restRate: defaultTerms.restRate } }),
     ],
-    [longerRest, method('legalRestWindow', { weeklyRest: { mode: 'sky' } })],
+    [
+      ever(
+        days,
+        ({ weeklyRest }) => weeklyRest.mode !== 'sky' && restWeekday(weeklyRest) === SATURDAY,
+      ),
+      floor('legalRestWindow', { terms: { weeklyRest: { mode: 'sky' } } }),
+    ],
     [
       settings.sabbathEnd !== 'nightfall' || settings.candleMinutes !== null,
-      { id: 'legalRestWindow', form: 'nightfall', lawful: true, records: nightfall },
+      floor('legalRestWindow', {
+        form: 'nightfall',
+        job: ({ calendar }) => ({ calendar: { ...calendar, sky } }),
+      }),
     ],
     [
-      Object.entries(standards).some(([name, value]) => terms[name as keyof Terms] !== value) ||
-        (terms.workWeek === 6 && terms.dailyStandard < 8 * HOUR),
-      method(
-        'legalStandards',
-        terms.workWeek === 6 ? { ...standards, dailyStandard: 8 * HOUR } : standards,
-      ),
+      ever(days, (terms) => standardNames.some((name) => terms[name] !== standards[name])),
+      floor('legalStandards', { terms: standards }),
     ],
     [
-      Boolean(terms.eveningSupplement ?? terms.nightSupplement),
-      method('noSupplements', { eveningSupplement: null, nightSupplement: null }),
+      ever(days, (terms) => terms.eveningSupplement ?? terms.nightSupplement),
+      floor('noSupplements', { terms: { eveningSupplement: null, nightSupplement: null } }),
     ],
-    [terms.paidBreaks, method('unpaidBreaks', { paidBreaks: false })],
     [
-      marked,
-      {
-        id: 'noMarkedDates',
-        lawful: true,
-        records: (records) => ({ ...records, markedDates: [] }),
-      },
+      ever(days, ({ paidBreaks }) => paidBreaks),
+      floor('unpaidBreaks', { terms: { paidBreaks: false } }),
+    ],
+    [
+      shifts.some(hasPaidBreak),
+      floor('unpaidBreaks', { form: 'marked', shifts: (all) => all.map(withBreaksUnpaid) }),
+    ],
+    [
+      shifts.some(({ workDay }) => workDay === 'join'),
+      floor('separateDays', { form: 'byHand', shifts: (all) => all.map(notJoinedByHand) }),
+    ],
+    [
+      days.some(({ restWindows }) => restWindows.some(({ reason }) => reason === 'marked')),
+      floor('noMarkedDates', {
+        job: ({ calendar }) => ({ calendar: { ...calendar, marked: new Map() } }),
+      }),
     ],
   ];
 }
 
-/** Lists of methods that could bear on this month. An employer uses at most one of each list. */
-export function lawfulMethods(
-  records: RecordSet,
-  payslip: Payslip,
-): { laws: Cause[][]; floors: Cause[][] } {
+/** Lists of the forms that could bear on this month. An employer uses at most one of each list. */
+export function lawfulMethods(inquiry: Inquiry): { methods: Cause[][]; floors: Cause[][] } {
+  const days = daysBearingOn(inquiry.ledger, inquiry.payslip);
   const applying = (options: Options[]) =>
-    options.filter(([applies]) => applies).map(([, ...causes]) => causes);
+    options.filter(([applies]) => applies).map(([, ...forms]) => forms);
   return {
-    laws: applying(lawsMethods(records, payslip)),
-    floors: applying(legalFloors(records, payslip)),
+    methods: applying(methodsOfTheLaw(inquiry, days)),
+    floors: applying(floorsOfTheLaw(inquiry, days)),
   };
-}
-
-/** Every way of taking at most one from each list, the smallest first. */
-export function combinations<Item>(lists: readonly (readonly Item[])[], most = Infinity): Item[][] {
-  return lists
-    .reduce<Item[][]>(
-      (sets, options) => [
-        ...sets,
-        ...options.flatMap((option) =>
-          sets.filter((set) => set.length < most).map((set) => [...set, option]),
-        ),
-      ],
-      [[]],
-    )
-    .sort((a, b) => a.length - b.length);
 }

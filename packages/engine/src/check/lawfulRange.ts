@@ -1,115 +1,87 @@
-import type { Agorot, RecordSet } from '@shiftpay/records';
-
-import type { Payslip } from '../payslip/payslip';
-import { MINUTE } from '../time/days';
-import { fits, sameTotalHours, type Evidence } from './evidence';
-import { shortened } from './faults';
-import { SKY_LEEWAY, combinations, lawfulMethods, skyCorners, skyEdges } from './lawfulMethods';
-import { eachShift, type Cause, type Outcome, type Recomputer } from './recompute';
-import { CLOCKS_MAY_DIFFER } from './slipCheck';
+import { hoursFit, hoursGap, itemsFit, moneyFits, within } from './evidence';
+import type { Inquiry } from './inquiry';
+import { lawfulMethods } from './lawfulMethods';
+import type { Cause, Recomputer } from './recompute';
+import { combinations } from './sets';
+import { nearestEdges, skyCorners, withMovedEdges } from './skyEdges';
+import { PAYROLL_ROUNDING, type FindingId } from './slipCheck';
 
 /** All that a lawful employer could have paid for the month. */
 export interface LawfulRange {
-  /** Lists of methods, at most one of each. */
-  methods: Cause[][];
+  /** Lists of forms, at most one of each. */
+  choices: Cause[][];
+  /** Those that change amounts and leave the hours alone. */
+  ofMoney: Cause[];
   /** Every set of them worth trying, the smallest first. */
   sets: Cause[][];
-  /** Empty when no edge of a sky window is near a shift. */
-  corners: Cause[];
-  /** The set that pays least. */
-  lowest: Cause[];
+  /** The most seconds that the sky's edges move between the payslip's lines. */
+  skyLeeway: number;
+  /** These causes, with the lawful ones that then pay least. */
+  lowestWith: (causes: readonly Cause[]) => Cause[];
 }
 
 export function cheapest(recompute: Recomputer, sets: readonly Cause[][]): Cause[] {
   return sets.reduce((best, set) => (recompute(set).gross < recompute(best).gross ? set : best));
 }
 
-export function lawfulRange(
-  records: RecordSet,
-  payslip: Payslip,
-  recompute: Recomputer,
-): LawfulRange {
-  const { laws, floors } = lawfulMethods(records, payslip);
-  const sets = combinations(laws);
-  // Floors only take pay away, and do not interfere, so the lowest total has all that lower it.
+/** The rest can go either way: a longer day, for one, can push more of a week's overtime to 150%. */
+const neverPayMore: FindingId[] = ['addedRestRates', 'monthlyTips', 'cashTips'];
+
+const leaveHoursAlone: FindingId[] = ['noSupplements', 'monthlyTips', 'cashTips'];
+
+export function lawfulRange(inquiry: Inquiry): LawfulRange {
+  const { recompute, payslip } = inquiry;
+  const { methods, floors } = lawfulMethods(inquiry);
   const lowering = floors.flat().filter((floor) => recompute([floor]).gross <= payslip.gross);
-  const [narrowest, widest] = skyCorners
-    .slice(0, 2)
-    .map((corner) => recompute([...lowering, corner]).gross);
-  const moves =
-    narrowest !== widest ||
-    skyCorners.some((corner) => recompute([corner]).gross !== payslip.gross);
-  const corners = moves ? skyCorners : [];
-  // A 36-hour window moves whole, so its cheapest corner need not be the narrowest.
-  const edges = cheapest(recompute, [lowering, ...corners.map((corner) => [...lowering, corner])]);
-  const withFloors = combinations([...floors, ...laws], 3).filter((set) =>
-    set.some((cause) => floors.flat().includes(cause)),
-  );
-  return {
-    methods: [...laws, ...floors],
-    sets: [
-      ...sets,
-      ...withFloors,
-      ...(lowering.length > 0 ? sets.map((set) => [...lowering, ...set]) : []),
-    ].sort((a, b) => a.length - b.length),
-    corners,
-    lowest: cheapest(
-      recompute,
-      sets.map((set) => [...edges, ...set]),
+  const always = [...lowering, ...methods.flat().filter(({ id }) => neverPayMore.includes(id))];
+  const eitherWay = combinations(
+    methods.map((forms) =>
+      forms.filter((form) => !always.includes(form) && form.id !== 'multipliedRestRates'),
     ),
+  );
+  const skyLeeway = Math.max(
+    ...[[], lowering].flatMap((set) =>
+      skyCorners.map((corner) => hoursGap(recompute(set).hours, recompute([...set, corner]))),
+    ),
+  );
+  // A 36-hour window moves whole, so its cheapest corner need not be the narrowest.
+  const narrowed = cheapest(
+    recompute,
+    skyCorners.map((corner) => [...always, corner]),
+  );
+  const mixes = combinations(methods);
+  const choices = [...methods, ...floors];
+  return {
+    choices,
+    ofMoney: choices.flat().filter(({ id }) => leaveHoursAlone.includes(id)),
+    sets: [
+      ...mixes,
+      ...combinations([...floors, ...methods], 2).filter((set) => set[0]?.kind === 'floor'),
+      ...(lowering.length > 0 ? mixes.map((set) => [...lowering, ...set]) : []),
+    ].sort((a, b) => a.length - b.length),
+    skyLeeway,
+    lowestWith: (causes) =>
+      cheapest(
+        recompute,
+        eitherWay.map((set) => [...narrowed, ...set, ...causes]),
+      ),
   };
 }
 
-/** The least that `causes` pay if the employer's clock cut every shift by all that it may. */
-export function grossWithSlowClocks(recompute: Recomputer, causes: readonly Cause[]): Agorot {
-  const cut = (atStart: number): Cause => ({
-    id: 'clocksDiffer',
-    lawful: true,
-    value: atStart,
-    records: eachShift((shift) => shortened(shift, atStart, CLOCKS_MAY_DIFFER - atStart)),
-  });
-  return Math.min(
-    ...[0, CLOCKS_MAY_DIFFER].map((atStart) => recompute([...causes, cut(atStart)]).gross),
-  );
-}
-
-/** Whether moving the sky's edges, each week by its own amount, could give the employer's figures. */
-export function fitsWithMovedEdges(
-  evidence: Evidence,
-  recompute: Recomputer,
-  corners: readonly Cause[],
-  causes: readonly Cause[],
-): boolean {
-  const unmoved = recompute(causes);
-  if (corners.length === 0 || !sameTotalHours(evidence, unmoved.seconds)) return false;
-  return fits(evidence, [unmoved, ...corners.map((corner) => recompute([...causes, corner]))]);
-}
-
-/** The edges, in whole minutes, that come nearest to the employer's figures: the ones to adopt. */
-export function nearestEdges(
-  evidence: Evidence,
-  recompute: Recomputer,
-  causes: readonly Cause[],
-): Cause {
-  const distance = ({ gross, hours }: Outcome) =>
-    [...(evidence.hours ?? [])].reduce(
-      (sum, [rate, seconds]) => sum + Math.abs(seconds - (hours.get(rate) ?? 0)),
-      Math.abs(gross - evidence.gross),
+/** The smallest sets of lawful causes that reproduce the employer's figures. */
+export function lawfulCauses(inquiry: Inquiry, { sets, skyLeeway }: LawfulRange): Cause[][] {
+  const { evidence, recompute } = inquiry;
+  const fits = (set: Cause[]) =>
+    hoursFit(evidence, recompute(set)) && moneyFits(evidence, recompute(set));
+  const fitsMoved = (set: Cause[]) =>
+    (evidence.hours ? moneyFits : itemsFit)(evidence, recompute(set)) &&
+    within(
+      evidence.gross,
+      withMovedEdges(inquiry, set).map(({ gross }) => gross),
+      PAYROLL_ROUNDING,
     );
-  const distanceAt = ([entry = 0, exit = 0]: number[]) =>
-    distance(recompute([...causes, skyEdges(entry, exit)]));
-  let best = [0, 0];
-  for (const step of [15, 8, 4, 2, 1].map((minutes) => minutes * MINUTE)) {
-    for (const edge of [0, 1]) {
-      const from = best;
-      const moved = [-step, step].map((by) =>
-        from.map((at, index) => (index === edge ? at + by : at)),
-      );
-      for (const next of moved) {
-        if (next.every((at) => Math.abs(at) <= SKY_LEEWAY) && distanceAt(next) < distanceAt(best))
-          best = next;
-      }
-    }
-  }
-  return skyEdges(best[0] ?? 0, best[1] ?? 0);
+  const size = sets.find(fits)?.length ?? Infinity;
+  const moved = skyLeeway > 0 && sets.find((set) => set.length + 1 < size && fitsMoved(set));
+  if (moved) return [[...moved, nearestEdges(inquiry, moved)]];
+  return size === Infinity ? [] : sets.filter((set) => set.length === size && fits(set));
 }

@@ -1,4 +1,4 @@
-import type { Agorot, BasisPoints, EmployerSlip, Seconds, Terms } from '@shiftpay/records';
+import type { Agorot, BasisPoints, EmployerSlip, Terms } from '@shiftpay/records';
 
 import type { Payslip } from '../payslip/payslip';
 import type { PricedShift } from '../payslip/preview';
@@ -54,6 +54,9 @@ export type OpenId =
 /** Each asks whether the log or a default is right. `EmployerSlip.answers` holds the replies. */
 export type CheckQuestion =
   'noBreaks' | 'restDay' | 'payMonth' | 'dailyTravel' | 'absencePay' | 'mainJob';
+
+/** True confirms the log or the default. */
+export type Answers = Partial<Record<CheckQuestion, boolean>>;
 
 export type FindingId = LawfulId | FaultId | OpenId | 'otherPayMonth';
 
@@ -124,4 +127,3 @@ export interface SlipCheck {
 }
 
 export const PAYROLL_ROUNDING: Agorot = 200;
-export const CLOCKS_MAY_DIFFER: Seconds = 300;

@@ -3,7 +3,7 @@ import type { Instant, IsoDate, RecordSet, Terms, Workplace } from '@shiftpay/re
 import { restWindowsIn, type RestCalendar, type RestWindow } from '../calendar/restWindows';
 import { skyOver } from '../calendar/sky';
 import { termsTimeline } from '../terms/inForce';
-import { dayOfDate, monthsAfter, type Day } from '../time/days';
+import { HOUR, dayOfDate, monthsAfter, type Day } from '../time/days';
 import { instantOn } from '../time/jerusalem';
 
 /** One workplace with all that rating its hours needs, looked up once. */
@@ -13,8 +13,13 @@ export interface Job {
   calendar: RestCalendar;
   /** Youth rules hold before this day. */
   adultFrom: Day;
+  /** A work day that starts from then on is that Saturday's night. */
+  saturdayNightFrom: (saturday: Day) => Instant;
   now: Instant;
 }
+
+/** Even where the Sabbath ends later. */
+const SATURDAY_NIGHT = 20 * HOUR;
 
 export function workplaceIn(
   records: Pick<RecordSet, 'workplaces'>,
@@ -31,15 +36,18 @@ export function jobOf(records: Omit<RecordSet, 'shifts'>, workplaceId: string, n
     .filter((mark) => mark.workplaceId === workplaceId)
     // Two phones may mark one date; the higher rate stands, whatever their order.
     .sort((a, b) => a.rate - b.rate || (a.id < b.id ? -1 : 1));
+  const sky = skyOver(workplace.cityCode ?? records.settings.cityCode, records.settings);
   const { birthDate } = records.taxProfile;
   return {
     workplace,
     termsOn: termsTimeline(workplace.terms),
     calendar: {
-      sky: skyOver(workplace.cityCode ?? records.settings.cityCode, records.settings),
+      sky,
       marked: new Map(marks.map((mark) => [dayOfDate(mark.date), mark])),
     },
     adultFrom: birthDate === null ? -Infinity : monthsAfter(birthDate, 18 * 12),
+    saturdayNightFrom: (day) =>
+      Math.min(sky?.exit(day) ?? Infinity, instantOn(day, SATURDAY_NIGHT)),
     now,
   };
 }

@@ -3,15 +3,12 @@ import type { Seconds } from '@shiftpay/records';
 import { observedHoliday } from '../calendar/restWindows';
 import { restWeekday } from '../calendar/weeklyRest';
 import { HOUR, MINUTE, SATURDAY, weekdayOf, type Day } from '../time/days';
-import { instantOn } from '../time/jerusalem';
 import type { Job } from './job';
 import type { StandardReason, WorkDay } from './workDay';
 
 const SHORT_DAY = 7 * HOUR + 36 * MINUTE;
 export const YOUTH_DAY = 8 * HOUR;
 export const YOUTH_WEEK = 40 * HOUR;
-/** A shift from this hour is a Saturday night's, even where the Sabbath ends later. */
-const SATURDAY_NIGHT = 20 * HOUR;
 
 function lower(workDay: WorkDay, standard: Seconds, reason: StandardReason): void {
   if (standard >= workDay.standard) return;
@@ -37,7 +34,7 @@ export function countsInNextWeek(job: Job, { day, start, terms }: WorkDay): bool
   return (
     terms.saturdayNight === 'nextWeek' &&
     weekdayOf(day) === SATURDAY &&
-    start >= Math.min(job.calendar.sky?.exit(day) ?? Infinity, instantOn(day, SATURDAY_NIGHT))
+    start >= job.saturdayNightFrom(day)
   );
 }
 

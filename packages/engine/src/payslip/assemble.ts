@@ -67,7 +67,7 @@ export function assemblePayslip(ledger: Ledger, month: Month, context: TaxContex
     earlier: terms.yearToDateTax && !earnings.empty ? context.earlier : null,
   };
   const withheld = deductionsFor(basis);
-  const gross = totalOf(hours) + totalOf(absences) + totalOf(travel) + totalOf(additions);
+  const gross = earnings.shownGross;
 
   let paidSeconds = 0;
   let futureShifts = 0;

@@ -1,4 +1,4 @@
-import type { Month, Terms } from '@shiftpay/records';
+import type { Agorot, Month, Terms } from '@shiftpay/records';
 
 import type { Figure } from '../figures/figure';
 import type { WorkDay } from '../hours/workDay';
@@ -24,6 +24,8 @@ export interface Earnings {
   travel: Figure[];
   additions: Figure[];
   deductions: Figure[];
+  /** The sum of the rounded lines. */
+  shownGross: Agorot;
   gross: Exact;
   regularPay: Exact;
 }
@@ -49,6 +51,7 @@ export function earningsWith(
   const oneOff = shiftItemLines(workDays);
   const recurring = recurringLines(empty ? [] : ledger.recurringItems, dates, periodOf(payDays));
 
+  const additions = oneOff.additions.concat(recurring.additions, tips.additions);
   const recuperation = totalOf(absences.filter(({ id }) => id === 'recuperationPay'));
   const wageItems =
     exact(totalOf(recurring.additions) + totalOf(absences) - recuperation) + tips.total;
@@ -60,8 +63,9 @@ export function earningsWith(
     hours: hours.lines,
     absences,
     travel,
-    additions: [...oneOff.additions, ...recurring.additions, ...tips.additions],
-    deductions: [...oneOff.deductions, ...recurring.deductions, ...tips.deductions],
+    additions,
+    deductions: oneOff.deductions.concat(recurring.deductions, tips.deductions),
+    shownGross: totalOf(hours.lines) + totalOf(absences) + totalOf(travel) + totalOf(additions),
     gross:
       hours.total + wageItems + exact(totalOf(travel) + totalOf(oneOff.additions) + recuperation),
     regularPay: hours.regular + wageItems,

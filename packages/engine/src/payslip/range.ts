@@ -48,7 +48,7 @@ function firstDayNeeded(records: SmallRecords, workplace: Workplace, from: Month
   return first;
 }
 
-function rangeOfDays(first: Day, end: Day): Interval {
+export function rangeOfDays(first: Day, end: Day): Interval {
   return { start: instantOn(first - DAYS_BEFORE, 0), end: instantOn(end + DAYS_AFTER, 0) };
 }
 

@@ -1,37 +1,10 @@
-// The pay rules read literally, a minute at a time. It takes the clock from the time-zone database
-// and the holidays from a published list, and from the engine only the sun's times.
-import { defaultSettings } from '@shiftpay/records';
-
-import { skyOver } from '../calendar/sky';
-import { holidayDates } from './holidayDates';
-
-const [MINUTE, HOUR, DAY] = [60, 3600, 86_400];
-const sky = skyOver('5000', defaultSettings);
-const hourFormat = new Intl.DateTimeFormat('en-GB', {
-  timeZone: 'Asia/Jerusalem',
-  hour: 'numeric',
-  hourCycle: 'h23',
-});
-const offsets = new Map();
-
-export function zonedOffset(instant) {
-  const hour = Math.floor(instant / HOUR);
-  if (!offsets.has(hour)) {
-    offsets.set(hour, ((Number(hourFormat.format(instant * 1000)) - (hour % 24) + 24) % 24) * HOUR);
-  }
-  return offsets.get(hour);
-}
+// The pay rules read literally, a minute at a time.
+import { DAY, HOUR, MINUTE, holidays, sky, weekday, zonedOffset } from './almanac';
 
 const face = (instant) => instant + zonedOffset(instant);
 const dayOf = (instant) => Math.floor(face(instant) / DAY);
-const weekday = (day) => (day + 4) % 7;
 const within = (time, from, to) =>
   from < to ? time >= from && time < to : time >= from || time < to;
-const holidays = new Set(
-  Object.entries(holidayDates).flatMap(([year, days]) =>
-    days.split(' ').map((day) => Date.parse(`${year}-${day}`) / 1000 / DAY),
-  ),
-);
 
 function isRest(instant, rest) {
   const day = dayOf(instant);

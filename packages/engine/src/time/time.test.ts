@@ -15,7 +15,7 @@ import {
   parseTimeRange,
   utcOffsetAt,
 } from '..';
-import { zonedOffset } from '../testing/naivePay';
+import { zonedOffset } from '../testing/almanac';
 import { at, hours } from '../testing/worker';
 
 test("Israel's clock rule agrees with the time-zone database for every hour of 2013-2060", () => {
