@@ -12,6 +12,33 @@ const locationPurpose = {
 /** Google returns to an iPhone app by its client id, reversed. */
 const googleScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
 
+/** The template and the libraries ask Android for these, and the app uses none. */
+const blockedPermissions = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.c2dm.permission.RECEIVE',
+  // Badges on the icon, from the ShortcutBadger library inside expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const config: ExpoConfig = {
   name: brand.name,
   slug: 'shiftpay',
@@ -38,22 +65,14 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: brand.ink,
     },
-    // The template and the libraries ask for these, and the app uses none.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.USE_BIOMETRIC',
-      'android.permission.USE_FINGERPRINT',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
+    blockedPermissions,
   },
   web: { output: 'single', lang: 'he', favicon: './public/icon-192.png', themeColor: brand.ink },
   plugins: [
     // First, because the changes of earlier plugins are applied last.
     './plugins/withoutPush',
     './plugins/withoutICloudBackup',
-    './plugins/withoutShortcutReplay',
+    './plugins/withShortcutLaunch',
     // Its RTL options would follow the phone's language at every launch, and not the app's.
     ['expo-localization', { supportedLocales: ['he', 'en'] }],
     [

@@ -5,6 +5,8 @@ import { join } from 'node:path';
 
 import plist from '@expo/plist';
 
+import { dependencies } from '../package.json';
+
 const app = join(__dirname, '..');
 const project = mkdtempSync(join(tmpdir(), 'shiftpay-prebuild-'));
 const read = (file) => readFileSync(join(project, file), 'utf8');
@@ -63,15 +65,20 @@ test('Google can return to the iPhone app', () => {
   expect(schemes).toContain('com.googleusercontent.apps.123-abc');
 });
 
-test('Android keeps only the permissions in use', () => {
-  const kept = manifest()
-    .match(/<uses-permission [^>]*>/g)
-    .filter((tag) => !tag.includes('tools:node="remove"'))
-    .map((tag) => /permission\.(\w+)/.exec(tag)[1]);
-  expect(kept.sort()).toEqual([
+test("Android keeps only the permissions in use, of the app's and its native modules'", () => {
+  const ofModules = Object.keys(dependencies)
+    .map((name) => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
+    .filter((file) => existsSync(join(project, file)));
+  const tags = [manifest(), ...ofModules.map(read)].join().match(/<uses-permission [^>]*>/g);
+  const nameIn = (tag) => /android:name="(?:android\.permission\.)?([^"]+)/.exec(tag)[1];
+  const removed = tags.filter((tag) => tag.includes('tools:node="remove"')).map(nameIn);
+  const kept = new Set(tags.map(nameIn).filter((name) => !removed.includes(name)));
+  expect([...kept].sort()).toEqual([
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
     'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
   ]);
 });
@@ -92,8 +99,8 @@ test('Hebrew comes first, and the app may choose either direction', () => {
   expect(manifest()).toContain('android:supportsRtl="true"');
 });
 
-test('Android forgets an old shortcut before the libraries read it', () => {
+test('Android forgets an old shortcut before the libraries read it, and passes on a new one', () => {
   expect(read('android/app/src/main/java/app/shiftpay/MainActivity.kt')).toMatch(
-    /LAUNCHED_FROM_HISTORY[^]*ACTION_MAIN[^]*super\.onCreate/,
+    /LAUNCHED_FROM_HISTORY[^]*ACTION_MAIN[^]*super\.onCreate[^]*onNewIntent\(intent\)/,
   );
 });

@@ -42,6 +42,15 @@ test('a clock-out right after a clock-in leaves no notification behind', async (
   expect(mockPhone.shown.size).toBe(0);
 });
 
+test('a notification that the phone gets round to after the clock-out is not shown', async () => {
+  const [{ handleNotification }] = Notifications.setNotificationHandler.mock.lastCall;
+  await setRunningClockNotice(notice);
+  const [request] = mockPhone.shown.values();
+  expect(await handleNotification({ request })).toMatchObject({ shouldShowList: true });
+  await setRunningClockNotice(null);
+  expect(Object.values(await handleNotification({ request }))).not.toContain(true);
+});
+
 test('a failure is reported, and does not hold up the next change', async () => {
   Notifications.setNotificationChannelAsync.mockRejectedValueOnce(new Error('refused'));
   await expect(setRunningClockNotice(notice)).rejects.toThrow('refused');

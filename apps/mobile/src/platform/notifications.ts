@@ -31,23 +31,24 @@ export interface NoticeResponse {
 const CLOCK = 'runningClock';
 const REMINDER = 'clockReminder';
 
+let clockRuns = false;
+
 // Without a handler, nothing is shown while the app is open, which is when a clock starts.
 Notifications.setNotificationHandler({
   handleNotification: async ({ request }) => ({
-    shouldShowList: true,
+    // The phone asks some time after the scheduling, and by then the clock may have stopped.
+    shouldShowList: request.identifier === REMINDER || clockRuns,
     shouldShowBanner: request.identifier === REMINDER,
     shouldPlaySound: request.identifier === REMINDER,
     shouldSetBadge: false,
   }),
 });
 
-function permissionOf(answer: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (answer.granted) return 'granted';
-  return answer.canAskAgain ? 'undetermined' : 'denied';
-}
-
 export async function notificationPermission(): Promise<NotificationPermission> {
-  return permissionOf(await Notifications.getPermissionsAsync());
+  // Not by `status`, which on Android is "denied" before anyone has been asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
 }
 
 /** Shows the system's prompt, unless it was answered for good. */
@@ -84,9 +85,11 @@ async function prepare(
 
 /** Shows or replaces the silent notification of a running clock. `null` removes it. */
 export function setRunningClockNotice(notice: ClockNotice | null): Promise<void> {
+  clockRuns = notice !== null;
   return inTurn(async () => {
     if (!notice) return Notifications.dismissNotificationAsync(CLOCK);
     const content = await prepare(CLOCK, notice, Notifications.AndroidImportance.LOW);
+    if (!clockRuns) return undefined;
     return Notifications.scheduleNotificationAsync({
       identifier: CLOCK,
       content: { ...content, sticky: true, autoDismiss: false, sound: false },

@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { t } from '../messages';
 import { device } from '../platform/testing/device';
 import { instantAt, onboard, restart, setTime, settle, shows, tap, type } from './testing/phoneApp';
 
@@ -43,6 +44,18 @@ test("the icon's shortcut clocks in, and the notification takes breaks and clock
   await restart(() => press('clockOut'));
   expect(screen.getByTestId('month-gross')).toHaveTextContent(/₪240\.00/);
   expect(device.runningClockNotice).toBeNull();
+});
+
+test("the notification's button does not end a forgotten clock, and Home asks when it ended", async () => {
+  await onboard();
+  await tap('clock.in');
+  await tap('screens.Settings');
+  await tap('screens.Reminder');
+  setTime('2027-01-21T09:00:00');
+  await settle(() => press('clockOut'));
+  await shows(t('clock.forgotten'));
+  await restart(() => press('clockOut'));
+  await shows(t('clock.forgotten'));
 });
 
 test("the phone's own picker fills in a time", async () => {
