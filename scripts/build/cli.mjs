@@ -24,9 +24,9 @@ async function bundle() {
     format: 'esm',
     platform: 'node',
     target: 'node20',
+    // Less to parse at each start. Names are kept for the server's stack traces.
     minifyWhitespace: true,
     minifySyntax: true,
-
     banner: { js: commonJs },
     logLevel: 'warning',
   });
