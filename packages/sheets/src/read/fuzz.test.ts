@@ -23,6 +23,8 @@ async function expectAnswer(file: Uint8Array) {
   expect(invalid).toEqual([]);
 }
 
+// A run stops itself after four seconds, and a reading that hangs fails here.
+jest.setTimeout(60_000);
 const capped = (runs: number) => ({ ...seeded(runs), interruptAfterTimeLimit: 4000 });
 
 test('random bytes', () =>

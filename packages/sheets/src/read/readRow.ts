@@ -9,6 +9,7 @@ import { BadRow, type RowPlace } from './problems';
 import { withBreaks } from './rowBreak';
 import { rowSpans, timePairs, type RowContext } from './rowSpans';
 import { isBlank } from './table';
+import { nameInCell } from './workplaceName';
 
 export interface ReadShift
   extends RowPlace, Pick<Shift, 'start' | 'breaks' | 'breakMinutes' | 'note'> {
@@ -21,7 +22,6 @@ export interface ReadShift
 const SUM_OF_HOURS = /^(([3-9]\d|\d{3,4})[:.,]\d[\d:]*)?$/;
 /** Two fields in one cell: a line with another delimiter, or with a stray quote. */
 const UNSPLIT = /\d:\d\d"?\s*[,;\t|]\s*"?\d/;
-const NAME_PADDING = /^[\s\u200e\u200f]+|(?<![\s\u200e\u200f])[\s\u200e\u200f]+$/g;
 const HOURS_TOLERANCE = 2 * MINUTE;
 
 /** A title, a name or a total: a row with no date, whose time columns hold no pair of times. */
@@ -72,7 +72,7 @@ export function readRow(context: RowContext, units: BreakUnits): ReadShift[] {
     return [];
   }
 
-  const workplace = cellsOf(row, 'workplace')[0]?.replace(NAME_PADDING, '') ?? '';
+  const workplace = nameInCell(cellsOf(row, 'workplace')[0] ?? '');
   const note = noteOf(row);
   if (workplace.length > limits.nameLength) throw new BadRow('nameTooLong', workplace);
   if (note.length > limits.noteLength) throw new BadRow('noteTooLong', note);

@@ -249,9 +249,9 @@ describe('whole files', () => {
 });
 
 test('one workplace stays one, however its name is typed or left out', async () => {
-  const rows = ['Café', 'cafe\u0301 ', 'CAFÉ.', 'Ｃａｆé', ''].map(
+  const rows = ['Café', 'cafe\u0301 ', 'CAFÉ.', 'Ｃａｆé', 'Café\0\0', ''].map(
     (name, day) => `${name},2027-01-1${day},8,16`,
   );
   const { shifts } = await read(['job,date,in,out', ...rows].join('\n'));
-  expect(shifts.map(({ workplace }) => workplace)).toEqual(Array(5).fill('Café'));
+  expect(shifts.map(({ workplace }) => workplace)).toEqual(Array(6).fill('Café'));
 });

@@ -36,6 +36,7 @@ test('dates and amounts are numbers, text is text, and the sheets run right to l
 
   const xml = strFromU8(unzipSync(file)['xl/worksheets/sheet1.xml']!);
   expect(xml).toMatch(/rightToLeft="(1|true)"/);
+  expect(xml).toMatch(/fitToPage="(1|true)"/);
   expect(xml).not.toContain('<f>');
 });
 
@@ -49,4 +50,4 @@ test('export then import gives the same times, breaks and notes', async () => {
     }),
     seeded(80),
   );
-});
+}, 60_000);

@@ -13,7 +13,7 @@ export interface Column<Row> {
 /** In xlsx, `_x000D_` stands for a character, and the writer lets such text through as it is. */
 const ESCAPE_LOOKALIKE = /_(?=x[\da-fA-F]{4}_)/g;
 
-/** Right to left, under a bold header that stays in view. */
+/** Right to left, under a bold header that stays in view, and one page wide in print. */
 export function sheetOf<Row>(
   name: string,
   columns: readonly Column<Row>[],
@@ -37,5 +37,12 @@ export function sheetOf<Row>(
     columns: columns.map(({ width }) => ({ width })),
     freezePane: { rows: 1 },
     view: { rightToLeft: true },
+    pageSetup: {
+      paperSize: 'a4',
+      orientation: 'landscape',
+      fitToPage: true,
+      fitToWidth: 1,
+      fitToHeight: 0,
+    },
   };
 }
