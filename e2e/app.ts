@@ -1,4 +1,5 @@
-import { readFileSync } from 'node:fs';
+import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import { test as base, expect } from '@playwright/test';
 import { writeBackupFile } from '@shiftpay/sheets/backup';
@@ -60,11 +61,9 @@ export function driver(page) {
     },
     async upload(act, content, name = 'file') {
       const [chooser] = await Promise.all([page.waitForEvent('filechooser'), act()]);
-      await chooser.setFiles({
-        name,
-        mimeType: 'application/octet-stream',
-        buffer: Buffer.from(content),
-      });
+      const path = join(mkdtempSync(base.info().outputPath('upload')), name);
+      writeFileSync(path, content);
+      await chooser.setFiles(path);
     },
     /** Up to the first workplace's form. A null time leaves the real clock. */
     async launch({ time = '2027-01-20 08:00', language = 'he', url = '/' } = {}) {

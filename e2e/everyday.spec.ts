@@ -39,6 +39,7 @@ test('a recurring item counts, and a workplace goes with its shifts and comes ba
   await app.tap('workplace.remove');
   await app.shows('workplace.removeShifts', { count: 1 });
   await app.tap('confirmDelete');
+  await app.shows('workplace.removed');
   await app.tap('undo');
   await app.reads('month-gross', '₪370.00');
 });

@@ -34,7 +34,7 @@ import { direction, t } from '../messages';
 import type { StackRoutes } from '../navigation/routes';
 import { dark, useTheme } from '../ui/theme';
 import { clearFailure } from '../ui/toast';
-import { headerLook } from './headerLook';
+import { stackOptions } from './stackOptions';
 import { Tabs } from './Tabs';
 import { whileFocused } from './WhileFocused';
 
@@ -105,16 +105,12 @@ export const Navigator = memo(function Navigator({
       direction={direction()}
       theme={{ ...base, colors }}
     >
-      <Stack.Navigator
-        screenLayout={whileFocused}
-        screenOptions={{ ...headerLook(theme), headerBackButtonDisplayMode: 'minimal' }}
-      >
+      <Stack.Navigator screenLayout={whileFocused} screenOptions={stackOptions(theme)}>
         {working ? (
           <Stack.Screen
             name="Tabs"
             component={Tabs}
             options={{ headerShown: false, title: t('screens.Home') }}
-            layout={({ children }) => children}
           />
         ) : accepted ? (
           <Stack.Screen

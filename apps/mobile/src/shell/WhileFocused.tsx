@@ -8,16 +8,19 @@ import { common } from '../ui/paint';
 
 /**
  * A screen out of sight keeps the records that it last showed, so that a write redraws only the one
- * in view, and that one without holding up a tap.
+ * in view. Neither that, nor a screen's first drawing, holds up the answer to a tap.
  */
 function WhileFocused({ children }: { children: ReactElement }): ReactElement {
   const books = useBooks();
   const [shown, setShown] = useState(books);
   const focused = useIsFocused();
+  const opened = useDeferredValue(true, false);
   if (focused && shown !== books) setShown(books);
   return (
     <View style={[common.fill, !focused && outOfSight]}>
-      <BooksContext value={useDeferredValue(focused ? books : shown)}>{children}</BooksContext>
+      <BooksContext value={useDeferredValue(focused ? books : shown)}>
+        {opened && children}
+      </BooksContext>
     </View>
   );
 }

@@ -20,7 +20,8 @@ import { ToastSlot } from './toast';
 export const contentPadding = { paddingHorizontal: 16, paddingTop: 4, paddingBottom: 72 };
 
 const styles = StyleSheet.create({
-  header: { minHeight: 56, paddingHorizontal: 20, justifyContent: 'center' },
+  header: { minHeight: 56, paddingHorizontal: 20, flexDirection: 'row', alignItems: 'center' },
+  withButton: { paddingHorizontal: 6 },
   content: { ...contentPadding, gap: 12 },
   footer: { gap: 8, paddingHorizontal: 16, paddingVertical: 10, borderTopWidth: 1 },
   loading: { flex: 1, minHeight: 120 },
@@ -75,20 +76,38 @@ export function Screen(props: Props): ReactElement {
   );
 }
 
-/** A tab draws its own header: a title, or a control in its place. */
-export function TabScreen({ header, ...props }: Props & { header: ReactNode }): ReactElement {
+/** A title, or a control in its place. */
+export function Header({
+  start,
+  children,
+}: {
+  start?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
   const { top } = useSafeAreaInsets();
+  const { ground } = usePaint();
+  return (
+    <View style={[ground.ground, { paddingTop: top }]}>
+      <View style={[styles.header, start ? styles.withButton : null]}>
+        {start}
+        <View style={common.fill}>
+          {typeof children === 'string' ? (
+            <Text variant="header" role="heading">
+              {children}
+            </Text>
+          ) : (
+            children
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+export function TabScreen({ header, ...props }: Props & { header: ReactNode }): ReactElement {
   return (
     <>
-      <View style={[styles.header, { marginTop: top }]}>
-        {typeof header === 'string' ? (
-          <Text variant="header" role="heading">
-            {header}
-          </Text>
-        ) : (
-          header
-        )}
-      </View>
+      <Header>{header}</Header>
       <Body {...props} />
     </>
   );

@@ -26,13 +26,11 @@ export function ShiftPreview({ shift }: { shift: Shift }): ReactElement | null {
   return (
     <>
       <Card testID="preview">
-        <Row spread>
-          <Text variant="figure" testID="shift-gross">
+        <Row wrap gap={6}>
+          <Text variant="figure" testID="shift-gross" grow>
             {money(gross)}
           </Text>
-          <Row wrap gap={6}>
-            {shiftBadges(preview)}
-          </Row>
+          {shiftBadges(preview)}
         </Row>
         <SegmentBar priced={preview} />
         <SegmentLegend priced={preview} />
