@@ -1,7 +1,11 @@
-import { join } from 'node:path';
+import { readFileSync, readdirSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
+import { TEST_KEY } from '../apps/mobile/src/backup/testing/standIns';
+import { startServer } from '../apps/server/src';
+import { identityProvider } from '../apps/server/src/testing/identityProvider';
 import { runServer } from '../bench/runningServer';
 import { test as base, driver, expect } from './app';
 
@@ -29,6 +33,42 @@ const test = base.extend({
       },
     });
     await server.stop();
+  },
+  /** A server with Apple and Google set up, whose keys and pages are stand-ins. */
+  providersUrl: async ({ context }, provide, testInfo) => {
+    const { env, addresses, sign, close } = await identityProvider();
+    const server = await startServer({
+      env: { ...env, PORT: '0', SHIFTPAY_DATA: testInfo.outputPath('data') },
+      webRoot: resolve('dist/web'),
+      print: () => {},
+      addresses,
+    });
+    const answer = (iss, pageWith) =>
+      context.route(`${iss}/**`, async (route) => {
+        const asked = Object.fromEntries(new URL(route.request().url()).searchParams);
+        const claims = {
+          iss,
+          aud: asked.client_id,
+          nonce: asked.nonce,
+          exp: Date.now() / 1000 + 60,
+        };
+        const token = await sign({ ...claims, sub: 'person', email: 'worker@example.com' });
+        await route.fulfill({ contentType: 'text/html', body: pageWith(token, asked) });
+      });
+    await answer(
+      'https://accounts.google.com',
+      (token, { redirect_uri }) =>
+        `<script>location.replace('${redirect_uri}#id_token=${token}')</script>`,
+    );
+    await answer(
+      'https://appleid.apple.com',
+      (token, { redirect_uri, state }) =>
+        `<form method="post" action="${redirect_uri.replace(env.PUBLIC_URL, server.url)}">
+          <input name="id_token" value="${token}"><input name="state" value="${state}">
+        </form><script>document.forms[0].submit()</script>`,
+    );
+    await provide(server.url);
+    await server.close().then(close);
   },
 });
 
@@ -98,6 +138,56 @@ test('deleting the account leaves no row in any table @check12', async ({
   await tryDeleting();
   await expect(app.button('welcome.accept')).toBeVisible();
   expect(server.rowCounts()).toEqual({});
+  const inBrowser = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
+  await expect.poll(inBrowser).not.toMatch(/worker@example|hourlyRate/);
+  expect(await inBrowser()).toContain('@device');
+  for (const name of readdirSync(server.folder))
+    expect(readFileSync(join(server.folder, name), 'latin1')).not.toMatch(
+      /worker@example|hourlyRate/,
+    );
+});
+
+for (const provider of ['apple', 'google']) {
+  test(`${provider}'s window signs the worker in`, async ({ app, providersUrl }) => {
+    await app.launch({ url: providersUrl });
+    await app.open('restore.fromAccount');
+    await app.tap(`signIn.${provider}`);
+    await app.shows('worker@example.com');
+  });
+}
+
+test('a tab that was open before sign-in backs up too', async ({ app, context, server }) => {
+  const earlier = driver(await context.newPage());
+  await earlier.page.goto(server.url);
+  await expect(earlier.button('welcome.accept')).toBeVisible();
+  await backedUp(app, server);
+  await app.page.close();
+  await earlier.addShift('7.1.2027', '8-16');
+  await expect.poll(() => server.rowCounts().shift).toBe(2);
+});
+
+test('with no account, the app asks the server for nothing but its own files', async ({
+  app,
+  page,
+}) => {
+  const asked = [];
+  page.on('request', (request) => asked.push(`${request.method()} ${decodeURI(request.url())}`));
+  await app.onboard();
+  await app.addShift('5.1.2027', '8-16');
+  await app.tab('Settings');
+  await app.shows('backup.needsSignIn');
+  const files = ['', ...readdirSync('dist/web', { recursive: true })].map(
+    (name) => `GET ${new URL(page.url()).origin}/${name}`,
+  );
+  expect(asked.filter((request) => !files.includes(request))).toEqual([]);
+});
+
+test('the release holds no stand-in', () => {
+  const code = readdirSync('dist/web', { recursive: true })
+    .filter((name) => name.endsWith('.js'))
+    .map((name) => readFileSync(join('dist/web', name), 'utf8'))
+    .join();
+  expect(['/auth/refresh', TEST_KEY].map((text) => code.includes(text))).toEqual([true, false]);
 });
 
 test('when two phones change one shift, the worker sees both and takes the other', async ({

@@ -100,3 +100,24 @@ test('a crash still offers the backup file', async ({ app, page }) => {
   await app.tap('retry');
   await app.reads('month-gross', '₪320.00');
 });
+
+test('a database that fails to open is tried again, and the browser is asked to keep it', async ({
+  app,
+  page,
+}) => {
+  await app.startWith(cafe);
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => (window.askedToKeep = true);
+    const { open } = IDBFactory.prototype;
+    IDBFactory.prototype.open = function (...name) {
+      if (!window.mended) throw new DOMException('busy', 'UnknownError');
+      return open.apply(this, name);
+    };
+  });
+  await page.reload();
+  await app.shows('openFailed');
+  await page.evaluate('window.mended = true');
+  await app.tap('retry');
+  await app.reads('month-gross', '₪320.00');
+  expect(await page.evaluate('window.askedToKeep')).toBe(true);
+});

@@ -3,14 +3,14 @@ import { SignJWT, decodeJwt } from 'jose';
 import type { AuthProvider } from '../authProvider';
 import type { BackupProvider } from '../backupProvider';
 
-const TEST_KEY = new TextEncoder().encode('a test key that no server ever trusts');
+export const TEST_KEY = 'a test key that no server ever trusts';
 
 async function sessionFor(email, refreshToken = '0'.repeat(64)) {
   const sub = email.replace(/\W/g, '-');
   const accessToken = await new SignJWT({ sub, email, sid: sub })
     .setProtectedHeader({ alg: 'HS256' })
     .setExpirationTime('1h')
-    .sign(TEST_KEY);
+    .sign(new TextEncoder().encode(TEST_KEY));
   return { sub, email, accessToken, refreshToken };
 }
 
