@@ -12,7 +12,7 @@ export const syncLimits = {
   accountBytes: 100 * 1024 * 1024,
 } as const;
 
-export const apiErrors = [
+const apiErrors = [
   'bad_request',
   'not_found',
   'too_large',

@@ -86,6 +86,7 @@ export function push(
           conflict.columns(['owner', 'id']).doUpdateSet(({ ref }) => ({
             seq: ref('excluded.seq'),
             updated_at: ref('excluded.updated_at'),
+            bytes: ref('excluded.bytes'),
             doc: ref('excluded.doc'),
           })),
         )

@@ -91,6 +91,17 @@ describe.each(engines)('on %s', (engine) => {
     expect((await server.push(token, [shift('last', { updatedAt: 11 })], 10)).rejected).toEqual([]);
   });
 
+  test("an account is charged only for each record's last version", async () => {
+    const { env, server, token } = await signedIn();
+    const versions = ['x'.repeat(100), '', 'last'].map((note, index) =>
+      shift('a', { note, updatedAt: 10 + index }),
+    );
+    for (const version of versions) await server.push(token, [version], version.updatedAt - 1);
+    expect((await storedRows(env)).account).toMatchObject([
+      { row_count: 1, byte_count: JSON.stringify(versions[2]).length },
+    ]);
+  });
+
   test('large records make short pages, and none is skipped', async () => {
     const { server, token } = await signedIn();
     const job = everyKind.find(({ kind }) => kind === 'workplace');

@@ -54,7 +54,7 @@ export async function freshData(engine) {
   return { ...env, DATABASE_URL: new URL(name, postgresUrl).href };
 }
 
-export function clientOf(url, lastCode) {
+function clientOf(url, lastCode) {
   async function call(method, path, body, token) {
     const headers = {
       ...(body && { 'content-type': 'application/json' }),
