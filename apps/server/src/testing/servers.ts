@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import pg from 'pg';
 
 import { startServer } from '..';
-import { buildCommand, runServer } from '../../../../bench/runningServer';
+import { runServer } from '../../../../bench/runningServer';
 import { openDatabase } from '../db/openDatabase';
 import { readSettings } from '../settings';
 
@@ -99,10 +99,9 @@ export async function serve(env, addresses) {
   return { ...clientOf(server.url, () => printed.at(-1)?.slice(-6)), printed, close };
 }
 
-/** The built command, in a process that can be killed or starved. */
+/** In a process that can be killed or starved. From source, since test files would race to build. */
 export async function serveApart(env) {
-  buildCommand();
-  const server = await runServer(env);
+  const server = await runServer(env, ['--import', 'tsx', join(__dirname, 'main.ts')]);
   afterTest(server.stop);
   const code = server.nextCode();
   const client = clientOf(server.url, () => code);
