@@ -1,83 +1,20 @@
 import { readFileSync, readdirSync } from 'node:fs';
-import { join, resolve } from 'node:path';
-
-import Sqlite from 'better-sqlite3';
+import { join } from 'node:path';
 
 import { TEST_KEY } from '../apps/mobile/src/backup/testing/standIns';
-import { startServer } from '../apps/server/src';
-import { identityProvider } from '../apps/server/src/testing/identityProvider';
-import { runServer } from '../bench/runningServer';
-import { test as base, driver, expect } from './app';
+import { driver, expect } from './app';
+import { test } from './servers';
 
-/** A server of the test's own, whose console and database it can read. */
-const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern
-  server: async ({}, provide) => {
-    const server = await runServer();
-    await provide({
-      ...server,
-      rowCounts() {
-        const db = new Sqlite(join(server.folder, 'shiftpay.db'), { readonly: true });
-        const tables = db
-          .prepare(
-            "SELECT name FROM sqlite_master WHERE type = 'table' AND name NOT LIKE 'kysely%' AND name != 'server'",
-          )
-          .pluck()
-          .all();
-        const counts = tables.map((name) => [
-          name,
-          db.prepare(`SELECT count(*) FROM "${name}"`).pluck().get(),
-        ]);
-        db.close();
-        return Object.fromEntries(counts.filter(([, count]) => count > 0));
-      },
-    });
-    await server.stop();
-  },
-  /** A server with Apple and Google set up, whose keys and pages are stand-ins. */
-  providersUrl: async ({ context }, provide, testInfo) => {
-    const { env, addresses, sign, close } = await identityProvider();
-    const server = await startServer({
-      env: { ...env, PORT: '0', SHIFTPAY_DATA: testInfo.outputPath('data') },
-      webRoot: resolve('dist/web'),
-      print: () => {},
-      addresses,
-    });
-    const answer = (iss, pageWith) =>
-      context.route(`${iss}/**`, async (route) => {
-        const asked = Object.fromEntries(new URL(route.request().url()).searchParams);
-        const claims = {
-          iss,
-          aud: asked.client_id,
-          nonce: asked.nonce,
-          exp: Date.now() / 1000 + 60,
-        };
-        const token = await sign({ ...claims, sub: 'person', email: 'worker@example.com' });
-        await route.fulfill({ contentType: 'text/html', body: pageWith(token, asked) });
-      });
-    await answer(
-      'https://accounts.google.com',
-      (token, { redirect_uri }) =>
-        `<script>location.replace('${redirect_uri}#id_token=${token}')</script>`,
-    );
-    await answer(
-      'https://appleid.apple.com',
-      (token, { redirect_uri, state }) =>
-        `<form method="post" action="${redirect_uri.replace(env.PUBLIC_URL, server.url)}">
-          <input name="id_token" value="${token}"><input name="state" value="${state}">
-        </form><script>document.forms[0].submit()</script>`,
-    );
-    await provide(server.url);
-    await server.close().then(close);
-  },
-});
-
-async function signIn(app, server) {
-  await app.type({ 'signIn.email': 'worker@example.com' });
+async function enterCode(app, server, email) {
+  await app.type({ 'signIn.email': email });
   const [code] = await Promise.all([server.nextCode(), app.tap('signIn.send')]);
   await app.shows('signIn.onConsole');
   await app.type({ 'signIn.code': code });
   await app.tap('signIn.verify');
+}
+
+async function signIn(app, server) {
+  await enterCode(app, server, 'worker@example.com');
   await app.shows('account.signedIn');
 }
 
@@ -112,6 +49,12 @@ async function restored(browser, server) {
   return app;
 }
 
+async function tryDeleting(app) {
+  await app.tap('account.delete');
+  await app.page.getByRole('dialog').getByRole('textbox').fill('מחיקה');
+  await app.tap('confirmDelete');
+}
+
 test('a shift returns on a new device @check11', async ({ app, browser, server }) => {
   await backedUp(app, server);
   await (await restored(browser, server)).reads('month-gross', '₪440.00');
@@ -119,23 +62,17 @@ test('a shift returns on a new device @check11', async ({ app, browser, server }
 
 test('deleting the account leaves no row in any table @check12', async ({
   app,
-  page,
   context,
   server,
 }) => {
-  async function tryDeleting() {
-    await app.tap('account.delete');
-    await page.getByRole('dialog').getByRole('textbox').fill('מחיקה');
-    await app.tap('confirmDelete');
-  }
   await backedUp(app, server);
   await app.open('screens.Account');
   await context.setOffline(true);
-  await tryDeleting();
+  await tryDeleting(app);
   await app.shows('account.deleteRefused');
   expect(server.rowCounts().shift).toBe(1);
   await context.setOffline(false);
-  await tryDeleting();
+  await tryDeleting(app);
   await expect(app.button('welcome.accept')).toBeVisible();
   expect(server.rowCounts()).toEqual({});
   const inBrowser = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
@@ -145,6 +82,66 @@ test('deleting the account leaves no row in any table @check12', async ({
     expect(readFileSync(join(server.folder, name), 'latin1')).not.toMatch(
       /worker@example|hourlyRate/,
     );
+});
+
+test('another phone on a deleted account stops, asks, and can keep its shifts', async ({
+  app,
+  browser,
+  server,
+}) => {
+  await backedUp(app, server);
+  const other = await restored(browser, server);
+  await app.open('screens.Account');
+  await tryDeleting(app);
+  await expect(app.button('welcome.accept')).toBeVisible();
+  await other.page.reload();
+  await other.shows('account.deleted');
+  await other.tap('screens.Account');
+  await other.tap('account.keep');
+  await other.shows('account.why');
+  await other.page.reload();
+  await other.reads('month-gross', '₪440.00');
+  expect(server.rowCounts()).toEqual({});
+});
+
+test('a restore offers to remove the workplace typed in before it', async ({
+  app,
+  browser,
+  server,
+}) => {
+  await backedUp(app, server);
+  const other = driver(await (await browser.newContext()).newPage());
+  await other.onboard({ url: server.url, name: 'כפול' });
+  await other.tab('Settings');
+  await other.open('screens.Account');
+  await signIn(other, server);
+  await other.open('restore.fromAccount');
+  await other.shows('restore.unused', { name: 'כפול' });
+  await other.tap('confirmDelete');
+  await other.tap('notNow');
+  await other.page.reload();
+  await other.reads('month-gross', '₪440.00');
+  await other.tab('Settings');
+  await other.shows('settings.workplaces');
+  await expect(other.text('כפול')).toBeHidden();
+});
+
+test("another worker saves the first one's records to a file, and starts clean", async ({
+  app,
+  server,
+}) => {
+  await backedUp(app, server);
+  await app.open('screens.Account');
+  await app.tap('account.signOut');
+  await app.shows('account.why');
+  await enterCode(app, server, 'other@example.com');
+  const file = await app.download(() => app.tap('signIn.exportAndErase'));
+  expect(JSON.parse(file.text()).records).toContainEqual(
+    expect.objectContaining({ kind: 'shift' }),
+  );
+  await app.tap('confirmDelete');
+  await expect(app.button('welcome.accept')).toBeVisible();
+  expect(server.rowCounts()).toMatchObject({ account: 2, shift: 1 });
 });
 
 for (const provider of ['apple', 'google']) {

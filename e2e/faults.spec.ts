@@ -31,6 +31,16 @@ test("two tabs see each other's writes, and share one clock", async ({ app, cont
   await expect(other.button('clock.in')).toBeVisible();
 });
 
+test("two phones' running clocks both show, and no third can start", async ({ app }) => {
+  await app.startWith([...cafe, shift('2027-01-20 06:00', null), shift('2027-01-20 07:00', null)]);
+  await app.shows('clock.twoRunning');
+  await expect(app.page.getByTestId('pay-so-far')).toHaveCount(2);
+  await expect(app.button('clock.in')).toBeHidden();
+  await app.tap('clock.out');
+  await expect(app.page.getByTestId('pay-so-far')).toHaveCount(1);
+  await expect(app.text('clock.twoRunning')).toBeHidden();
+});
+
 test('a clock set back during a shift loses nothing', async ({ app }) => {
   await app.startWith([...cafe, shift('2027-01-20 07:00', null)]);
   await app.tap('clock.startBreak');
