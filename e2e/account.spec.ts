@@ -158,7 +158,7 @@ test('a tab that was open before sign-in backs up too', async ({ app, context, s
   await earlier.page.goto(server.url);
   await expect(earlier.button('welcome.accept')).toBeVisible();
   await backedUp(app, server);
-  await app.page.close();
+  await app.page.route('**/sync/**', (route) => route.abort());
   await earlier.addShift('7.1.2027', '8-16');
   await expect.poll(() => server.rowCounts().shift).toBe(2);
 });

@@ -94,6 +94,11 @@ test('a crash still offers the backup file', async ({ app, page }) => {
   await app.startWith(cafe);
   // Breaks the payslip's decimal hours.
   await page.evaluate(() => {
+    // React also reports a deferred render's error to the window.
+    addEventListener(
+      'error',
+      (event) => event.error?.cause?.message === 'broken' && event.preventDefault(),
+    );
     const { toFixed } = Number.prototype;
     Object.assign(Number.prototype, {
       toFixed(digits) {
@@ -120,13 +125,13 @@ test('a database that fails to open is tried again, and the browser is asked to 
     navigator.storage.persist = async () => (window.askedToKeep = true);
     const { open } = IDBFactory.prototype;
     IDBFactory.prototype.open = function (...name) {
-      if (!window.mended) throw new DOMException('busy', 'UnknownError');
+      if (!sessionStorage.mended) throw new DOMException('busy', 'UnknownError');
       return open.apply(this, name);
     };
   });
   await page.reload();
   await app.shows('openFailed');
-  await page.evaluate('window.mended = true');
+  await page.evaluate('sessionStorage.mended = true');
   await app.tap('retry');
   await app.reads('month-gross', '₪320.00');
   expect(await page.evaluate('window.askedToKeep')).toBe(true);
