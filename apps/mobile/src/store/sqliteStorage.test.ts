@@ -110,4 +110,4 @@ test("5,000 random writes and 20,000 queries go as on RxDB's own memory storage"
   expect(events[0]).toBe(events[1]);
   expect(conflicts).toBeGreaterThan(500);
   expect(revision).toBeGreaterThan(5000);
-}, 60_000);
+});

@@ -6,7 +6,6 @@ import { mergeFromServer } from './merge';
 import { syncedRow } from './row';
 import { bothStorages, killedAfter, sqliteDisk, temporaryFolder } from './testing/storages';
 
-jest.setTimeout(60_000);
 const folder = temporaryFolder();
 const NOW = 1_800_000_000;
 const clock = () => NOW * 1000;

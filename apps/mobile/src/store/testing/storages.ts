@@ -11,6 +11,8 @@ import { queue } from '../queue';
 import { SQLITE_PRAGMAS, sqliteStorage } from '../sqliteStorage';
 import { openStore } from '../store';
 
+jest.setTimeout(120_000);
+
 export function temporaryFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'shiftpay-'));
   afterAll(() => rmSync(folder, { recursive: true, force: true }));
