@@ -120,6 +120,8 @@ test("the PDF has the screen's totals, and a name stays text @check9", async ({ 
   );
   for (const text of ['10,160.00', '390.14', '8,532.33', '2026', 'הערכה בלבד', '& co'])
     expect(payslip).toContain(text);
+  // Once in its box, once as the total, and once as the pension's base.
+  expect(payslip.match(/10,160\.00/g)).toHaveLength(3);
   expect(attendance.match(/07:00–19:00/g)).toHaveLength(10);
 });
 

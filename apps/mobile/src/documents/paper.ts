@@ -12,7 +12,8 @@ export const ink = {
   rule: '#D9DEE9',
 };
 
-export const typeSize = { title: 22, figure: 19, subtitle: 12, heading: 12, body: 9.5, small: 8 };
+/** At this size a figure's box holds a six-digit amount on one line. */
+export const typeSize = { title: 22, figure: 16, subtitle: 12, heading: 12, body: 9.5, small: 8 };
 export const LINE_HEIGHT = 1.3;
 export const CELL_INSET = 6;
 export const figureBox = { inset: 11, gap: 8, radius: 6 };

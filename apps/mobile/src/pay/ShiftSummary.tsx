@@ -63,7 +63,7 @@ export function ShiftSummary({
         <Text variant="tiny">{weekdayLetter(weekdayOf(dayAt(rated.start)))}</Text>
       </View>
       <Stack grow>
-        <Row wrap gap={6}>
+        <Row wrap gap={8}>
           <Text>{timeRange(rated)}</Text>
           <Text variant="small" grow>
             {t('shift.shortHours', { hours: hours(rated.paidSeconds) })}
@@ -73,12 +73,8 @@ export function ShiftSummary({
         <SegmentBar priced={priced} />
         {plain && badges.length === 0 ? null : (
           <Row wrap gap={6}>
-            {plain ? null : (
-              <Text variant="small" grow>
-                {ratesText(rated)}
-              </Text>
-            )}
             {badges}
+            {plain ? null : <Text variant="small">{ratesText(rated)}</Text>}
           </Row>
         )}
       </Stack>

@@ -6,6 +6,7 @@ import {
   MINUTE,
   sources,
   stopwatchText,
+  totalOf,
   withheldLines,
   type Figure,
   type HoursLine,
@@ -23,7 +24,7 @@ import { hoursByRate, inWholeMinutes } from './hourParts';
 
 /** Employers print decimal hours, so both are shown. */
 const bothHours = (seconds: Seconds, shown = seconds): string =>
-  inOrder(`${hoursText(shown)} (${decimalHoursText(seconds)})`);
+  `${hoursText(shown)} (${decimalHoursText(seconds)})`;
 
 const exactHours = (seconds: Seconds): string =>
   seconds % MINUTE === 0 ? bothHours(seconds) : inOrder(stopwatchText(seconds));
@@ -31,6 +32,10 @@ const exactHours = (seconds: Seconds): string =>
 const unitTexts = { agorot: money, seconds: exactHours, basisPoints: percent, count: String };
 
 export const isHours = (figure: Figure): figure is HoursLine => figure.id === 'hours';
+
+/** A step that lowers its line. */
+export const isCredit = ({ id }: Figure): boolean =>
+  id.endsWith('Credit') || id === 'taxPaidEarlier';
 
 export function lineLabel(figure: Figure): string {
   if (!isHours(figure)) return figure.label ? ownText(figure.label) : t(`figures.${figure.id}`);
@@ -44,9 +49,22 @@ export function inputsOf({ inputs }: Figure): [label: string, value: string][] {
   ]);
 }
 
+/** Brackets, less credits and what earlier months paid. */
+function incomeTaxWorking({ parts = [], inputs: { months } }: Figure): string {
+  const earlier = parts.find(({ id }) => id === 'taxPaidEarlier');
+  return joined(
+    t(months ? 'working.taxToDate' : 'working.tax', {
+      brackets: money(totalOf(parts.filter((part) => !isCredit(part)))),
+      credits: money(totalOf(parts.filter((part) => isCredit(part) && part !== earlier))),
+    }),
+    earlier && t('working.paidEarlier', { amount: money(earlier.amount) }),
+  );
+}
+
 /** A line's arithmetic in a few words, where it has any. */
 export function workingText(figure: Figure): string {
-  const { days, dayAmount, base, rate, payRate, points, pointValue } = figure.inputs;
+  const { days, dayAmount, daysBeyondBalance, passPrice, payRate = 10_000 } = figure.inputs;
+  const { base, rate, points, pointValue, tips, wageFromTips } = figure.inputs;
   if (isHours(figure)) {
     return joined(
       t('working.hours', {
@@ -56,12 +74,25 @@ export function workingText(figure: Figure): string {
       figure.supplement > 0 && t('working.supplement', { rate: percent(figure.supplement) }),
     );
   }
-  if (days !== undefined && dayAmount !== undefined) {
+  if (figure.id === 'incomeTax') return incomeTaxWorking(figure);
+  if (figure.parts) {
     return joined(
-      t('working.days', { count: days, amount: money(dayAmount) }),
-      payRate !== undefined && percent(payRate),
+      figure.parts.map(workingText).join(' + '),
+      daysBeyondBalance !== undefined && `${t('inputs.daysBeyondBalance')}: ${daysBeyondBalance}`,
     );
   }
+  if (days !== undefined && dayAmount !== undefined) {
+    const amount =
+      payRate === 10_000
+        ? money(dayAmount)
+        : t('working.share', { rate: percent(payRate), base: money(dayAmount) });
+    return joined(
+      t('working.days', { count: days, amount }),
+      passPrice !== undefined && t('working.pass'),
+    );
+  }
+  if (tips !== undefined && wageFromTips !== undefined)
+    return t('working.tips', { tips: money(tips), wage: money(wageFromTips) });
   if (points !== undefined && pointValue !== undefined)
     return inOrder(`${points} × ${money(pointValue)}`);
   return base !== undefined && rate !== undefined

@@ -3,13 +3,11 @@ import type { ReactElement } from 'react';
 
 import { t } from '../../messages';
 import { hours, money } from '../../messages/format';
-import { inputsOf, isHours, lawText, lineLabel, workingText } from '../../pay/lineText';
+import { inputsOf, isCredit, isHours, lawText, lineLabel, workingText } from '../../pay/lineText';
 import { ShiftSummary } from '../../pay/ShiftSummary';
 import { Heading, Row, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-
-const isCredit = ({ id }: Figure): boolean => id.endsWith('Credit') || id === 'taxPaidEarlier';
 
 /** How a line was reached: its inputs, its steps, its law and its shifts. Nothing is computed again. */
 export function LineSheet({

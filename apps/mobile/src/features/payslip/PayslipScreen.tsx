@@ -81,7 +81,7 @@ export function PayslipScreen({
         tone="quiet"
         icon="share"
         label={t('pdf.export')}
-        onPress={() => sharing(() => shareDocument(payslipDocument(paid)))}
+        onPress={() => sharing(() => shareDocument(payslipDocument(paid, records.absences)))}
       />
     </Columns>
   );

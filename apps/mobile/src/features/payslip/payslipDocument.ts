@@ -6,8 +6,9 @@ import {
   type Figure,
   type Payslip,
 } from '@shiftpay/engine';
+import type { Absence, Agorot } from '@shiftpay/records';
 
-import type { DocumentModel, Sheet, Table } from '../../documents';
+import type { DocumentModel, Row, Sheet, Table } from '../../documents';
 import { direction, language, t } from '../../messages';
 import {
   dateRange,
@@ -30,19 +31,25 @@ import {
   workingText,
 } from '../../pay/lineText';
 
-function linesTable(title: string, figures: Figure[], total: string): Table {
+const totalRow = (label: string, amount: Agorot): Row => ({
+  cells: [label, '', money(amount)],
+  total: true,
+});
+
+function linesTable(title: string, figures: Figure[], total: string, ...more: Row[]): Table {
   return {
     kind: 'table',
     columns: [
-      { label: title, width: 3 },
-      { label: t('pdf.working'), width: 4 },
-      { label: t('item.amount'), width: 1.6, numeric: true },
+      { label: title, width: 2.3 },
+      { label: t('pdf.working'), width: 5 },
+      { label: t('item.amount'), width: 1.3, numeric: true },
     ],
     rows: [
       ...figures.map((figure) => ({
         cells: [lineLabel(figure), workingText(figure), money(figure.amount)],
       })),
-      { cells: [total, '', money(totalOf(figures))], total: true },
+      totalRow(total, totalOf(figures)),
+      ...more,
     ],
   };
 }
@@ -57,7 +64,7 @@ export function slipNotes(slip: Payslip): string[] {
   ].filter((note) => note !== false);
 }
 
-function attendance(slip: Payslip, subtitle: string): Sheet {
+function shiftsTable(slip: Payslip): Table {
   const shifts = pricedShifts(slip.workDays);
   const rates = [...new Set(slip.hours.map(({ payRate }) => payRate))].sort((a, b) => a - b);
   const cell = (seconds = 0) => (seconds === 0 ? '' : hours(seconds));
@@ -102,14 +109,25 @@ function attendance(slip: Payslip, subtitle: string): Sheet {
     ],
     total: true,
   };
-  return {
-    title: t('pdf.attendance'),
-    subtitle,
-    blocks: [{ kind: 'table', columns, rows: [...rows, total] }],
-  };
+  return { kind: 'table', columns, rows: shifts.length > 0 ? [...rows, total] : [] };
 }
 
-export function payslipDocument(slip: Payslip): DocumentModel {
+function absencesTable(slip: Payslip, absences: readonly Absence[]): Table {
+  const rows = absences
+    .filter(
+      ({ id, type }) =>
+        type !== 'recuperation' && slip.absences.some(({ absenceId }) => absenceId === id),
+    )
+    .sort((a, b) => a.from.localeCompare(b.from))
+    .map(({ type, from, to }) => ({ cells: [t(`absence.${type}`), dateRange(from, to)] }));
+  const columns = [
+    { label: t('pdf.absences'), width: 1 },
+    { label: t('pdf.dates'), width: 3 },
+  ];
+  return { kind: 'table', columns, rows };
+}
+
+export function payslipDocument(slip: Payslip, absences: readonly Absence[]): DocumentModel {
   const subtitle = joined(
     ownText(slip.workplaceName),
     monthText(slip.month),
@@ -135,16 +153,29 @@ export function payslipDocument(slip: Payslip): DocumentModel {
     blocks: [
       { kind: 'figures', items: figures },
       linesTable(t('payslip.earned'), earnedLines(slip), t('payslip.gross')),
-      linesTable(t('payslip.deducted'), deductedLines(slip), t('payslip.allDeducted')),
+      linesTable(
+        t('payslip.deducted'),
+        deductedLines(slip),
+        t('payslip.allDeducted'),
+        totalRow(t('payslip.net'), slip.net),
+      ),
       { kind: 'paragraph', text: notes.join(' '), muted: true },
       { kind: 'paragraph', text: t('disclaimer'), muted: true },
     ],
+  };
+  const tables = [shiftsTable(slip), absencesTable(slip, absences)].filter(
+    ({ rows }) => rows.length > 0,
+  );
+  const attendance: Sheet = {
+    title: t('pdf.attendance'),
+    subtitle,
+    blocks: [...tables, { kind: 'paragraph', text: t('pdf.signature') }],
   };
   return {
     fileName: `${t('pdf.payslip')} ${slip.month} ${slip.workplaceName}`,
     language: language(),
     direction: direction(),
     footer: t('pdf.footer', { year: slip.ratesYear }),
-    sheets: slip.workDays.length > 0 ? [payslip, attendance(slip, subtitle)] : [payslip],
+    sheets: tables.length > 0 ? [payslip, attendance] : [payslip],
   };
 }
