@@ -5,7 +5,7 @@ import * as Notifications from 'expo-notifications';
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined' | 'unsupported';
 
 const clockActions = ['clockOut', 'startBreak', 'endBreak'] as const;
-export type ClockAction = (typeof clockActions)[number];
+type ClockAction = (typeof clockActions)[number];
 
 export interface ClockNotice {
   shiftId: string;

@@ -7,7 +7,7 @@ import { decodeText } from '../read/decodeText';
 import type { BackupProblem } from '../read/problems';
 import { BACKUP_FORMAT, BACKUP_VERSION, checksumOf } from './format';
 
-export interface Backup {
+interface Backup {
   savedAt: Date;
   records: StoredRecord[];
 }

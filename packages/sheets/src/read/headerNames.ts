@@ -1,4 +1,4 @@
-export const columnRoles = [
+const columnRoles = [
   'date',
   'start',
   'end',
@@ -58,7 +58,7 @@ function keyOf(header: string): string {
   return header.toLowerCase().replace(/[^a-zא-ת]/g, '');
 }
 
-export interface HeaderMatch {
+interface HeaderMatch {
   role: ColumnRole;
   rank: number;
 }

@@ -1,10 +1,9 @@
-export { looksLikeBackup, readBackupFile, type Backup } from '../backup/readBackupFile';
+export { looksLikeBackup, readBackupFile } from '../backup/readBackupFile';
 export { givesTimes, surveyColumns, type Columns, type ColumnSurvey } from './columns';
-export type { DateReading } from './dateOrder';
 export { decodeText } from './decodeText';
 export { fileTables } from './fileTables';
-export { columnRoles, type ColumnRole } from './headerNames';
-export { matchWorkplaces, planImport, shiftOf, type ImportPlan } from './planImport';
+export type { ColumnRole } from './headerNames';
+export { matchWorkplaces, planImport, shiftOf } from './planImport';
 export type { BackupProblem, FileProblem, RowNotice, RowProblem, RowRemark } from './problems';
 export type { ReadShift } from './readRow';
 export { readTimesheet, type ReadOptions, type Timesheet } from './readTimesheet';

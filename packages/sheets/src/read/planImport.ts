@@ -3,7 +3,7 @@ import { newShift, type Shift, type Workplace } from '@shiftpay/records';
 import type { ReadShift } from './readRow';
 import { plainName } from './workplaceName';
 
-export interface ImportPlan {
+interface ImportPlan {
   /** Not saved yet. */
   fresh: Shift[];
   /** Rows whose workplace already has a shift with the same start and end. */

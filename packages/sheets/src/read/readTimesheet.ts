@@ -93,7 +93,10 @@ export async function readTimesheet(
   };
 
   const order = sheet.dates?.order ?? 'dayFirst';
+  // One row can hold dozens of shifts.
+  const overLimit = (): boolean => sheet.shifts.length + sheet.problems.length > fileLimits.rows;
   await eachRow(1, (row) => {
+    if (overLimit()) return;
     const notices: RowRemark<RowNotice>[] = [];
     const notice = (code: RowNotice, value: string) => notices.push(remark(row, code, value));
     try {
@@ -106,7 +109,7 @@ export async function readTimesheet(
       sheet.problems.push(remark(row, error.code, error.value));
     }
   });
-  if (sheet.shifts.length + sheet.problems.length > fileLimits.rows) return refused('tooManyRows');
+  if (overLimit()) return refused('tooManyRows');
 
   evenOutWorkplaces(sheet.shifts);
   return parsed({ ...sheet, shifts: withoutRepeats(sheet) });

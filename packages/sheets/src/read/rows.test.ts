@@ -234,6 +234,7 @@ describe('whole files', () => {
     ['a PDF', '%PDF-1.7\n', 'notATable'],
     ['a cut workbook', 'PK\x03\x04 and no more', 'unreadableWorkbook'],
     ['a web page named .xls', '<html><table><tr><td>date', 'unreadableWorkbook'],
+    ['one endless line', sheet('"a"b,'.repeat(50_000)), 'notATable'],
     ['past 20 MB', new Uint8Array(20 * 1024 * 1024 + 1), 'tooLarge'],
     ['past 100,000 rows', sheet('2027-01-05,8,16\n'.repeat(100_200)), 'tooManyRows'],
   ])('%s', async (_, file, problem) => {

@@ -15,6 +15,7 @@ export interface Table {
 
 export const MAX_COLUMNS = 100;
 const MAX_CELL_LENGTH = 2000;
+export const MAX_LINE_LENGTH = MAX_COLUMNS * MAX_CELL_LENGTH;
 
 /** No timesheet is this wide, and a cell this long is refused or unused even after the cut. */
 export function cutCells<Cell>(row: readonly Cell[], textOf: (cell: Cell) => string): string[] {

@@ -6,7 +6,15 @@ import { fileLimits } from '../limits';
 import { roleOfHeader } from './headerNames';
 import { readMoment } from './moment';
 import type { FileProblem } from './problems';
-import { cutCells, isBlank, MAX_LINES, MAX_ROWS, type Table, type TableRow } from './table';
+import {
+  cutCells,
+  isBlank,
+  MAX_LINE_LENGTH,
+  MAX_LINES,
+  MAX_ROWS,
+  type Table,
+  type TableRow,
+} from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SEP_LINE = /^"?sep=([^\n"])"?[,;\t ]*\n/i;
@@ -49,6 +57,7 @@ export function textTables(whole: string): Parsed<Table[], FileProblem> {
   if (whole.length > fileLimits.timesheetBytes) return refused('tooLarge');
   const lines = whole.replace(/^\ufeff+/, '').replace(/\r{1,2}\n|\r/g, '\n');
   if (lineBreaksIn(lines) > MAX_LINES) return refused('tooManyRows');
+  if (lines.split('\n').some(({ length }) => length > MAX_LINE_LENGTH)) return refused('notATable');
   const [sepLine = '', declared] = SEP_LINE.exec(lines) ?? [];
   const body = lines.slice(sepLine.length);
   const delimiter = declared ?? delimiterOf(body.trimStart());
