@@ -27,6 +27,8 @@ export async function pull(
     .select('value')
     .where('name', '=', 'epoch')
     .executeTakeFirstOrThrow();
+  // Given a plain number, PostgreSQL sorts all that is left of a large account for every page.
+  const opaqueLimit = sql<number>`(SELECT ${sql.lit(limit + 1)})`;
   const changed = (collection ? [collection] : collections)
     .map((table) => {
       const next = db
@@ -35,7 +37,7 @@ export async function pull(
         .where('owner', '=', owner)
         .where('seq', '>', since)
         .orderBy('seq')
-        .limit(limit + 1);
+        .limit(opaqueLimit);
       return db.selectFrom(next.as('next')).selectAll();
     })
     .reduce((all, one) => all.unionAll(one));
