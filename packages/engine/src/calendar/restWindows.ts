@@ -85,9 +85,9 @@ function adding(
   rate: BasisPoints,
   label: string | null,
 ): readonly RestWindow[] {
-  return found && overlaps(found, span)
-    ? windows.concat([{ start: found.start, end: found.end, reason, rate, label }])
-    : windows;
+  if (!found || !overlaps(found, span)) return windows;
+  const window = { start: found.start, end: found.end, reason, rate, label };
+  return windows.length === 0 ? [window] : [...windows, window];
 }
 
 /** The windows that touch `span`: holidays and marked dates, then weekly rests. They may overlap. */

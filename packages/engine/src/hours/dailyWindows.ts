@@ -1,32 +1,32 @@
 import type { Instant, Seconds } from '@shiftpay/records';
 
-import { sharedSeconds, type Interval } from '../time/interval';
-import { dayAt, instantOn } from '../time/jerusalem';
+import { sharedSeconds } from '../time/interval';
+import { instantOn } from '../time/jerusalem';
 import type { WorkDay } from './workDay';
 
-/** Visits each stretch from `from` to `to` on the clock that touches `span`. It may cross midnight. */
+/** Visits each stretch from `from` to `to` on the clock that touches a work day. It may cross midnight. */
 export function eachWindow(
-  span: Interval,
+  workDay: WorkDay,
   from: Seconds,
   to: Seconds,
   visit: (start: Instant, end: Instant) => unknown,
 ): void {
   const overnight = to < from ? 1 : 0;
   for (
-    let day = dayAt(span.start) - overnight, start;
-    (start = instantOn(day, from)) < span.end;
+    let day = workDay.day - overnight, start;
+    (start = instantOn(day, from)) < workDay.end;
     day++
   ) {
     const end = instantOn(day + overnight, to);
-    if (end > span.start) visit(start, end);
+    if (end > workDay.start) visit(start, end);
   }
 }
 
-export function paidSecondsBetween({ shifts }: WorkDay, from: Seconds, to: Seconds): Seconds {
+export function paidSecondsBetween(workDay: WorkDay, from: Seconds, to: Seconds): Seconds {
   let seconds = 0;
-  shifts.forEach(({ paid }) =>
-    paid.forEach((span) =>
-      eachWindow(span, from, to, (start, end) => (seconds += sharedSeconds(span, start, end))),
+  eachWindow(workDay, from, to, (start, end) =>
+    workDay.shifts.forEach(({ paid }) =>
+      paid.forEach((span) => (seconds += sharedSeconds(span, start, end))),
     ),
   );
   return seconds;

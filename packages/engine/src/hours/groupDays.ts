@@ -1,12 +1,12 @@
-import type { Instant, Shift } from '@shiftpay/records';
+import type { Instant, Shift, Terms } from '@shiftpay/records';
 
 import { NO_WINDOWS } from '../calendar/restWindows';
-import { DAY, HOUR, dateOfDay, sundayOf } from '../time/days';
+import { DAY, HOUR, dateOfDay, sundayOf, type Day } from '../time/days';
 import { totalLength } from '../time/interval';
 import { dayAt } from '../time/jerusalem';
 import type { Job } from './job';
 import { paidSpans, shiftEnd } from './paidTime';
-import type { Segment, WorkDay } from './workDay';
+import type { RatedShift, Segment, WorkDay } from './workDay';
 
 /** Hours of Work and Rest Law §20(b): the longest break inside a work day. */
 const LONGEST_BREAK = 3 * HOUR;
@@ -36,50 +36,47 @@ export interface OwnShifts {
   partners: (Shift | null)[];
 }
 
+function opened(day: Day, terms: Terms, first: RatedShift): WorkDay {
+  // A literal inside a literal is built several times more slowly where there is no JIT.
+  const shifts = [first];
+  return {
+    day,
+    date: dateOfDay(day),
+    start: first.start,
+    end: first.end,
+    terms,
+    shifts,
+    paidSeconds: first.paidSeconds,
+    night: false,
+    standard: terms.dailyStandard,
+    standardReason: 'daily',
+    week: sundayOf(day),
+    regularSeconds: 0,
+    restWindows: NO_WINDOWS,
+  };
+}
+
 /** Groups shifts into work days that are not rated yet. */
 export function groupDays(job: Job, { shifts, partners }: OwnShifts): WorkDay[] {
-  let index = 0;
   const workDays: WorkDay[] = [];
-  let current: WorkDay | undefined;
-  for (const shift of shifts) {
+  let last: WorkDay | undefined;
+  shifts.forEach((shift, index) => {
     const { start } = shift;
     const end = shiftEnd(shift, job.now);
-    if (!current || !joins(current, shift, end)) {
-      const day = dayAt(start);
-      const terms = job.termsOn(day);
-      current = {
-        day,
-        date: dateOfDay(day),
-        start,
-        end,
-        terms,
-        shifts: [],
-        paidSeconds: 0,
-        night: false,
-        standard: terms.dailyStandard,
-        standardReason: 'daily',
-        week: sundayOf(day),
-        regularSeconds: 0,
-        restWindows: NO_WINDOWS,
-      };
-      workDays.push(current);
-    }
-    const paid = paidSpans(shift, end, current.terms.paidBreaks);
+    const joined = last && joins(last, shift, end) ? last : undefined;
+    const day = joined?.day ?? dayAt(start);
+    const terms = job.termsOn(day);
+    const paid = paidSpans(shift, end, terms.paidBreaks);
     const paidSeconds = totalLength(paid);
-    const rated = {
-      shift,
-      start,
-      end,
-      paid,
-      paidSeconds,
-      segments: NOT_CUT,
-      overlaps: partners[index++] ?? null,
-    };
-    // A first push reserves room for 17 items, and nearly every day has one shift.
-    if (current.shifts.length === 0) current.shifts = [rated];
-    else current.shifts.push(rated);
-    current.paidSeconds += paidSeconds;
-    current.end = Math.max(current.end, end);
-  }
+    const overlaps = partners[index] ?? null;
+    const rated = { shift, start, end, paid, paidSeconds, segments: NOT_CUT, overlaps };
+    if (joined) {
+      joined.shifts.push(rated);
+      joined.paidSeconds += paidSeconds;
+      joined.end = Math.max(joined.end, end);
+    } else {
+      workDays.push((last = opened(day, terms, rated)));
+    }
+  });
   return workDays;
 }

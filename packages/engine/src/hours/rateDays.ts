@@ -33,7 +33,7 @@ export function rateDays(job: Job, shifts: OwnShifts): WorkDay[] {
   const workDays = groupDays(job, shifts);
   let week = NaN;
   let weekLeft = 0;
-  for (const workDay of workDays) {
+  workDays.forEach((workDay) => {
     const { terms } = workDay;
     workDay.night =
       paidSecondsBetween(workDay, terms.nightStart, terms.nightEnd) >= terms.nightMinimum;
@@ -47,6 +47,6 @@ export function rateDays(job: Job, shifts: OwnShifts): WorkDay[] {
     weekLeft -= workDay.regularSeconds;
     workDay.restWindows = restWindowsIn(workDay, terms, job.calendar);
     cutSegments(workDay);
-  }
+  });
   return workDays;
 }

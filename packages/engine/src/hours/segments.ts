@@ -3,7 +3,7 @@ import type { BasisPoints, Instant, Terms } from '@shiftpay/records';
 import { WHOLE } from '../money/exact';
 import type { Interval } from '../time/interval';
 import { eachWindow } from './dailyWindows';
-import type { Segment, Tier, WorkDay } from './workDay';
+import type { RatedShift, Segment, Tier, WorkDay } from './workDay';
 
 interface RatedWindow extends Interval {
   rate: BasisPoints;
@@ -59,14 +59,16 @@ function nextEdge(windows: readonly Interval[], at: Instant, limit: Instant): In
 
 /** Cuts the day's paid time wherever its rate changes. Overtime is the day's last seconds. */
 export function cutSegments(workDay: WorkDay): void {
-  const { terms, regularSeconds, restWindows } = workDay;
+  const { terms, shifts, regularSeconds, restWindows } = workDay;
   const firstOvertimeEnd = regularSeconds + terms.firstOvertimeSpan;
   const supplements = supplementWindows(workDay);
   let worked = 0;
-  workDay.shifts.forEach((rated) => {
+  for (let nth = 0; nth < shifts.length; nth++) {
+    const rated = shifts[nth] as RatedShift;
     const hourlyRate = rated.shift.hourlyRate ?? terms.hourlyRate;
     let count = 0;
-    rated.paid.forEach((span) => {
+    for (let part = 0; part < rated.paid.length; part++) {
+      const span = rated.paid[part] as Interval;
       for (let start = span.start; start < span.end;) {
         let tier: Tier = 'overtime150';
         let end = span.end;
@@ -92,7 +94,7 @@ export function cutSegments(workDay: WorkDay): void {
         worked += end - start;
         start = end;
       }
-    });
+    }
     rated.segments = scratch.slice(0, count);
-  });
+  }
 }

@@ -1,4 +1,6 @@
-import type { Segment, WorkDay } from '../hours/workDay';
+import type { Seconds, Shift } from '@shiftpay/records';
+
+import type { RatedShift, Segment, WorkDay } from '../hours/workDay';
 import type { SourceId } from '../law/sources';
 import { WHOLE, payFor, rounded, type Exact } from '../money/exact';
 import type { HoursLine } from './payslip';
@@ -11,59 +13,67 @@ const standardSources = {
   youth: 'youthHours',
 } as const satisfies Record<WorkDay['standardReason'], SourceId>;
 
-interface OpenLine extends HoursLine {
+/** A line's seconds and sources so far. */
+interface Tally {
+  /** Its first segment, which has the rates of them all. */
+  like: Segment;
+  seconds: Seconds;
   law: SourceId[];
+  shiftIds: string[];
+  lastShift: Shift | null;
 }
 
-function cite(line: OpenLine, source: SourceId): void {
-  if (!line.law.includes(source)) line.law.push(source);
+function cite({ law }: Tally, source: SourceId): void {
+  if (!law.includes(source)) law.push(source);
 }
 
-function citeSources(line: OpenLine, { tier, rest, supplement }: Segment, workDay: WorkDay): void {
+function citeSources(tally: Tally, { tier, rest, supplement }: Segment, workDay: WorkDay): void {
   if (rest) {
     const { reason } = rest;
-    if (reason === 'weeklyRest') cite(line, 'restDayPay');
-    else if (reason === 'marked') cite(line, 'agreement');
-    else cite(line, reason === 'independence' ? 'independenceDay' : 'holidayWork');
+    if (reason === 'weeklyRest') cite(tally, 'restDayPay');
+    else if (reason === 'marked') cite(tally, 'agreement');
+    else cite(tally, reason === 'independence' ? 'independenceDay' : 'holidayWork');
   }
   if (tier !== 'regular') {
-    cite(line, 'overtime');
-    if (workDay.regularSeconds < workDay.standard) cite(line, 'weeklyOvertime');
-    if (rest) cite(line, 'restDayOvertime');
+    cite(tally, 'overtime');
+    if (workDay.regularSeconds < workDay.standard) cite(tally, 'weeklyOvertime');
+    if (rest) cite(tally, 'restDayOvertime');
   }
-  if (supplement > 0) cite(line, 'supplementInBase');
+  if (supplement > 0) cite(tally, 'supplementInBase');
 }
 
-function lineFor(lines: OpenLine[], segment: Segment): OpenLine {
-  const { tier, payRate, hourlyRate, supplement } = segment;
-  const rest = segment.rest !== null;
-  for (let index = 0; index < lines.length; index++) {
-    const line = lines[index] as OpenLine;
+function tallyFor(tallies: Tally[], segment: Segment): Tally {
+  const { payRate } = segment;
+  for (let index = 0; index < tallies.length; index++) {
+    const tally = tallies[index] as Tally;
+    const { like } = tally;
     if (
-      line.payRate === payRate &&
-      line.hourlyRate === hourlyRate &&
-      line.supplement === supplement &&
-      line.tier === tier &&
-      line.rest === rest
+      like.payRate === payRate &&
+      like.supplement === segment.supplement &&
+      like.hourlyRate === segment.hourlyRate &&
+      like.tier === segment.tier &&
+      !like.rest === !segment.rest
     ) {
-      return line;
+      return tally;
     }
   }
-  const line: OpenLine = {
-    id: 'hours',
-    tier,
-    rest,
-    payRate,
-    hourlyRate,
-    supplement,
-    seconds: 0,
-    amount: 0,
-    inputs: {},
-    law: [],
-    shiftIds: [],
-  };
-  lines.push(line);
-  return line;
+  const tally = { like: segment, seconds: 0, law: [], shiftIds: [], lastShift: null };
+  tallies.push(tally);
+  return tally;
+}
+
+function count(tallies: Tally[], { shift, segments }: RatedShift, workDay: WorkDay): void {
+  for (let index = 0; index < segments.length; index++) {
+    const segment = segments[index] as Segment;
+    const tally = tallyFor(tallies, segment);
+    tally.seconds += segment.end - segment.start;
+    if (segment.payRate !== WHOLE || segment.rest || segment.supplement > 0)
+      citeSources(tally, segment, workDay);
+    if (tally.lastShift === shift) continue;
+    tally.lastShift = shift;
+    tally.shiftIds.push(shift.id);
+    cite(tally, standardSources[workDay.standardReason]);
+  }
 }
 
 function inPayslipOrder(a: HoursLine, b: HoursLine): number {
@@ -82,34 +92,21 @@ export function hoursLines(workDays: readonly WorkDay[]): {
   /** Regular time at 100%, with its supplements. */
   regular: Exact;
 } {
-  const lines: OpenLine[] = [];
-  workDays.forEach((workDay) => {
-    const standardSource = standardSources[workDay.standardReason];
-    workDay.shifts.forEach(({ shift, segments }) =>
-      segments.forEach((segment) => {
-        const line = lineFor(lines, segment);
-        line.seconds += segment.end - segment.start;
-        if (line.shiftIds.length === 0 || line.shiftIds[line.shiftIds.length - 1] !== shift.id)
-          line.shiftIds.push(shift.id);
-        if (segment.payRate !== WHOLE || segment.rest || segment.supplement > 0)
-          citeSources(line, segment, workDay);
-        cite(line, standardSource);
-      }),
-    );
-  });
+  const tallies: Tally[] = [];
+  workDays.forEach((workDay) => workDay.shifts.forEach((rated) => count(tallies, rated, workDay)));
   let total = 0n;
   let regular = 0n;
-  for (const line of lines) {
-    const { seconds, hourlyRate, supplement, payRate } = line;
+  const lines = tallies.map(({ like, seconds, law, shiftIds }): HoursLine => {
+    const { tier, payRate, hourlyRate, supplement } = like;
     const pay = payFor(seconds * hourlyRate, supplement, payRate);
-    line.amount = rounded(pay);
-    line.inputs =
+    total += pay;
+    if (tier === 'regular')
+      regular += payRate === WHOLE ? pay : payFor(seconds * hourlyRate, supplement, WHOLE);
+    const inputs =
       supplement > 0
         ? { seconds, hourlyRate, supplement, payRate }
         : { seconds, hourlyRate, payRate };
-    total += pay;
-    if (line.tier === 'regular')
-      regular += payRate === WHOLE ? pay : payFor(seconds * hourlyRate, supplement, WHOLE);
-  }
+    return { id: 'hours', tier, rest: like.rest !== null, payRate, hourlyRate, supplement, seconds, amount: rounded(pay), inputs, law, shiftIds };
+  });
   return { lines: lines.sort(inPayslipOrder), total, regular };
 }

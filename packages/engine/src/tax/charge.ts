@@ -10,12 +10,12 @@ export interface Charge {
   figure: Figure;
 }
 
-export function shareOf(id: FigureId, law: SourceId, base: Exact, rate: BasisPoints): Charge {
+export function shareOf(id: FigureId, source: SourceId, base: Exact, rate: BasisPoints): Charge {
   const value = percentOf(base, rate);
-  return {
-    value,
-    figure: { id, amount: rounded(value), inputs: { base: rounded(base), rate }, law: [law] },
-  };
+  const inputs = { base: rounded(base), rate };
+  const law = [source];
+  const figure = { id, amount: rounded(value), inputs, law };
+  return { value, figure };
 }
 
 export function valueOf(charges: readonly Charge[]): Exact {

@@ -1,6 +1,7 @@
 import type { Instant, IsoDate, Seconds } from '@shiftpay/records';
 
 import { DAY, HOUR, dateOfDay, dayFrom, dayOfDate, sundayOf, type Day } from './days';
+import { firstIndex } from './firstIndex';
 
 // Zone conversion through Intl is unreliable on Hermes, so Israel's clock rule (in force since
 // 2013) is written out here.
@@ -9,25 +10,28 @@ const WINTER = 2 * HOUR;
 const SUMMER = 3 * HOUR;
 const FIRST_YEAR = 2000;
 const YEARS = 100;
-const AVERAGE_YEAR = 365.2425 * DAY;
-const EPOCH = dayFrom(FIRST_YEAR, 1, 1) * DAY;
 
 /** From 02:00 on the Friday before March's last Sunday until 02:00 on October's last Sunday. */
-const summerStarts = Array.from(
-  { length: YEARS },
-  (_, index) => (sundayOf(dayFrom(FIRST_YEAR + index, 3, 31)) - 2) * DAY,
-);
-const summerEnds = Array.from(
-  { length: YEARS },
-  (_, index) => sundayOf(dayFrom(FIRST_YEAR + index, 10, 31)) * DAY - HOUR,
-);
+const clockChanges = Array.from({ length: YEARS }, (_, index) => [
+  (sundayOf(dayFrom(FIRST_YEAR + index, 3, 31)) - 2) * DAY,
+  sundayOf(dayFrom(FIRST_YEAR + index, 10, 31)) * DAY - HOUR,
+]).flat();
+
+/** The season that was last asked for: instants come in runs. */
+let season = { start: 0, end: 0, offset: WINTER };
+
+function seasonAt(instant: Instant): typeof season {
+  const next = firstIndex(clockChanges, (change) => change > instant);
+  return {
+    start: clockChanges[next - 1] ?? -Infinity,
+    end: clockChanges[next] ?? Infinity,
+    offset: next % 2 === 0 ? WINTER : SUMMER,
+  };
+}
 
 export function utcOffsetAt(instant: Instant): Seconds {
-  // An average year misplaces only days around New Year, which are winter either way.
-  const year = Math.floor((instant - EPOCH) / AVERAGE_YEAR);
-  return instant >= (summerStarts[year] ?? Infinity) && instant < (summerEnds[year] ?? 0)
-    ? SUMMER
-    : WINTER;
+  if (instant < season.start || instant >= season.end) season = seasonAt(instant);
+  return season.offset;
 }
 
 export function dayAt(instant: Instant): Day {
