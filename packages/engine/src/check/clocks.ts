@@ -1,11 +1,13 @@
 import type { Agorot, Seconds } from '@shiftpay/records';
 
-import { shiftsIn } from '../hours/workDay';
+import { paidSecondsBetween } from '../hours/dailyWindows';
+import { shiftsIn, type WorkDay } from '../hours/workDay';
 import { pricedShifts } from '../payslip/preview';
 import { MINUTE } from '../time/days';
+import { noWeeklyOvertime } from './faults/ratingFaults';
 import { shortened } from './faults/timeFaults';
 import type { Inquiry } from './inquiry';
-import type { Cause } from './recompute';
+import { daysBearingOn, type Cause } from './recompute';
 
 const CLOCKS_MAY_DIFFER = 5 * MINUTE;
 
@@ -14,38 +16,53 @@ export function clocksLeeway({ payslip }: Inquiry): Seconds {
   return CLOCKS_MAY_DIFFER * (shiftsIn(payslip.workDays).length + 0.5);
 }
 
-function slowClock(form: string, startsLate: (shiftId: string) => boolean): Cause {
+const idsIn = (days: readonly WorkDay[]): string[] => shiftsIn(days).map(({ shift }) => shift.id);
+
+function isBarelyNight(workDay: WorkDay): boolean {
+  const { nightStart, nightEnd, nightMinimum } = workDay.terms;
+  return (
+    workDay.night &&
+    paidSecondsBetween(workDay, nightStart, nightEnd) < nightMinimum + CLOCKS_MAY_DIFFER
+  );
+}
+
+/** It starts these shifts late, and ends the others early. */
+function slowClock(late: readonly string[]): Cause {
   return {
     id: 'clocksDiffer',
     kind: 'method',
-    form,
+    form: late.join(),
     shifts: (all) =>
       all.map((shift) =>
-        startsLate(shift.id)
+        late.includes(shift.id)
           ? shortened(shift, CLOCKS_MAY_DIFFER, 0)
           : shortened(shift, 0, CLOCKS_MAY_DIFFER),
       ),
   };
 }
 
-const lateStarts = slowClock('late', () => true);
-const earlyEnds = slowClock('early', () => false);
-
-/** The least that is paid if the employer's clock cut every shift by all that it may, at either end. */
+/**
+ * The least that is paid if the employer's clock cut every shift by all that it may, at either end.
+ * `under` adds the causes that hold besides.
+ */
 export function grossWithSlowClocks(
-  { recompute }: Inquiry,
-  under: (clock: Cause) => Cause[],
+  { recompute, ledger, payslip }: Inquiry,
+  under: (clock: Cause[]) => Cause[],
 ): Agorot {
-  const payUnder = (clock: Cause) =>
-    new Map(
-      pricedShifts(recompute([clock]).workDays()).map(({ rated, gross }) => [
-        rated.shift.id,
-        gross,
-      ]),
-    );
-  const [late, early] = [payUnder(lateStarts), payUnder(earlyEnds)];
-  const dearerEnds = slowClock('dearer', (id) => (late.get(id) ?? 0) < (early.get(id) ?? 0));
-  return Math.min(
-    ...[lateStarts, earlyEnds, dearerEnds].map((clock) => recompute(under(clock)).gross),
-  );
+  const payAlone = (late: string[]) => {
+    const { workDays } = recompute([...under([]), noWeeklyOvertime, slowClock(late)]).earnings();
+    return new Map(pricedShifts(workDays).map(({ rated, gross }) => [rated.shift.id, gross]));
+  };
+  const days = daysBearingOn(ledger, payslip);
+  const [ifLate, ifEarly] = [payAlone(idsIn(days)), payAlone([])];
+  let late = idsIn(days).filter((id) => (ifLate.get(id) ?? 0) < (ifEarly.get(id) ?? 0));
+
+  // A night that is cut below its minimum changes the rest of its week, so its own pay cannot decide.
+  const besides = under([slowClock(late)]).filter(({ id }) => id !== 'clocksDiffer');
+  const grossWith = (ids: string[]) => recompute([...besides, slowClock(ids)]).gross;
+  for (const id of idsIn(days.filter(isBarelyNight))) {
+    const turned = late.includes(id) ? late.filter((other) => other !== id) : [...late, id];
+    if (grossWith(turned) < grossWith(late)) late = turned;
+  }
+  return grossWith(late);
 }

@@ -1,6 +1,5 @@
 import type { Agorot, BasisPoints, Seconds } from '@shiftpay/records';
 
-import { totalOf } from '../payslip/payslip';
 import { MINUTE } from '../time/days';
 import type { Outcome } from './recompute';
 import { PAYROLL_ROUNDING, type TypedSlip } from './slipCheck';
@@ -53,7 +52,7 @@ export function hoursGap(hours: HoursByRate, outcome: Outcome): Seconds {
 /** A rest window's edge moves hours between rates, but never into or out of the first overtime hours. */
 export function sameFirstOvertime({ hours }: Evidence, outcome: Outcome): boolean {
   // At other rest-day rates, a percentage does not tell its tier.
-  if (hours === null || outcome.terms.restRate !== 15_000) return true;
+  if (hours === null || outcome.restRate !== 15_000) return true;
   const total = (all: HoursByRate) =>
     [12_500, 17_500, 18_750].reduce((sum, rate) => sum + (all.get(rate) ?? 0), 0);
   return Math.abs(total(hours) - total(outcome.hours)) <= 2 * HOURS_ROUNDING;
@@ -79,7 +78,7 @@ export function worthOfTheirHours({ hours }: Evidence, outcome: Outcome): Agorot
   const weigh = (all: HoursByRate) =>
     [...all].reduce((sum, [rate, seconds]) => sum + rate * seconds, 0);
   const ours = weigh(outcome.hours);
-  return ours === 0 ? 0 : ((weigh(hours) - ours) * totalOf(outcome.lines)) / ours;
+  return ours === 0 ? 0 : ((weigh(hours) - ours) * outcome.hoursPay) / ours;
 }
 
 export function sameAmount(ours: Agorot, theirs: Agorot | null): boolean {

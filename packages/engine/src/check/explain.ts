@@ -25,7 +25,7 @@ export interface Explanation {
 }
 
 /** Trying a rate rates the month again. */
-const MOST_REPRICED = 12;
+const MOST_REPRICED = 6;
 
 /** These sets, each with the fewest further causes that bring it to the slip's amounts. */
 function withMoney(inquiry: Inquiry, lawful: LawfulRange, sets: Cause[][]): Cause[][] {

@@ -20,9 +20,9 @@ export function kindOf(
 
 function changedShifts(before: Outcome, after: Outcome): ShiftChange[] {
   const theirs = new Map(
-    pricedShifts(after.workDays()).map((priced) => [priced.rated.shift.id, priced]),
+    pricedShifts(after.earnings().workDays).map((priced) => [priced.rated.shift.id, priced]),
   );
-  return pricedShifts(before.workDays())
+  return pricedShifts(before.earnings().workDays)
     .map((priced) => ({ before: priced, after: theirs.get(priced.rated.shift.id) ?? null }))
     .filter((change) => change.after?.gross !== change.before.gross)
     .sort((a, b) => Number(b.after === null) - Number(a.after === null));

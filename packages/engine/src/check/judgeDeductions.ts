@@ -32,7 +32,7 @@ function onTheirGross(
 ): DeductionInput {
   if (typed.gross === gross) return basis;
   const theirs = exact(typed.gross);
-  const regularPay = least(paid.regularPay, theirs);
+  const regularPay = least(paid.earnings().regularPay, theirs);
   const whole = basis.pensionable.gross === basis.gross;
   return {
     ...basis,

@@ -7,7 +7,8 @@ import { explain, type Explanation } from './explain';
 import { isStated } from './faults/moneyFaults';
 import { findingsOf, openFinding } from './findings';
 import type { Inquiry } from './inquiry';
-import { lawfulCauses, lawfulRange, type LawfulRange } from './lawfulRange';
+import { lawfulCauses } from './lawfulCauses';
+import { lawfulRange, totalHoursUnder, type LawfulRange } from './lawfulRange';
 import { isFault, type Cause } from './recompute';
 import { distinctBy } from './sets';
 import {
@@ -51,13 +52,16 @@ function clocksMayDiffer(inquiry: Inquiry, lawful: LawfulRange, found: Explanati
     );
   }
   const apart = Math.min(
-    ...lawful.sets.map((set) => Math.abs(recompute(set).seconds - evidence.seconds)),
+    ...lawful.sets.map((set) => Math.abs(totalHoursUnder(recompute, set) - evidence.seconds)),
   );
   return (
     apart <= clocksLeeway(inquiry) &&
     (found.hours !== 'exact' || apart > LINE_ROUNDING * evidence.hours.size)
   );
 }
+
+/** Among all the larger sets of causes, some would fit a lawful slip by chance. */
+const MOST_BELIEVED = 3;
 
 function judgeUnlawful(inquiry: Inquiry, lawful: LawfulRange, answers: Answers): GrossJudgement {
   const { evidence, recompute } = inquiry;
@@ -67,16 +71,17 @@ function judgeUnlawful(inquiry: Inquiry, lawful: LawfulRange, answers: Answers):
   const conceded = doubts.flatMap((doubt) => doubt.causes);
   const clocks = clocksMayDiffer(inquiry, lawful, found);
 
+  const lowest = lawful.lowestWith([]);
   const isBelow = (gross: Agorot) => evidence.gross < gross - PAYROLL_ROUNDING;
   const isShort = (given: Cause[], onAnyClock: boolean) =>
     isBelow(recompute(lawful.lowestWith(given)).gross) &&
     (!onAnyClock ||
-      isBelow(grossWithSlowClocks(inquiry, (clock) => lawful.lowestWith([...given, clock]))));
+      isBelow(grossWithSlowClocks(inquiry, (clock) => lawful.lowestWith([...given, ...clock]))));
   const shortByTheLog = isShort([], clocks);
   const underpaid =
     shortByTheLog &&
     (conceded.length === 0 || isShort(conceded, clocks || found.hours !== 'exact'));
-  const lowestLawful = recompute(lawful.lowestWith(underpaid ? conceded : [])).gross;
+  const lowestLawful = recompute(underpaid ? lawful.lowestWith(conceded) : lowest).gross;
 
   const reproduced = found.hours === 'exact' && found.gross;
   const raised = found.sets.flat().map(({ question }) => question);
@@ -85,14 +90,18 @@ function judgeUnlawful(inquiry: Inquiry, lawful: LawfulRange, answers: Answers):
     .filter((question) => answers[question] === undefined)
     .filter((question) => shortByTheLog || (reproduced && raised.includes(question)));
 
+  // Travel can be short lawfully: a night that is paid in the next slip takes its fare with it.
+  const isShown = (cause: Cause): boolean =>
+    isStated(inquiry, cause) && recompute([...lowest, cause]).gross < recompute(lowest).gross;
   // A fault that the lines do not show is named only once no doubt is left.
   const isNamed = (cause: Cause): boolean => {
     const { question, isolated, guessed } = cause;
     if (question && answers[question] !== true) return answers[question] === false;
     if (isolated && doubts.some((doubt) => doubt.question === 'payMonth')) return false;
-    if (isStated(inquiry, cause) || (underpaid && questions.length === 0)) return true;
+    if (isShown(cause) || (underpaid && questions.length === 0)) return true;
     if (!isFault(cause)) return found.hours !== 'none';
-    return reproduced && (!guessed || doubts.length === 0);
+    if (guessed) return reproduced && causes.length === 1 && doubts.length === 0;
+    return reproduced && causes.length <= MOST_BELIEVED;
   };
   const named = causes.filter(isNamed);
   const findings = findingsOf(inquiry, named, answers);
@@ -107,7 +116,7 @@ function judgeUnlawful(inquiry: Inquiry, lawful: LawfulRange, answers: Answers):
         ? 'clocksDiffer'
         : null;
     const slowClocks = () =>
-      recompute(named).gross - grossWithSlowClocks(inquiry, (clock) => [...named, clock]);
+      recompute(named).gross - grossWithSlowClocks(inquiry, (clock) => [...named, ...clock]);
     if (clocks && Math.abs(left) <= slowClocks() + PAYROLL_ROUNDING) return 'clocksDiffer';
     if (left < -PAYROLL_ROUNDING) return 'paidMore';
     return underpaid && left > PAYROLL_ROUNDING ? 'unknownCause' : 'linesDiffer';

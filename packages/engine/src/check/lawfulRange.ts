@@ -1,10 +1,12 @@
-import { hoursFit, hoursGap, itemsFit, moneyFits, within } from './evidence';
+import type { Agorot, Seconds } from '@shiftpay/records';
+
+import { hoursGap } from './evidence';
 import type { Inquiry } from './inquiry';
 import { lawfulMethods } from './lawfulMethods';
-import type { Cause, Recomputer } from './recompute';
+import type { Cause, Outcome, Recomputer } from './recompute';
 import { combinations } from './sets';
-import { nearestEdges, skyCorners, withMovedEdges } from './skyEdges';
-import { PAYROLL_ROUNDING, type FindingId } from './slipCheck';
+import { skyCorners } from './skyEdges';
+import type { FindingId } from './slipCheck';
 
 /** All that a lawful employer could have paid for the month. */
 export interface LawfulRange {
@@ -15,7 +17,9 @@ export interface LawfulRange {
   /** Every set of them worth trying, the smallest first. */
   sets: Cause[][];
   /** The most seconds that the sky's edges move between the payslip's lines. */
-  skyLeeway: number;
+  skyLeeway: Seconds;
+  /** The most that they change gross by. */
+  skyWorth: Agorot;
   /** These causes, with the lawful ones that then pay least. */
   lowestWith: (causes: readonly Cause[]) => Cause[];
 }
@@ -28,6 +32,11 @@ export function cheapest(recompute: Recomputer, sets: readonly Cause[][]): Cause
 const neverPayMore: FindingId[] = ['addedRestRates', 'monthlyTips', 'cashTips'];
 
 const leaveHoursAlone: FindingId[] = ['noSupplements', 'monthlyTips', 'cashTips'];
+const changeTotalHours: FindingId[] = ['lastNight', 'separateDays', 'unpaidBreaks'];
+
+export function totalHoursUnder(recompute: Recomputer, lawful: readonly Cause[]): Seconds {
+  return recompute(lawful.filter(({ id }) => changeTotalHours.includes(id))).seconds;
+}
 
 export function lawfulRange(inquiry: Inquiry): LawfulRange {
   const { recompute, payslip } = inquiry;
@@ -39,11 +48,12 @@ export function lawfulRange(inquiry: Inquiry): LawfulRange {
       forms.filter((form) => !always.includes(form) && form.id !== 'multipliedRestRates'),
     ),
   );
-  const skyLeeway = Math.max(
-    ...[[], lowering].flatMap((set) =>
-      skyCorners.map((corner) => hoursGap(recompute(set).hours, recompute([...set, corner]))),
-    ),
-  );
+  const mostMoved = (distance: (unmoved: Outcome, moved: Outcome) => number) =>
+    Math.max(
+      ...[[], lowering].flatMap((set) =>
+        skyCorners.map((corner) => distance(recompute(set), recompute([...set, corner]))),
+      ),
+    );
   // A 36-hour window moves whole, so its cheapest corner need not be the narrowest.
   const narrowed = cheapest(
     recompute,
@@ -59,29 +69,12 @@ export function lawfulRange(inquiry: Inquiry): LawfulRange {
       ...combinations([...floors, ...methods], 2).filter((set) => set[0]?.kind === 'floor'),
       ...(lowering.length > 0 ? mixes.map((set) => [...lowering, ...set]) : []),
     ].sort((a, b) => a.length - b.length),
-    skyLeeway,
+    skyLeeway: mostMoved(({ hours }, moved) => hoursGap(hours, moved)),
+    skyWorth: mostMoved(({ gross }, moved) => Math.abs(gross - moved.gross)),
     lowestWith: (causes) =>
       cheapest(
         recompute,
         eitherWay.map((set) => [...narrowed, ...set, ...causes]),
       ),
   };
-}
-
-/** The smallest sets of lawful causes that reproduce the employer's figures. */
-export function lawfulCauses(inquiry: Inquiry, { sets, skyLeeway }: LawfulRange): Cause[][] {
-  const { evidence, recompute } = inquiry;
-  const fits = (set: Cause[]) =>
-    hoursFit(evidence, recompute(set)) && moneyFits(evidence, recompute(set));
-  const fitsMoved = (set: Cause[]) =>
-    (evidence.hours ? moneyFits : itemsFit)(evidence, recompute(set)) &&
-    within(
-      evidence.gross,
-      withMovedEdges(inquiry, set).map(({ gross }) => gross),
-      PAYROLL_ROUNDING,
-    );
-  const size = sets.find(fits)?.length ?? Infinity;
-  const moved = skyLeeway > 0 && sets.find((set) => set.length + 1 < size && fitsMoved(set));
-  if (moved) return [[...moved, nearestEdges(inquiry, moved)]];
-  return size === Infinity ? [] : sets.filter((set) => set.length === size && fits(set));
 }

@@ -9,17 +9,18 @@ import { shiftsIn, type WorkDay } from '../hours/workDay';
 import { earningsWith, type Earnings } from '../payslip/earnings';
 import type { Ledger } from '../payslip/ledger';
 import { daysIn, payDaysOf } from '../payslip/payMonth';
-import { totalOf, type HoursLine, type Payslip } from '../payslip/payslip';
+import { totalOf, type Payslip } from '../payslip/payslip';
 import { sundayOf } from '../time/days';
 import type { CheckQuestion, FindingId } from './slipCheck';
 
 /** A month as a payslip would show it. */
-export interface Outcome extends Pick<Earnings, 'terms' | 'absences' | 'regularPay'> {
-  /** Rated again on request: holding the days of hundreds of outcomes costs more than that. */
-  workDays: () => WorkDay[];
-  lines: HoursLine[];
+export interface Outcome {
+  /** Worked out again on request, which costs less than holding them for hundreds of outcomes. */
+  earnings: () => Earnings;
+  restRate: BasisPoints;
   hours: Map<BasisPoints, Seconds>;
   seconds: Seconds;
+  hoursPay: Agorot;
   travel: Agorot;
   additions: Agorot;
   gross: Agorot;
@@ -78,14 +79,13 @@ function outcomeOf(earn: () => Earnings): Outcome {
   const additions = totalOf(
     earnings.additions.filter(({ id }) => id === 'addition' || id === 'recurringAddition'),
   );
+  let kept: Earnings | undefined;
   return {
-    terms: earnings.terms,
-    absences: earnings.absences,
-    regularPay: earnings.regularPay,
-    workDays: () => earn().workDays,
-    lines: earnings.hours,
+    earnings: () => (kept ??= earn()),
+    restRate: earnings.terms.restRate,
     hours,
     seconds,
+    hoursPay: totalOf(earnings.hours),
     travel: totalOf(earnings.travel),
     additions,
     gross: earnings.shownGross,

@@ -8,16 +8,16 @@ import { ratingFaults } from './faults/ratingFaults';
 import { timeFaults, type Loss } from './faults/timeFaults';
 import type { Inquiry } from './inquiry';
 import type { LawfulRange } from './lawfulRange';
-import type { Cause } from './recompute';
+import { isFault, type Cause } from './recompute';
 import { distinctBy, smallest, sortedBy } from './sets';
 import { nearestEdges, withMovedEdges } from './skyEdges';
 
 /** `near`: as far off as two clocks can be. */
 export type HoursMatch = 'exact' | 'near' | 'none';
 
-const MOST_CAUSES = 5;
-/** How many of the nearest sets of each size are built on. */
-const BEAM = 5;
+/** For each size of set, from none up, how many of the nearest are built on. */
+const BEAMS = [1, 5, 2, 1, 1, 0];
+const MOST_RIVALS = 5;
 const MOST_PAIRS = 30;
 
 /** Sets of up to two causes that lose about the hours that the slip lacks. */
@@ -81,7 +81,7 @@ export function searchHours(
 
   const tried: Cause[][] = [];
   let beam: Cause[][] = [];
-  for (let size = 0; size <= MOST_CAUSES; size++) {
+  for (const [size, width] of BEAMS.entries()) {
     const grown = beam.flatMap((set) =>
       movers
         .filter((mover) => !set.some(({ id }) => id === mover.id))
@@ -100,10 +100,9 @@ export function searchHours(
       return { sets: [...exact, ...twins], hours: 'exact' };
     }
     tried.push(...sets);
-    beam = distinctBy(sortedBy(sets, gapOf), (set) => [...recompute(set).hours].join()).slice(
-      0,
-      BEAM,
-    );
+    const nearest = distinctBy(sortedBy(sets, gapOf), (set) => [...recompute(set).hours].join());
+    const blameless = seeds.filter((seed) => seed.length === size && !seed.some(isFault));
+    beam = [...new Set([...nearest.slice(0, width), ...blameless])];
   }
 
   // A cause is believed only if it closes more of the gap than the clocks could.
@@ -113,7 +112,7 @@ export function searchHours(
     (set) => gapOf(set) + clocks * set.length,
   );
   const [moved] = smallest(
-    near.slice(0, 2 * BEAM).filter((set) => withMovedEdges(inquiry, set).length > 0),
+    near.slice(0, 2 * MOST_RIVALS).filter((set) => withMovedEdges(inquiry, set).length > 0),
   );
   if (moved) return { sets: [[...moved, nearestEdges(inquiry, moved)]], hours: 'exact' };
   const [best] = near;
@@ -121,5 +120,5 @@ export function searchHours(
   const rivals = near.filter(
     (set) => set.length === best.length && gapOf(set) <= Math.max(clocks, gapOf(best)),
   );
-  return { sets: rivals.slice(0, BEAM), hours: 'near' };
+  return { sets: rivals.slice(0, MOST_RIVALS), hours: 'near' };
 }

@@ -106,7 +106,19 @@ export function hoursLines(workDays: readonly WorkDay[]): {
       supplement > 0
         ? { seconds, hourlyRate, supplement, payRate }
         : { seconds, hourlyRate, payRate };
-    return { id: 'hours', tier, rest: like.rest !== null, payRate, hourlyRate, supplement, seconds, amount: rounded(pay), inputs, law, shiftIds };
+    return {
+      id: 'hours',
+      tier,
+      rest: like.rest !== null,
+      payRate,
+      hourlyRate,
+      supplement,
+      seconds,
+      amount: rounded(pay),
+      inputs,
+      law,
+      shiftIds,
+    };
   });
   return { lines: lines.sort(inPayslipOrder), total, regular };
 }

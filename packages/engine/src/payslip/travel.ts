@@ -16,7 +16,7 @@ export function travelLines(dates: readonly WorkDay[], monthly: Terms): Figure[]
       daysByFare.set(travelAmount, (daysByFare.get(travelAmount) ?? 0) + 1);
   });
   let passLeft = monthly.travelPassCap ?? Infinity;
-  return Array.from(daysByFare, ([dayAmount, days]): Figure => {
+  return [...daysByFare].map(([dayAmount, days]): Figure => {
     const amount = Math.min(days * dayAmount, passLeft);
     passLeft -= amount;
     const passPrice = amount < days * dayAmount ? monthly.travelPassCap : null;

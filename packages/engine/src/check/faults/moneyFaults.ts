@@ -13,7 +13,7 @@ export function linesAsDecimals(misread: 'inPrint' | 'inPay'): Cause {
   const afterwards = (outcome: Outcome): Outcome => {
     const hours = new Map(outcome.hours);
     let { gross, seconds } = outcome;
-    for (const line of outcome.lines) {
+    for (const line of outcome.earnings().hours) {
       const lost = lostAsDecimal(line.seconds);
       gross -= rounded(payFor(lost * line.hourlyRate, line.supplement, line.payRate));
       if (misread === 'inPay') continue;
@@ -63,10 +63,9 @@ export function knownRates(inquiry: Inquiry): Cause[] {
 export function impliedRates(inquiry: Inquiry, causes: readonly Cause[]): Cause[] {
   const { evidence, recompute } = inquiry;
   const outcome = recompute(causes);
+  const { hours, absences } = outcome.earnings();
   const guessed = evidence.hoursPay === null;
-  const lines = [...outcome.lines, ...(guessed ? outcome.absences : [])].filter(
-    ({ inputs }) => inputs.hourlyRate,
-  );
+  const lines = [...hours, ...(guessed ? absences : [])].filter(({ inputs }) => inputs.hourlyRate);
   const pay = totalOf(lines);
   const payAtOne = lines.reduce(
     (sum, { amount, inputs }) => sum + amount / (inputs.hourlyRate ?? 1),

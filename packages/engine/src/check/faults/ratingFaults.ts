@@ -14,6 +14,8 @@ const fault = (id: FaultId, how: Omit<Cause, 'id' | 'kind'>): Cause => ({
   ...how,
 });
 
+export const noWeeklyOvertime = fault('weeklyOvertime', { terms: { weeklyStandard: null } });
+
 const noDailyStandard: Partial<Terms> = {
   dailyStandard: DAY,
   nightStandard: DAY,
@@ -65,7 +67,7 @@ export function ratingFaults({ workDays }: Payslip): Cause[][] {
     [fault('nightStandard', { terms: { nightStandard: DAY } })],
     // Friday is an eve only for those who rest on Saturday.
     [fault('eveStandard', { question: 'restDay', terms: { eveStandard: null } })],
-    [fault('weeklyOvertime', { terms: { weeklyStandard: null } })],
+    [noWeeklyOvertime],
     [
       fault('dailyOvertime', {
         form: 'none',
