@@ -6,15 +6,22 @@ import { BooksContext, useBooks } from '../books/books';
 import { outOfSight } from '../ui/flow';
 import { common } from '../ui/paint';
 
+interface Props {
+  route: { name: string };
+  children: ReactElement;
+}
+
+const OPEN_AT_LAUNCH = ['Welcome', 'Tabs', 'Home'];
+
 /**
  * A screen out of sight keeps the records that it last showed, so that a write redraws only the one
  * in view. Neither that, nor a screen's first drawing, holds up the answer to a tap.
  */
-function WhileFocused({ children }: { children: ReactElement }): ReactElement {
+function WhileFocused({ route, children }: Props): ReactElement {
   const books = useBooks();
   const [shown, setShown] = useState(books);
   const focused = useIsFocused();
-  const opened = useDeferredValue(true, false);
+  const opened = useDeferredValue(true, OPEN_AT_LAUNCH.includes(route.name));
   if (focused && shown !== books) setShown(books);
   return (
     <View style={[common.fill, !focused && outOfSight]}>
@@ -25,6 +32,6 @@ function WhileFocused({ children }: { children: ReactElement }): ReactElement {
   );
 }
 
-export const whileFocused = ({ children }: { children: ReactElement }): ReactElement => (
-  <WhileFocused>{children}</WhileFocused>
+export const whileFocused = ({ route, children }: Props): ReactElement => (
+  <WhileFocused route={route}>{children}</WhileFocused>
 );

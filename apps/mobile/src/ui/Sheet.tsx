@@ -13,8 +13,29 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../messages';
 import { IconButton } from './Button';
 import { flowProps } from './flow';
+import { usePaint } from './paint';
 import { Text } from './Text';
-import { COLUMN_WIDTH, useTheme } from './theme';
+import { COLUMN_WIDTH } from './theme';
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: '#060A18A6' },
+  sheet: {
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    flexShrink: 1,
+    alignSelf: 'center',
+    borderTopLeftRadius: 24,
+    borderTopRightRadius: 24,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: 20,
+    paddingEnd: 8,
+    paddingTop: 12,
+  },
+  content: { padding: 20, paddingTop: 8, gap: 12 },
+});
 
 /** A dialog at the bottom of the screen, in thumb reach. It is open while it is mounted. */
 export function Sheet({
@@ -37,40 +58,10 @@ export function Sheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{
-          flex: 1,
-          justifyContent: 'flex-end',
-          paddingTop: top + 32,
-          backgroundColor: '#060A18A6',
-        }}
-      >
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop: top + 32 }]}>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View
-          {...flow}
-          style={[
-            flow.style,
-            {
-              width: '100%',
-              maxWidth: COLUMN_WIDTH,
-              flexShrink: 1,
-              alignSelf: 'center',
-              borderTopLeftRadius: 24,
-              borderTopRightRadius: 24,
-              backgroundColor: useTheme().card,
-            },
-          ]}
-        >
-          <View
-            style={{
-              flexDirection: 'row',
-              alignItems: 'center',
-              paddingStart: 20,
-              paddingEnd: 8,
-              paddingTop: 12,
-            }}
-          >
+        <View {...flow} style={[flow.style, styles.sheet, usePaint().ground.card]}>
+          <View style={styles.head}>
             <Text variant="title" role="heading" grow>
               {title}
             </Text>
@@ -79,12 +70,7 @@ export function Sheet({
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{
-              padding: 20,
-              paddingTop: 8,
-              paddingBottom: 20 + bottom,
-              gap: 12,
-            }}
+            contentContainerStyle={[styles.content, { paddingBottom: 20 + bottom }]}
           >
             {children}
           </ScrollView>

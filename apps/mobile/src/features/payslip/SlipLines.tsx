@@ -1,6 +1,6 @@
 import { hourKindOf, totalOf, type Figure, type Payslip } from '@shiftpay/engine';
 import type { Workplace } from '@shiftpay/records';
-import { useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 
 import { t } from '../../messages';
 import { dateText, joined, money } from '../../messages/format';
@@ -30,7 +30,7 @@ function Line({ figure, slip }: { figure: Figure; slip: Payslip }): ReactElement
   const working = workingText(figure);
   return (
     <>
-      <Tappable onPress={() => setOpen(true)}>
+      <Tappable onPress={() => startTransition(() => setOpen(true))}>
         <Row wrap>
           {isHours(figure) ? <Dot color={hourKindOf(figure)} /> : null}
           <Text grow>{lineLabel(figure)}</Text>
