@@ -5,6 +5,7 @@
 function retryLater() {}
 
 // Plain HTTP has no service workers, except on localhost.
-navigator.serviceWorker?.register('/sw.js').then((registration) => {
+navigator.serviceWorker?.register('/sw.js').catch(retryLater);
+navigator.serviceWorker?.ready.then((registration) => {
   document.addEventListener('visibilitychange', () => registration.update().catch(retryLater));
-}, retryLater);
+});

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { envelope } from './envelope';
 import { amount, hourlyRate, id, month, payRate, signedAmount } from './units';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { envelope } from './envelope';
 import { id, isoDate, label, payRate } from './units';

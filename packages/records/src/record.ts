@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { absenceSchema } from './absence';
 import { employerSlipSchema } from './employerSlip';

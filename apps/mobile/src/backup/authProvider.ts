@@ -7,7 +7,7 @@ import {
   type Providers,
   type Session,
 } from '@shiftpay/records/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Call } from './api';
 

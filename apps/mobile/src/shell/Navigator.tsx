@@ -6,7 +6,7 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useState, type ComponentType, type ReactElement } from 'react';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { AbsenceEditScreen } from '../features/absences/AbsenceEditScreen';
@@ -73,7 +73,7 @@ function ClockOutsideApp(): null {
   return null;
 }
 
-export const Navigator = memo(function Navigator({
+export function Navigator({
   language,
   working,
   accepted,
@@ -139,4 +139,4 @@ export const Navigator = memo(function Navigator({
       <ClockOutsideApp />
     </NavigationContainer>
   );
-});
+}

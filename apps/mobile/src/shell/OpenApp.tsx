@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useState, type ComponentProps, type ReactElement } from 'react';
 
 import { BooksContext, type Books } from '../books/books';
 import { useBackupInBackground } from '../features/account/BackupRows';
@@ -24,6 +24,16 @@ function LoadOldYears({ store }: Pick<Services, 'store'>): null {
   useEffect(() => void store.whole().catch(() => showFailure(t('openFailed'))), [store]);
   return null;
 }
+
+/** On the web, redrawing the column, which sets the direction, redraws every view inside it. */
+const Screens = memo(function Screens(props: ComponentProps<typeof Navigator>): ReactElement {
+  return (
+    <Column>
+      <Navigator {...props} />
+      <DialogHost />
+    </Column>
+  );
+});
 
 export function OpenApp({ store, account }: Services): ReactElement {
   const [snapshot, setSnapshot] = useState(() => snapshotOf(store));
@@ -53,17 +63,14 @@ export function OpenApp({ store, account }: Services): ReactElement {
 
   return (
     <BooksContext value={books}>
-      <Column>
-        <Navigator
-          language={snapshot.device.language}
-          working={books.workplace !== undefined}
-          accepted={snapshot.device.disclaimerAcceptedAt !== null}
-        />
-        <DialogHost />
-        <Later>
-          <LoadOldYears store={store} />
-        </Later>
-      </Column>
+      <Screens
+        language={snapshot.device.language}
+        working={books.workplace !== undefined}
+        accepted={snapshot.device.disclaimerAcceptedAt !== null}
+      />
+      <Later>
+        <LoadOldYears store={store} />
+      </Later>
     </BooksContext>
   );
 }

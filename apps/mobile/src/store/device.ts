@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { LOCAL_PREFIX, localRow, type Row } from './row';
 import type { RowsById } from './rows';

@@ -1,6 +1,6 @@
 import { deletionReply } from '@shiftpay/records/protocol';
 import { sql } from 'kysely';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { revokeAppleToken } from '../auth/appleGrants';
 import { forgetAddress } from '../auth/emailCodes';

@@ -1,6 +1,6 @@
 import formBody from '@fastify/formbody';
 import { appleProof, sessionReply } from '@shiftpay/records/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Api, Context } from '../context';
 import { Refusal } from '../refusal';

@@ -9,7 +9,7 @@ import {
   refreshRequest,
   sessionReply,
 } from '@shiftpay/records/protocol';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Api, Context } from '../context';
 import { appleRedirectUri } from './appleGrants';

@@ -7,7 +7,7 @@ import {
   syncLimits,
 } from '@shiftpay/records/protocol';
 import type { FastifyReply } from 'fastify';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { ownerOf } from '../auth/sessions';
 import type { Api, Context } from '../context';

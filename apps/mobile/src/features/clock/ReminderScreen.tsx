@@ -7,7 +7,11 @@ import { between, decimal } from '../../forms/notations';
 import { useDraft } from '../../forms/useDraft';
 import { t } from '../../messages';
 import { onForeground } from '../../platform/foreground';
-import { notificationPermission, type NotificationPermission } from '../../platform/notifications';
+import {
+  askNotificationPermission,
+  notificationPermission,
+  type NotificationPermission,
+} from '../../platform/notifications';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/layout';
 import { Notice } from '../../ui/notices';
@@ -42,6 +46,14 @@ export function ReminderScreen(): ReactElement {
         ) : null}
       </Card>
       {permission === 'unsupported' ? <Notice text={t('reminder.inApp')} /> : null}
+      {permission === 'undetermined' && draft.values.on ? (
+        <Notice mood="ask" text={t('reminder.needsPermission')}>
+          <Button
+            label={t('reminder.allow')}
+            onPress={() => askNotificationPermission().then(setPermission)}
+          />
+        </Notice>
+      ) : null}
       {permission === 'denied' ? (
         <Notice mood="warn" text={t('reminder.denied')}>
           <Button label={t('reminder.openSettings')} onPress={() => Linking.openSettings()} />

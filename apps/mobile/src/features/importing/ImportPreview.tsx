@@ -15,6 +15,7 @@ import { Group } from '../../ui/Group';
 import { Card, List, Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
+import { useObserved } from '../../ui/useObserved';
 import { Remarks } from './ReadingChoices';
 import type { Reader } from './useTimesheet';
 
@@ -45,7 +46,9 @@ interface Props {
 
 /** What will be added, what is already there, and each bad row. */
 export function ImportPreview({ reader, sheet, onImport, children }: Props): ReactElement {
-  const { records, workplace, store, now } = useBooks();
+  const { workplace, store, now } = useBooks();
+  // A screen's own records can lag, and a shift that they lack would be added twice.
+  const { records } = useObserved(store.contents);
   const [initial] = useState(() => targetsOf(reader, sheet, records, workplace?.id ?? ''));
   const [newIds] = useState(() => initial.map(() => store.newId()));
   const draft = useDraft({ targets: initial }, ({ targets }, { read }) =>
