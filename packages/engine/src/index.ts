@@ -1,9 +1,12 @@
 export { absenceDates, suggestSkipped } from './absences/absenceDates';
-export { balanceRange, balancesOn, type Balance, type LeaveType } from './absences/balances';
+export { balancesOn } from './absences/balances';
 export { dayNameOn, type HolidayId, type ObservanceId } from './calendar/holidays';
 export type { RestWindow } from './calendar/restWindows';
 export { usualCandleMinutes } from './calendar/sky';
+export * from './calendar/suggestedDates';
 export * from './calendar/weeklyRest';
+export { checkSlip } from './check/checkSlip';
+export * from './check/slipCheck';
 export * from './figures/figure';
 export { restWindowsOn } from './hours/job';
 export { clashesWith } from './hours/overlap';
@@ -13,12 +16,14 @@ export * from './hours/workDay';
 export * from './law/settlements';
 export * from './law/sources';
 export * from './money/amountText';
+export { everyPayslip, loggedMonths } from './payslip/everyPayslip';
 export * from './payslip/liveClock';
 export { payMonthOf, payPeriodOf } from './payslip/payMonth';
 export * from './payslip/payslip';
-export { everyPayslip, loggedMonths, payslipOf, payslipsOf } from './payslip/payslips';
+export { payslipOf, payslipsOf } from './payslip/payslips';
 export * from './payslip/preview';
-export { shiftRangeFor, type SmallRecords } from './payslip/range';
+export { shiftRangeFor } from './payslip/range';
+export { untilNow } from './payslip/untilNow';
 export {
   localitiesNamed,
   localityByCode,
@@ -26,9 +31,13 @@ export {
   searchLocalities,
   type Locality,
 } from './places/localities';
+export * from './plan/clock';
+export * from './plan/placing';
+export * from './plan/usualShifts';
 export * from './questions/proposals';
 export * from './questions/questions';
 export * from './rights/warning';
+export * from './tax/creditPoints';
 export * from './terms/changes';
 export * from './terms/defaults';
 export { taxTermsIn, termsOn } from './terms/inForce';
@@ -38,11 +47,4 @@ export * from './time/interval';
 export * from './time/jerusalem';
 export * from './time/timeText';
 export * from './typed/parsed';
-export * from './calendar/suggestedDates';
-export { checkSlip } from './check/checkSlip';
-export * from './check/slipCheck';
-export * from './plan/clock';
-export * from './plan/placing';
-export * from './plan/usualShifts';
-export * from './tax/creditPoints';
 export * from './year/yearSummary';

@@ -9,10 +9,10 @@ import { dayAt, instantOn } from '../time/jerusalem';
 import { absenceDates } from './absenceDates';
 import { sickAccrual, vacationAccrual } from './accrual';
 
-export type LeaveType = 'sick' | 'vacation';
+type LeaveType = 'sick' | 'vacation';
 
 /** In days, to two decimals. */
-export interface Balance {
+interface Balance {
   since: IsoDate;
   opening: number;
   accrued: number;
@@ -103,8 +103,8 @@ export function shareCovered(ledger: Ledger, type: LeaveType, date: IsoDate): nu
   return accountOf(ledger, type)?.covered.get(dayOfDate(date)) ?? 1;
 }
 
-/** The shifts to load for `balancesOn`, or null when no balance is known. */
-export function balanceRange(workplace: Workplace, date: IsoDate): Interval | null {
+/** Null when no balance is known. */
+function balanceRange(workplace: Workplace, date: IsoDate): Interval | null {
   const [since] = [openingOf(workplace, 'sick'), openingOf(workplace, 'vacation')]
     .flatMap((opening) => opening?.since ?? [])
     .sort();

@@ -8,7 +8,7 @@ import { daysIn, payDaysOf, payMonthOf } from '../payslip/payMonth';
 import { AVERAGED_MONTHS, RESERVE_MONTHS } from '../payslip/range';
 import { addMonths, type Day } from '../time/days';
 
-export interface AverageDay {
+interface AverageDay {
   amount: Agorot;
   seconds: Seconds;
   /** Zero when nothing is logged and a standard day stands in. */
@@ -43,7 +43,7 @@ const FULL_QUARTER_WORK_DAYS = 60;
  * Reserve duty pays calendar days, so its day is a quarter's gross over 90: the three months before
  * the service began, or the best three of six for someone who worked under 60 days in them.
  */
-export function reserveDay(ledger: Ledger, began: IsoDate): Agorot {
+function reserveDayFrom(ledger: Ledger, began: IsoDate): Agorot {
   const month = payMonthOf(ledger.job.workplace, began);
   const months = Array.from({ length: RESERVE_MONTHS }, (_, back) =>
     earningsWith(ledger, addMonths(month, -1 - back), []),
@@ -53,4 +53,13 @@ export function reserveDay(ledger: Ledger, began: IsoDate): Agorot {
   const quarter = months.slice(0, 3).reduce((sum, { gross }) => sum + gross, 0n);
   const { floor, ceiling } = reserveDayLimits(began);
   return Math.min(ceiling, Math.max(floor, rounded(fractionOf(quarter, 1, QUARTER_DAYS))));
+}
+
+const reserveDays = new WeakMap<Ledger['absences'], Record<IsoDate, Agorot>>();
+
+/** Worked out once for a ledger, however many of its months and ticks ask. */
+export function reserveDay(ledger: Ledger, began: IsoDate): Agorot {
+  const known = reserveDays.get(ledger.absences) ?? {};
+  reserveDays.set(ledger.absences, known);
+  return (known[began] ??= reserveDayFrom(ledger, began));
 }

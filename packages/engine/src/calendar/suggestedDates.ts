@@ -6,7 +6,7 @@ import data from './otherDays.json';
 export type Tradition =
   'civic' | 'muslim' | 'druze' | 'christianWestern' | 'christianOrthodox' | 'christianArmenian';
 
-export type OtherDayId =
+type OtherDayId =
   | 'election'
   | 'newYear'
   | 'christmas'

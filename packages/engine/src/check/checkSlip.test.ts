@@ -1,28 +1,22 @@
-import { JOB, LATER, absence, at, hours, shift, shiftsOn, worker } from '../testing/worker';
+import {
+  LATER,
+  absence,
+  at,
+  employerSlip,
+  hours,
+  shift,
+  shiftsOn,
+  worker,
+} from '../testing/worker';
 import { checkSlip } from './checkSlip';
 
-const blank = {
-  workplaceId: JOB,
-  month: '2027-01',
-  hourlyRate: null,
-  hours: [],
-  travel: null,
-  additions: null,
-  incomeTax: null,
-  nationalInsurance: null,
-  healthTax: null,
-  pension: null,
-  deductions: null,
-  net: null,
-  answers: {},
-};
 const byRate = (all) =>
   Object.entries(all).map(([percent, count]) => ({
     rate: Number(percent) * 100,
     seconds: hours(count),
     amount: null,
   }));
-const check = (records, slip, options) => checkSlip(records, { ...blank, ...slip }, LATER, options);
+const check = (records, slip, options) => checkSlip(records, employerSlip(slip), LATER, options);
 const ids = ({ findings }) => findings.map(({ id }) => id);
 
 /** Ten days of 8 hours at 40: 3,200.00. */
@@ -178,7 +172,7 @@ test.each([
   ['futureShift', tenDays, at('2027-01-20 09:00')],
   ['nothingLogged', [], LATER],
 ])('there is no verdict with %s', (reason, shifts, now) => {
-  expect(checkSlip(worker(shifts), { ...blank, gross: 1000 }, now)).toMatchObject({
+  expect(checkSlip(worker(shifts), employerSlip({ gross: 1000 }), now)).toMatchObject({
     verdict: null,
     blocked: { reason },
   });

@@ -1,21 +1,14 @@
 import type { Instant, RecordSet } from '@shiftpay/records';
 
 import { shiftsIn } from '../hours/workDay';
-import { totalOf, type Payslip } from '../payslip/payslip';
+import type { Payslip } from '../payslip/payslip';
+import { compareLines } from './compareLines';
 import { allConfirmed, answersFor } from './doubts';
-import { HOURS_ROUNDING, sameAmount } from './evidence';
-import { inquiryInto, type Inquiry } from './inquiry';
+import { inquiryInto } from './inquiry';
 import { judgeDeductions } from './judgeDeductions';
 import { judgeGross } from './judgeGross';
 import type { Outcome } from './recompute';
-import {
-  slipLines,
-  type ComparedLine,
-  type Finding,
-  type SlipCheck,
-  type TypedSlip,
-  type Verdict,
-} from './slipCheck';
+import { slipLines, type Finding, type SlipCheck, type TypedSlip, type Verdict } from './slipCheck';
 
 function blockOf(payslip: Payslip, now: Instant): SlipCheck['blocked'] {
   const shifts = shiftsIn(payslip.workDays).map(({ shift }) => shift);
@@ -29,42 +22,6 @@ function blockOf(payslip: Payslip, now: Instant): SlipCheck['blocked'] {
   }
   if (payslip.empty) return { reason: 'nothingLogged', shiftIds: [] };
   return payslip.locationMissing ? { reason: 'noLocation', shiftIds: [] } : null;
-}
-
-function compareLines({ payslip, evidence, recompute }: Inquiry): ComparedLine[] {
-  const { hours } = evidence;
-  const ours = recompute([]);
-  const rates = hours
-    ? [...new Set([...ours.hours.keys(), ...hours.keys()])].sort((a, b) => a - b)
-    : [];
-  const amounts = {
-    travel: ours.travel,
-    additions: ours.additions,
-    gross: payslip.gross,
-    incomeTax: payslip.incomeTax.amount,
-    nationalInsurance: payslip.nationalInsurance.amount,
-    healthTax: payslip.healthTax.amount,
-    pension: payslip.pension.amount,
-    deductions: totalOf(payslip.deductions),
-    net: payslip.net,
-  };
-  return [
-    ...rates.map((rate): ComparedLine => {
-      const line = { ours: ours.hours.get(rate) ?? 0, theirs: hours?.get(rate) ?? 0 };
-      return {
-        line: 'hours',
-        rate,
-        ...line,
-        same: Math.abs(line.ours - line.theirs) <= HOURS_ROUNDING,
-      };
-    }),
-    ...(Object.keys(amounts) as (keyof typeof amounts)[]).flatMap((line) => {
-      const theirs = evidence[line];
-      return theirs === null
-        ? []
-        : [{ line, ours: amounts[line], theirs, same: sameAmount(amounts[line], theirs) }];
-    }),
-  ];
 }
 
 function verdictOf(findings: readonly Finding[], shortfall: number, asking: boolean): Verdict {

@@ -4,7 +4,7 @@ import type { SourceId } from '../law/sources';
 import { taxInputUnits, type TaxFigureId } from '../tax/taxFigures';
 import { payInputUnits, type PayFigureId } from './payFigures';
 
-export type InputUnit = 'agorot' | 'seconds' | 'basisPoints' | 'count';
+type InputUnit = 'agorot' | 'seconds' | 'basisPoints' | 'count';
 export type FigureId = PayFigureId | TaxFigureId;
 
 /** How to show each input of a figure. */

@@ -3,7 +3,7 @@ import type { Instant, Shift } from '@shiftpay/records';
 import { byStart } from './groupDays';
 import { shiftEnd } from './paidTime';
 
-export interface Clash {
+interface Clash {
   shift: Shift;
   /** The same start and end. */
   duplicate: boolean;

@@ -63,10 +63,20 @@ export function hourKindOf({ tier, rest }: { tier: Tier; rest: unknown }): HourK
   return rest ? 'rest' : tier;
 }
 
-/** Several times faster than `flatMap`, which matters over years of shifts. */
+/** Plain loops: with no JIT, as on a phone, iterators and nested callbacks cost several times more. */
+export function eachShift(
+  workDays: readonly WorkDay[],
+  visit: (rated: RatedShift, workDay: WorkDay) => unknown,
+): void {
+  for (let day = 0; day < workDays.length; day++) {
+    const workDay = workDays[day] as WorkDay;
+    const { shifts } = workDay;
+    for (let index = 0; index < shifts.length; index++) visit(shifts[index] as RatedShift, workDay);
+  }
+}
+
 export function shiftsIn(workDays: readonly WorkDay[]): RatedShift[] {
   const all: RatedShift[] = [];
-  const add = (rated: RatedShift) => all.push(rated);
-  workDays.forEach(({ shifts }) => shifts.forEach(add));
+  eachShift(workDays, (rated) => all.push(rated));
   return all;
 }

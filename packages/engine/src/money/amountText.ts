@@ -2,7 +2,7 @@ import type { Agorot, BasisPoints } from '@shiftpay/records';
 
 import { cleanTyped, parsed, refused, type Parsed } from '../typed/parsed';
 
-export type AmountProblem = 'empty' | 'notANumber' | 'tooManyDecimals' | 'ambiguousSeparator';
+type AmountProblem = 'empty' | 'notANumber' | 'tooManyDecimals' | 'ambiguousSeparator';
 
 const CURRENCY = /₪|ש["״']{0,2}ח|nis|ils|%/gi;
 const PLAIN = /^(\d{0,12})(?:[.,](\d*))?$/;

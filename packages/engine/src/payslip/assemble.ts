@@ -2,7 +2,7 @@ import type { Month } from '@shiftpay/records';
 
 import { absenceLines } from '../absences/absenceLines';
 import { followsSky } from '../calendar/restWindows';
-import type { WorkDay } from '../hours/workDay';
+import { eachShift, type WorkDay } from '../hours/workDay';
 import type { Exact } from '../money/exact';
 import { warningsFor } from '../rights/warnings';
 import type { DeductionInput, EarlierMonths } from '../tax/deductionInput';
@@ -72,12 +72,10 @@ export function assemblePayslip(ledger: Ledger, month: Month, context: TaxContex
   let paidSeconds = 0;
   let futureShifts = 0;
   let hasRunningShift = false;
-  workDays.forEach((workDay) => {
-    paidSeconds += workDay.paidSeconds;
-    workDay.shifts.forEach(({ shift }) => {
-      if (shift.end === null) hasRunningShift = true;
-      else if (shift.end > job.now) futureShifts++;
-    });
+  eachShift(workDays, (rated) => {
+    paidSeconds += rated.paidSeconds;
+    if (rated.shift.end === null) hasRunningShift = true;
+    else if (rated.shift.end > job.now) futureShifts++;
   });
   const payDays = payDaysOf(job.workplace, month);
   return {

@@ -1,6 +1,6 @@
 import type { Seconds, Shift } from '@shiftpay/records';
 
-import type { RatedShift, Segment, WorkDay } from '../hours/workDay';
+import { eachShift, type RatedShift, type Segment, type WorkDay } from '../hours/workDay';
 import type { SourceId } from '../law/sources';
 import { WHOLE, payFor, rounded, type Exact } from '../money/exact';
 import type { HoursLine } from './payslip';
@@ -93,7 +93,7 @@ export function hoursLines(workDays: readonly WorkDay[]): {
   regular: Exact;
 } {
   const tallies: Tally[] = [];
-  workDays.forEach((workDay) => workDay.shifts.forEach((rated) => count(tallies, rated, workDay)));
+  eachShift(workDays, (rated, workDay) => count(tallies, rated, workDay));
   let total = 0n;
   let regular = 0n;
   const lines = tallies.map(({ like, seconds, law, shiftIds }): HoursLine => {

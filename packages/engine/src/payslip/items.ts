@@ -1,38 +1,34 @@
 import type { IsoDate, RecurringItem } from '@shiftpay/records';
 
 import type { Figure } from '../figures/figure';
-import type { WorkDay } from '../hours/workDay';
+import { eachShift, type WorkDay } from '../hours/workDay';
 
 export interface ItemLines {
   additions: Figure[];
   deductions: Figure[];
 }
 
-const hasAdditions = ({ shifts }: WorkDay): boolean =>
-  shifts.some(({ shift }) => shift.additions.length > 0);
-
 /** Shift additions, one line for each label and sign. */
 export function shiftItemLines(workDays: readonly WorkDay[]): ItemLines {
   const lines = new Map<string, Figure & { shiftIds: string[] }>();
-  for (const { shifts } of workDays.filter(hasAdditions)) {
-    for (const { shift } of shifts) {
-      for (const { label, amount } of shift.additions) {
-        if (amount === 0) continue;
-        const id = amount > 0 ? 'addition' : 'shiftDeduction';
-        const line: Figure & { shiftIds: string[] } = lines.get(id + label) ?? {
-          id,
-          label,
-          amount: 0,
-          inputs: {},
-          law: ['agreement'],
-          shiftIds: [],
-        };
-        line.amount += Math.abs(amount);
-        if (line.shiftIds[line.shiftIds.length - 1] !== shift.id) line.shiftIds.push(shift.id);
-        lines.set(id + label, line);
-      }
+  eachShift(workDays, ({ shift }) => {
+    if (shift.additions.length === 0) return;
+    for (const { label, amount } of shift.additions) {
+      if (amount === 0) continue;
+      const id = amount > 0 ? 'addition' : 'shiftDeduction';
+      const line: Figure & { shiftIds: string[] } = lines.get(id + label) ?? {
+        id,
+        label,
+        amount: 0,
+        inputs: {},
+        law: ['agreement'],
+        shiftIds: [],
+      };
+      line.amount += Math.abs(amount);
+      if (line.shiftIds[line.shiftIds.length - 1] !== shift.id) line.shiftIds.push(shift.id);
+      lines.set(id + label, line);
     }
-  }
+  });
   const all = [...lines.values()];
   return {
     additions: all.filter(({ id }) => id === 'addition'),

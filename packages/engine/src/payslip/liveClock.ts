@@ -10,7 +10,7 @@ import type { Payslip } from './payslip';
 import { ledgerFor, runPayslips } from './payslips';
 import { findShift, monthOfShift, type PricedShift } from './preview';
 
-export interface RateChange {
+interface RateChange {
   at: Instant;
   payRate: BasisPoints;
   supplement: BasisPoints;

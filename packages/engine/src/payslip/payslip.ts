@@ -54,9 +54,7 @@ export interface Payslip extends Deductions {
 }
 
 export function totalOf(figures: readonly Figure[]): Agorot {
-  let total = 0;
-  for (const { amount } of figures) total += amount;
-  return total;
+  return figures.reduce((total, { amount }) => total + amount, 0);
 }
 
 /** The deductions that the law or a fund takes, in a payslip's order. */

@@ -7,7 +7,7 @@ import { instantOn } from '../time/jerusalem';
 import { payDaysOf, payMonthOf, periodOf } from './payMonth';
 
 /** The records other than shifts, which the store always holds. */
-export type SmallRecords = Omit<RecordSet, 'shifts'>;
+type SmallRecords = Omit<RecordSet, 'shifts'>;
 
 /** Covers the month's whole first week, the fortnight in which nights are counted, and a joined day before that. */
 const DAYS_BEFORE = 16;

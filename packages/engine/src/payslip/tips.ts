@@ -1,5 +1,5 @@
 import type { Figure } from '../figures/figure';
-import type { WorkDay } from '../hours/workDay';
+import { eachShift, type WorkDay } from '../hours/workDay';
 import { WHOLE, exact, payFor, rounded, type Exact } from '../money/exact';
 import { HOUR } from '../time/days';
 import type { ItemLines } from './items';
@@ -21,23 +21,21 @@ export function tipLines(workDays: readonly WorkDay[]): ItemLines & { total: Exa
   let wage = 0;
   let fundedEachShift = 0;
   const pooled = { wage: 0, tips: 0 };
-  workDays.forEach(({ shifts, terms }) =>
-    shifts.forEach(({ shift, paidSeconds }) => {
-      const { id, tips, cashTips } = shift;
-      if (tips === 0 && terms.tipsMode === 'onTop') return;
-      count(cash, cashTips, id);
-      count(terms.tipsMode === 'onTop' ? onTop : funding, tips, id);
-      if (terms.tipsMode === 'onTop') return;
-      const plainWage = paidSeconds * (shift.hourlyRate ?? terms.hourlyRate);
-      wage += plainWage;
-      if (terms.tipsMode === 'fundWage') {
-        fundedEachShift += Math.min(plainWage, tips * HOUR);
-      } else {
-        pooled.wage += plainWage;
-        pooled.tips += tips * HOUR;
-      }
-    }),
-  );
+  eachShift(workDays, ({ shift, paidSeconds }, { terms }) => {
+    const { id, tips, cashTips } = shift;
+    if (tips === 0 && terms.tipsMode === 'onTop') return;
+    count(cash, cashTips, id);
+    count(terms.tipsMode === 'onTop' ? onTop : funding, tips, id);
+    if (terms.tipsMode === 'onTop') return;
+    const plainWage = paidSeconds * (shift.hourlyRate ?? terms.hourlyRate);
+    wage += plainWage;
+    if (terms.tipsMode === 'fundWage') {
+      fundedEachShift += Math.min(plainWage, tips * HOUR);
+    } else {
+      pooled.wage += plainWage;
+      pooled.tips += tips * HOUR;
+    }
+  });
   if (onTop.tips + funding.tips === 0) return { additions: [], deductions: [], total: 0n };
 
   const funded = payFor(fundedEachShift + Math.min(pooled.wage, pooled.tips), 0, WHOLE);

@@ -61,7 +61,7 @@ export function likelyShifts(
     .sort((a, b) => b.score - a.score);
 }
 
-export interface Rotation {
+interface Rotation {
   workplaceId: string;
   /** The first date of the pattern. */
   from: IsoDate;

@@ -25,8 +25,8 @@ const answers = {
   pensionBase: { gross: { pensionBase: 'gross' }, regular: { pensionBase: 'regular' } },
 } as const satisfies Record<string, Record<string, Partial<Terms>>>;
 
-export type QuestionId = keyof typeof answers;
-export type AnswerId = { [Id in QuestionId]: keyof (typeof answers)[Id] }[QuestionId];
+type QuestionId = keyof typeof answers;
+type AnswerId = { [Id in QuestionId]: keyof (typeof answers)[Id] }[QuestionId];
 
 export interface Answer {
   id: AnswerId;

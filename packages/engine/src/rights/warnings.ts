@@ -1,5 +1,5 @@
 import { isAbsentOn } from '../absences/absenceDates';
-import type { WorkDay } from '../hours/workDay';
+import { eachShift, type RatedShift, type WorkDay } from '../hours/workDay';
 import { minimumHourlyWage } from '../law/labour';
 import { absencesIn, type Ledger } from '../payslip/ledger';
 import { daysIn, periodOf, type PayDays } from '../payslip/payMonth';
@@ -7,19 +7,14 @@ import { dayOfDate, fullYears } from '../time/days';
 import { hourWarnings, warningOn } from './hourLimits';
 import type { Warning } from './warning';
 
-const hasOverlap = ({ shifts }: WorkDay): boolean => shifts.some(({ overlaps }) => overlaps);
+const isOverlapped = ({ overlaps }: RatedShift): boolean => overlaps !== null;
+const hasOverlap = ({ shifts }: WorkDay): boolean => shifts.some(isOverlapped);
 
-function overlapWarning(workDay: WorkDay): Warning {
-  const ids = workDay.shifts.flatMap(({ shift, overlaps }) =>
-    overlaps ? [shift.id, overlaps.id] : [],
-  );
-  return {
-    id: 'overlap',
-    law: null,
-    date: workDay.date,
-    shiftIds: [...new Set(ids)],
-    measure: null,
-  };
+function overlapWarning({ date, shifts }: WorkDay): Warning {
+  const ids: string[] = [];
+  for (const { shift, overlaps } of shifts) if (overlaps) ids.push(shift.id, overlaps.id);
+  const shiftIds = shifts.length === 1 ? ids.slice() : [...new Set(ids)];
+  return { id: 'overlap', law: null, date, shiftIds, measure: null };
 }
 
 /** A worked holiday can earn holiday pay too, so it is no slip in the log. */
@@ -42,28 +37,26 @@ function wageWarnings({ records, job }: Ledger, workDays: WorkDay[]): Warning[] 
   const { birthDate } = records.taxProfile;
   // The minimum only rises, and is highest for adults.
   const highest = minimumHourlyWage(workDays[workDays.length - 1]?.date ?? '', null) ?? 0;
-  workDays.forEach(({ day, date, shifts, terms }) =>
-    shifts.forEach(({ shift }) => {
-      const found = shift.hourlyRate ?? terms.hourlyRate;
-      if (found >= highest) return;
-      const age = birthDate !== null && day < job.adultFrom ? fullYears(birthDate, date) : null;
-      const limit = minimumHourlyWage(date, age) ?? 0;
-      if (found >= limit) return;
-      const same = warnings.find(
-        ({ measure }) => measure?.found === found && measure.limit === limit,
-      );
-      if (same) same.shiftIds.push(shift.id);
-      else {
-        warnings.push({
-          id: 'belowMinimumWage',
-          law: age === null ? 'minimumWage' : 'youthWage',
-          date,
-          shiftIds: [shift.id],
-          measure: { unit: 'agorot', found, limit },
-        });
-      }
-    }),
-  );
+  eachShift(workDays, ({ shift }, { day, date, terms }) => {
+    const found = shift.hourlyRate ?? terms.hourlyRate;
+    if (found >= highest) return;
+    const age = birthDate !== null && day < job.adultFrom ? fullYears(birthDate, date) : null;
+    const limit = minimumHourlyWage(date, age) ?? 0;
+    if (found >= limit) return;
+    const same = warnings.find(
+      ({ measure }) => measure?.found === found && measure.limit === limit,
+    );
+    if (same) same.shiftIds.push(shift.id);
+    else {
+      warnings.push({
+        id: 'belowMinimumWage',
+        law: age === null ? 'minimumWage' : 'youthWage',
+        date,
+        shiftIds: [shift.id],
+        measure: { unit: 'agorot', found, limit },
+      });
+    }
+  });
   return warnings;
 }
 

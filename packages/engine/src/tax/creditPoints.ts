@@ -20,7 +20,7 @@ export interface PointFacts {
   combatReserveDays: number;
 }
 
-export type PointReason =
+type PointReason =
   | 'resident'
   | 'woman'
   | 'youth'
@@ -34,7 +34,7 @@ export type PointReason =
   | 'immigrant'
   | 'combatReserve';
 
-export interface PointSource {
+interface PointSource {
   reason: PointReason;
   points: number;
   /** Of the child that earns it. */

@@ -18,20 +18,18 @@ const clockChanges = Array.from({ length: YEARS }, (_, index) => [
 ]).flat();
 
 /** The season that was last asked for: instants come in runs. */
-let season = { start: 0, end: 0, offset: WINTER };
+let [seasonStart, seasonEnd, seasonOffset] = [0, 0, WINTER];
 
-function seasonAt(instant: Instant): typeof season {
+function enterSeasonOf(instant: Instant): void {
   const next = firstIndex(clockChanges, (change) => change > instant);
-  return {
-    start: clockChanges[next - 1] ?? -Infinity,
-    end: clockChanges[next] ?? Infinity,
-    offset: next % 2 === 0 ? WINTER : SUMMER,
-  };
+  seasonStart = clockChanges[next - 1] ?? -Infinity;
+  seasonEnd = clockChanges[next] ?? Infinity;
+  seasonOffset = next % 2 === 0 ? WINTER : SUMMER;
 }
 
 export function utcOffsetAt(instant: Instant): Seconds {
-  if (instant < season.start || instant >= season.end) season = seasonAt(instant);
-  return season.offset;
+  if (instant < seasonStart || instant >= seasonEnd) enterSeasonOf(instant);
+  return seasonOffset;
 }
 
 export function dayAt(instant: Instant): Day {

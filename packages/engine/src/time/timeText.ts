@@ -3,7 +3,7 @@ import type { Seconds } from '@shiftpay/records';
 import { cleanTyped, parsed, refused, type Parsed } from '../typed/parsed';
 import { DAY, HOUR, MINUTE, twoDigits } from './days';
 
-export type TimeProblem = 'empty' | 'notATime';
+type TimeProblem = 'empty' | 'notATime';
 
 const SEPARATED = /^(\d{1,2})(?:[:.](\d{2})(?:[:.](\d{2}))?)?$/;
 const RUN_TOGETHER = /^(\d{1,2})(\d{2})$/;

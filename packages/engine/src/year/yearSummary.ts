@@ -4,7 +4,7 @@ import { taxTableFor } from '../law/taxTables';
 import { exact, fractionOf, rounded, type Exact } from '../money/exact';
 import type { Payslip } from '../payslip/payslip';
 import { payslipsOf } from '../payslip/payslips';
-import { untilNow } from '../payslip/preview';
+import { untilNow } from '../payslip/untilNow';
 import { taxOn } from '../tax/incomeTax';
 import { noMonths, withMonth, type TaxedPay } from '../tax/taxedPeriod';
 import { taxTermsIn } from '../terms/inForce';
