@@ -5,6 +5,7 @@ import { DAY, HOUR, dateOfDay, sundayOf, type Day } from '../time/days';
 import { totalLength } from '../time/interval';
 import { dayAt } from '../time/jerusalem';
 import type { Job } from './job';
+import type { OwnShifts } from './ownShifts';
 import { paidSpans, shiftEnd } from './paidTime';
 import type { RatedShift, Segment, WorkDay } from './workDay';
 
@@ -15,10 +16,6 @@ export const REST_BETWEEN_DAYS = 8 * HOUR;
 
 const NOT_CUT: readonly Segment[] = [];
 
-export function byStart(a: Shift, b: Shift): number {
-  return a.start - b.start || (a.id < b.id ? -1 : 1);
-}
-
 function joins(workDay: WorkDay, shift: Shift, end: Instant): boolean {
   if (shift.start - workDay.start >= DAY || shift.workDay === 'separate') return false;
   const gap = shift.start - workDay.end;
@@ -28,12 +25,6 @@ function joins(workDay: WorkDay, shift: Shift, end: Instant): boolean {
     gap < REST_BETWEEN_DAYS &&
     dayAt(Math.floor((shift.start + end) / 2)) === workDay.day
   );
-}
-
-/** One workplace's shifts in start order, and for each a shift that it overlaps. */
-export interface OwnShifts {
-  shifts: Shift[];
-  partners: (Shift | null)[];
 }
 
 function opened(day: Day, terms: Terms, first: RatedShift): WorkDay {

@@ -1,32 +1,11 @@
-import type { Instant, Shift } from '@shiftpay/records';
-
 import { restWindowsIn } from '../calendar/restWindows';
 import { paidSecondsBetween } from './dailyWindows';
-import { byStart, groupDays, type OwnShifts } from './groupDays';
+import { groupDays } from './groupDays';
 import type { Job } from './job';
-import { overlapPartners } from './overlap';
+import type { OwnShifts } from './ownShifts';
 import { cutSegments } from './segments';
 import { applyDailyStandard, countsInNextWeek, weeklyStandard } from './standards';
 import type { WorkDay } from './workDay';
-
-/** Each workplace's shifts that start from `from` on. */
-export function shiftsByWorkplace(
-  all: readonly Shift[],
-  from: Instant,
-  now: Instant,
-): (workplaceId: string) => OwnShifts {
-  const inOrder = [...all].sort(byStart);
-  const partners = overlapPartners(inOrder, now);
-  const groups = new Map<string, OwnShifts>();
-  inOrder.forEach((shift, index) => {
-    if (shift.start < from) return;
-    let own = groups.get(shift.workplaceId);
-    if (!own) groups.set(shift.workplaceId, (own = { shifts: [], partners: [] }));
-    own.shifts.push(shift);
-    own.partners.push(partners[index] ?? null);
-  });
-  return (workplaceId) => groups.get(workplaceId) ?? { shifts: [], partners: [] };
-}
 
 /** Daily overtime comes first; only regular time uses up the week. */
 export function rateDays(job: Job, shifts: OwnShifts): WorkDay[] {

@@ -34,8 +34,8 @@ export interface RatedShift extends Interval {
   paid: Interval[];
   paidSeconds: Seconds;
   segments: readonly Segment[];
-  /** A shift, at any workplace, that this one overlaps. */
-  overlaps: Shift | null;
+  /** The id of a shift, at any workplace, that this one overlaps. */
+  overlaps: string | null;
 }
 
 export type StandardReason = 'daily' | 'night' | 'eve' | 'shortDay' | 'youth';

@@ -1,10 +1,7 @@
 import type { Instant, IsoDate, Month, RecordSet, Workplace } from '@shiftpay/records';
 
-import type { OwnShifts } from '../hours/groupDays';
-import { shiftsByWorkplace } from '../hours/rateDays';
+import { shiftsByWorkplace, startingIn } from '../hours/ownShifts';
 import { addDays, addMonths, monthFrom, yearOf } from '../time/days';
-import { firstIndex } from '../time/firstIndex';
-import type { Interval } from '../time/interval';
 import { dateAt } from '../time/jerusalem';
 import { ledgerOver } from './ledger';
 import { payMonthOf } from './payMonth';
@@ -32,15 +29,9 @@ export function loggedMonths(
   return from && to ? { from: payMonthOf(workplace, from), to: payMonthOf(workplace, to) } : null;
 }
 
-function startingIn({ shifts, partners }: OwnShifts, range: Interval): OwnShifts {
-  const first = firstIndex(shifts, ({ start }) => start >= range.start);
-  const end = firstIndex(shifts, ({ start }) => start >= range.end);
-  return { shifts: shifts.slice(first, end), partners: partners.slice(first, end) };
-}
-
 /** Every month with something logged, by workplace. Only one year's rated days are held at a time. */
 export function* everyPayslip(records: RecordSet, now: Instant): Generator<Payslip> {
-  const shiftsOf = shiftsByWorkplace(records.shifts, 0, now);
+  const shiftsOf = shiftsByWorkplace(records.shifts, now);
   for (const workplace of records.workplaces) {
     const own = shiftsOf(workplace.id);
     const months = loggedMonths(

@@ -1,8 +1,8 @@
 import type { Absence, Instant, IsoDate, RecordSet, RecurringItem, Shift } from '@shiftpay/records';
 
-import type { OwnShifts } from '../hours/groupDays';
 import { jobOf, type Job } from '../hours/job';
-import { rateDays, shiftsByWorkplace } from '../hours/rateDays';
+import { shiftsByWorkplace, startingIn, type OwnShifts } from '../hours/ownShifts';
+import { rateDays } from '../hours/rateDays';
 import type { WorkDay } from '../hours/workDay';
 import { yearOf } from '../time/days';
 import { firstIndex } from '../time/firstIndex';
@@ -32,12 +32,8 @@ export function ledgerOf(
   range: Interval,
   now: Instant,
 ): Ledger {
-  return ledgerOver(
-    records,
-    workplaceId,
-    shiftsByWorkplace(touching(records.shifts, range), range.start, now)(workplaceId),
-    now,
-  );
+  const own = shiftsByWorkplace(touching(records.shifts, range), now)(workplaceId);
+  return ledgerOver(records, workplaceId, startingIn(own, range), now);
 }
 
 /** The absences that touch these dates. */

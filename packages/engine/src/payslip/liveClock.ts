@@ -1,6 +1,6 @@
 import type { BasisPoints, Instant, RecordSet, Shift } from '@shiftpay/records';
 
-import type { OwnShifts } from '../hours/groupDays';
+import type { OwnShifts } from '../hours/ownShifts';
 import { rateDays } from '../hours/rateDays';
 import { hourKindOf, type HourKind, type WorkDay } from '../hours/workDay';
 import { HOUR } from '../time/days';

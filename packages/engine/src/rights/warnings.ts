@@ -1,5 +1,5 @@
 import { isAbsentOn } from '../absences/absenceDates';
-import { eachShift, type RatedShift, type WorkDay } from '../hours/workDay';
+import { eachShift, type WorkDay } from '../hours/workDay';
 import { minimumHourlyWage } from '../law/labour';
 import { absencesIn, type Ledger } from '../payslip/ledger';
 import { daysIn, periodOf, type PayDays } from '../payslip/payMonth';
@@ -7,14 +7,23 @@ import { dayOfDate, fullYears } from '../time/days';
 import { hourWarnings, warningOn } from './hourLimits';
 import type { Warning } from './warning';
 
-const isOverlapped = ({ overlaps }: RatedShift): boolean => overlaps !== null;
-const hasOverlap = ({ shifts }: WorkDay): boolean => shifts.some(isOverlapped);
+/** One for each work day. */
+function overlapWarnings(workDays: WorkDay[]): Warning[] {
+  const warnings: Warning[] = [];
+  let warned: WorkDay | undefined;
+  eachShift(workDays, ({ shift, overlaps }, workDay) => {
+    if (overlaps === null || workDay === warned) return;
+    warned = workDay;
+    const shiftIds = workDay.shifts.length === 1 ? [shift.id, overlaps] : overlappingIds(workDay);
+    warnings.push({ id: 'overlap', law: null, date: workDay.date, shiftIds, measure: null });
+  });
+  return warnings;
+}
 
-function overlapWarning({ date, shifts }: WorkDay): Warning {
-  const ids: string[] = [];
-  for (const { shift, overlaps } of shifts) if (overlaps) ids.push(shift.id, overlaps.id);
-  const shiftIds = shifts.length === 1 ? ids.slice() : [...new Set(ids)];
-  return { id: 'overlap', law: null, date, shiftIds, measure: null };
+function overlappingIds({ shifts }: WorkDay): string[] {
+  const ids = new Set<string>();
+  for (const { shift, overlaps } of shifts) if (overlaps) ids.add(shift.id).add(overlaps);
+  return [...ids];
 }
 
 /** A worked holiday can earn holiday pay too, so it is no slip in the log. */
@@ -62,12 +71,9 @@ function wageWarnings({ records, job }: Ledger, workDays: WorkDay[]): Warning[] 
 
 export function warningsFor(ledger: Ledger, payDays: PayDays): Warning[] {
   const workDays = daysIn(ledger.workDays, payDays);
-  return workDays
-    .filter(hasOverlap)
-    .map(overlapWarning)
-    .concat(
-      absenceWarnings(ledger, workDays, payDays),
-      wageWarnings(ledger, workDays),
-      hourWarnings(ledger, payDays),
-    );
+  return overlapWarnings(workDays).concat(
+    absenceWarnings(ledger, workDays, payDays),
+    wageWarnings(ledger, workDays),
+    hourWarnings(ledger, payDays),
+  );
 }
