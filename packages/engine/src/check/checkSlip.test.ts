@@ -2,8 +2,10 @@ import {
   LATER,
   absence,
   at,
+  changed,
   employerSlip,
   hours,
+  roster,
   shift,
   shiftsOn,
   worker,
@@ -61,6 +63,16 @@ test('a bare short gross asks before it accuses', () => {
     shortfall: 28_766,
     findings: [{ id: 'unknownCause' }],
     typeNext: ['hours', 'hourlyRate', 'travel'],
+  });
+});
+
+test('the right hours at less pay, after a raise, may be another pay month', () => {
+  // January has 21 such days, and so has 18 December to 17 January: 10 at 40 and 11 at 44.
+  const shifts = roster('2026-12-01', '2027-01-31', '08:00 16:00');
+  const raised = worker(shifts, changed({ hourlyRate: 4400 }, '2027-01-01'));
+  expect(check(raised, { gross: 707_200, hours: byRate({ 100: 168 }) })).toMatchObject({
+    verdict: 'unexplained',
+    questions: ['payMonth'],
   });
 });
 

@@ -2,8 +2,8 @@ import type { Instant, RecordSet } from '@shiftpay/records';
 
 import { shiftsIn } from '../hours/workDay';
 import type { Payslip } from '../payslip/payslip';
+import { allConfirmed, answersFor } from './answers';
 import { compareLines } from './compareLines';
-import { allConfirmed, answersFor } from './doubts';
 import { inquiryInto } from './inquiry';
 import { judgeDeductions } from './judgeDeductions';
 import { judgeGross } from './judgeGross';

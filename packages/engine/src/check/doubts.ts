@@ -1,40 +1,14 @@
 import { totalOf } from '../payslip/payslip';
-import { wasEntered } from '../terms/changes';
 import { clocksLeeway } from './clocks';
+import { sameTotalHours } from './evidence';
 import type { Explanation } from './explain';
 import { isStated, paidAsTyped } from './faults/moneyFaults';
 import { breaksDeducted } from './faults/timeFaults';
 import type { Inquiry } from './inquiry';
-import { cheapest } from './lawfulRange';
-import { leanestPayMonth } from './payMonths';
+import { cheapest, totalHoursUnder, type LawfulRange } from './lawfulRange';
+import { leanestPayMonth, otherPayMonths } from './payMonths';
 import { isFault, type Cause } from './recompute';
 import type { Answers, CheckQuestion } from './slipCheck';
-
-export const allConfirmed: Required<Answers> = {
-  noBreaks: true,
-  restDay: true,
-  payMonth: true,
-  dailyTravel: true,
-  absencePay: true,
-  mainJob: true,
-};
-
-/** A term that the worker entered is an answer, and one about the job holds for its other months. */
-export function answersFor({ ledger: { records, job }, evidence }: Inquiry): Answers {
-  const { workplace } = job;
-  const answers: Answers = {};
-  const others = records.employerSlips.filter(({ workplaceId }) => workplaceId === workplace.id);
-  for (const question of ['restDay', 'payMonth', 'dailyTravel', 'mainJob'] as const) {
-    if (others.some((slip) => slip.answers[question] === true)) answers[question] = true;
-  }
-  return {
-    ...answers,
-    ...evidence.answers,
-    ...(wasEntered(workplace.terms, 'weeklyRest') && { restDay: true }),
-    ...(wasEntered(workplace.terms, 'taxRole') && { mainJob: true }),
-    ...(workplace.payMonthStart !== 1 && { payMonth: true }),
-  };
-}
 
 /** Someone who rests on another day may have no Sabbath, no Friday eve and other holidays. */
 function otherRestDay({ recompute }: Inquiry): Cause[] {
@@ -48,6 +22,10 @@ function otherRestDay({ recompute }: Inquiry): Cause[] {
   return cheapest(recompute, [[noWindows, noEves], [noWindows]]);
 }
 
+/** Moved edges fit a whole range of hours, and so do the many sets of three faults. */
+const mayFitByChance = (causes: readonly Cause[]): boolean =>
+  causes.some(({ id }) => id === 'skyEdges') || causes.filter(isFault).length > 2;
+
 interface Doubt {
   question: CheckQuestion;
   /** The most that a wrong default, or a gap in the log, could take off gross. */
@@ -57,6 +35,7 @@ interface Doubt {
 /** What the worker has not confirmed, and the slip's lines do not rule out. */
 export function doubtsAbout(
   inquiry: Inquiry,
+  lawful: LawfulRange,
   { sets, hours, gross }: Explanation,
   answers: Answers,
 ): Doubt[] {
@@ -64,10 +43,20 @@ export function doubtsAbout(
   const { terms, absences } = payslip;
   const faults = sets.flat().filter(isFault);
   const allStated = gross && faults.length > 0 && faults.every((fault) => isStated(inquiry, fault));
-  const hoursKnown = hours === 'exact' || allStated;
+  const hoursKnown = (hours === 'exact' && !mayFitByChance(sets[0] ?? [])) || allStated;
   const grossKnown =
     gross && (hours !== 'none' || allStated) && !sets[0]?.some(({ guessed }) => guessed);
-  const everyHourPaid = evidence.seconds >= payslip.paidSeconds - clocksLeeway(inquiry);
+  const mostHours = Math.max(...lawful.sets.map((set) => totalHoursUnder(recompute, set)));
+  const everyHourPaid = hours !== 'none' && evidence.seconds >= mostHours - clocksLeeway(inquiry);
+  const anotherMonthFits = () =>
+    otherPayMonths(inquiry).some(({ lost }) =>
+      sameTotalHours(evidence, payslip.paidSeconds - lost),
+    );
+  // A fault that shows in gross alone can come to a pass's saving by chance.
+  const inGrossAlone = (fault: Cause) =>
+    fault.form === 'inPay' || (fault.id === 'lowerRate' && !isStated(inquiry, fault));
+  const travelKnown =
+    grossKnown && ((evidence.travel ?? evidence.hoursPay) !== null || !faults.some(inGrossAlone));
   const mayBePass =
     terms.travelMode === 'daily' && terms.travelPassCap === null && evidence.travel !== 0;
   const unpaidAbsences: Cause = {
@@ -78,11 +67,11 @@ export function doubtsAbout(
   const worstCases: [CheckQuestion, open: boolean, () => Cause[]][] = [
     ['noBreaks', !hoursKnown && !everyHourPaid, () => [breaksDeducted(60)]],
     ['restDay', !hoursKnown, () => otherRestDay(inquiry)],
-    ['dailyTravel', !grossKnown && mayBePass, () => [paidAsTyped(inquiry, 'travel')]],
+    ['dailyTravel', !travelKnown && mayBePass, () => [paidAsTyped(inquiry, 'travel')]],
     ['absencePay', !grossKnown, () => [unpaidAbsences]],
     [
       'payMonth',
-      !hoursKnown || faults.some(({ isolated }) => isolated),
+      !hoursKnown || faults.some(({ isolated }) => isolated) || (!grossKnown && anotherMonthFits()),
       () => leanestPayMonth(inquiry),
     ],
   ];

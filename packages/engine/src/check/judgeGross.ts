@@ -67,7 +67,7 @@ function judgeUnlawful(inquiry: Inquiry, lawful: LawfulRange, answers: Answers):
   const { evidence, recompute } = inquiry;
   const found = explain(inquiry, lawful, answers);
   const [causes = []] = found.sets;
-  const doubts = doubtsAbout(inquiry, found, answers);
+  const doubts = doubtsAbout(inquiry, lawful, found, answers);
   const conceded = doubts.flatMap((doubt) => doubt.causes);
   const clocks = clocksMayDiffer(inquiry, lawful, found);
 

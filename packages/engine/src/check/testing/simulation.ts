@@ -2,8 +2,8 @@ import { newShift } from '@shiftpay/records';
 
 import { dateOf, dayFromDate, hourOn, weekday } from '../../testing/almanac';
 import { JOB, LATER, employerSlip, worker } from '../../testing/worker';
+import { allConfirmed } from '../answers';
 import { checkSlip } from '../checkSlip';
-import { allConfirmed } from '../doubts';
 import { deductionFaults, grossFaults, ways } from './employers';
 import { looksLawful } from './lookAlikes';
 import { payroll, printed, withhold } from './payroll';
