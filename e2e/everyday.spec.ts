@@ -1,5 +1,5 @@
 import { expect, loosely, test } from './app';
-import { shift, shiftsOn, telAviv, workplace } from './records';
+import { busyYear, shift, shiftsOn, telAviv, workplace } from './records';
 
 const cafe = [telAviv, workplace()];
 
@@ -155,4 +155,30 @@ test('deleting all data needs the word, and returns to onboarding', async ({ app
   await expect(app.button('welcome.accept')).toBeVisible();
   await app.onboard();
   await app.shows('home.empty');
+});
+
+test('the list keeps its place through an edit, and survives a filter while scrolling', async ({
+  app,
+  page,
+}) => {
+  await app.startWith([
+    ...busyYear('קפה'),
+    workplace('shop', 'חנות', {}, { createdAt: 1 }),
+    shift('2027-01-05 09:00', 2, { workplaceId: 'shop' }),
+  ]);
+  await app.tab('Shifts');
+  const scrollTo = (month) =>
+    expect(async () => {
+      await page.mouse.move(200, 400);
+      await page.mouse.wheel(0, 400);
+      await expect(app.text(month)).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [0] });
+  await scrollTo('אוקטובר 2026');
+  await page.mouse.click(200, 400);
+  await app.type({ 'shift.breakMinutes': '15' });
+  await app.saveAndReturn();
+  await expect(app.text('אוקטובר 2026')).toBeInViewport();
+  await page.mouse.wheel(0, 1500);
+  await app.choose('חנות');
+  await expect(page.getByTestId('shift-row')).toHaveText([/₪80\.00/]);
 });

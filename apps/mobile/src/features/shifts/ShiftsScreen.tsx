@@ -1,6 +1,6 @@
 import { everyPayslip } from '@shiftpay/engine';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isLoaded, useBooks } from '../../books/books';
@@ -11,12 +11,12 @@ import { LocationNotice } from '../../pay/LocationNotice';
 import { workplaceOptions } from '../../pay/WorkplaceSwitcher';
 import { Button } from '../../ui/Button';
 import { Choice } from '../../ui/Choice';
-import { Later } from '../../ui/Later';
+import { LaterInOnePiece } from '../../ui/Later';
 import { Columns } from '../../ui/layout';
 import { Empty } from '../../ui/notices';
 import { Loading, TabScreen, contentPadding } from '../../ui/Screen';
 import { ListItemRow } from './ListItemRow';
-import { listOf, type ListItem } from './listItems';
+import { listOf } from './listItems';
 
 const ROWS_A_STEP = 20;
 
@@ -25,7 +25,6 @@ const styles = StyleSheet.create({ filter: { paddingHorizontal: 16, paddingVerti
 export function ShiftsScreen(): ReactElement {
   const { records, loadedFrom, store, now } = useBooks();
   const routes = useRoutes();
-  const scroller = useRef<FlashListRef<ListItem>>(null);
   const [chosen, setChosen] = useState('');
   const [rows, setRows] = useState(ROWS_A_STEP);
   const filter = records.workplaces.some(({ id }) => id === chosen) ? chosen : '';
@@ -49,7 +48,6 @@ export function ShiftsScreen(): ReactElement {
   const choose = (workplaceId: string): void => {
     setChosen(workplaceId);
     setRows(ROWS_A_STEP);
-    scroller.current?.scrollToTop();
   };
   const exportCsv = () =>
     sharing(async () =>
@@ -81,9 +79,9 @@ export function ShiftsScreen(): ReactElement {
           />
         </View>
       ) : null}
-      <Later>
+      <LaterInOnePiece>
         <FlashList
-          ref={scroller}
+          key={filter}
           data={items}
           keyExtractor={({ key }) => key}
           getItemType={({ kind }) => kind}
@@ -108,7 +106,7 @@ export function ShiftsScreen(): ReactElement {
             />
           )}
         />
-      </Later>
+      </LaterInOnePiece>
     </TabScreen>
   );
 }
