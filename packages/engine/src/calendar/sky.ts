@@ -25,6 +25,7 @@ type PlainDate = Parameters<NOAACalculator['getUTCSunset']>[0];
 /** The calculator reads only a date's three numbers. Hebcal's own way to it builds a Temporal date, at twice the cost. */
 function sunTime(place: GeoLocation, zenith: number): SunTime {
   const known = new Map<Day, Instant>();
+  let calculator: NOAACalculator | undefined;
   return (day) => {
     let instant = known.get(day);
     if (instant === undefined) {
@@ -34,9 +35,8 @@ function sunTime(place: GeoLocation, zenith: number): SunTime {
         month: utc.getUTCMonth() + 1,
         day: utc.getUTCDate(),
       } as PlainDate;
-      instant = Math.floor(
-        day * DAY + new NOAACalculator(place, date).getUTCSunset(date, place, zenith, false) * HOUR,
-      );
+      calculator ??= new NOAACalculator(place, date);
+      instant = Math.floor(day * DAY + calculator.getUTCSunset(date, place, zenith, false) * HOUR);
       known.set(day, instant);
     }
     return instant;

@@ -1,8 +1,8 @@
 import type { Instant, Seconds } from '@shiftpay/records';
 
-import { sharedSeconds } from '../time/interval';
+import { sharedSeconds, type Interval } from '../time/interval';
 import { instantOn } from '../time/jerusalem';
-import type { WorkDay } from './workDay';
+import type { RatedShift, WorkDay } from './workDay';
 
 /** Visits each stretch from `from` to `to` on the clock that touches a work day. It may cross midnight. */
 export function eachWindow(
@@ -22,12 +22,18 @@ export function eachWindow(
   }
 }
 
+function paidSecondsIn({ shifts }: WorkDay, start: Instant, end: Instant): Seconds {
+  let seconds = 0;
+  for (let nth = 0; nth < shifts.length; nth++) {
+    const { paid } = shifts[nth] as RatedShift;
+    for (let part = 0; part < paid.length; part++)
+      seconds += sharedSeconds(paid[part] as Interval, start, end);
+  }
+  return seconds;
+}
+
 export function paidSecondsBetween(workDay: WorkDay, from: Seconds, to: Seconds): Seconds {
   let seconds = 0;
-  eachWindow(workDay, from, to, (start, end) =>
-    workDay.shifts.forEach(({ paid }) =>
-      paid.forEach((span) => (seconds += sharedSeconds(span, start, end))),
-    ),
-  );
+  eachWindow(workDay, from, to, (start, end) => (seconds += paidSecondsIn(workDay, start, end)));
   return seconds;
 }
