@@ -33,6 +33,15 @@ test('with notifications refused the clock still runs, and Settings says why not
   await shows('ההתראות חסומות');
 });
 
+test('Settings asks for notifications before any clock has', async () => {
+  await onboard();
+  await tap('screens.Settings');
+  await tap('screens.Reminder');
+  await tap('reminder.allow');
+  expect(device.notificationPermission).toBe('granted');
+  expect(screen.queryByText(t('reminder.allow'))).toBeNull();
+});
+
 test("the icon's shortcut clocks in, and the notification takes breaks and clocks out, from a killed app too", async () => {
   await onboard();
   await restart(() => device.shortcutPresses.emit(device.shortcuts[0].workplaceId));

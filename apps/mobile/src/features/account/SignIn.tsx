@@ -10,6 +10,7 @@ import { saveBackupFile } from '../../files/backupFile';
 import { t } from '../../messages';
 import { inOrder } from '../../messages/format';
 import type { Store } from '../../store/store';
+import { AppleButton } from '../../ui/AppleButton';
 import { Button } from '../../ui/Button';
 import { ask, confirmDelete } from '../../ui/dialog';
 import { Field } from '../../ui/Field';
@@ -145,15 +146,24 @@ export function SignIn({ account }: { account: Account }): ReactElement {
   return (
     <>
       <EmailSignIn account={account} mode={providers.email} signIn={signIn} />
-      {(['apple', 'google'] as const).map((provider) => (
-        <Button
-          key={provider}
-          tone="quiet"
-          disabled={!isSetUp(provider, providers)}
-          label={t(isSetUp(provider, providers) ? `signIn.${provider}` : `signIn.${provider}.off`)}
-          onPress={() => signInWith(provider)}
-        />
-      ))}
+      {(['apple', 'google'] as const).map((provider) => {
+        const ProviderButton = provider === 'apple' ? AppleButton : Button;
+        return isSetUp(provider, providers) ? (
+          <ProviderButton
+            key={provider}
+            tone="quiet"
+            label={t(`signIn.${provider}`)}
+            onPress={() => signInWith(provider)}
+          />
+        ) : (
+          <Button
+            key={provider}
+            disabled
+            label={t(`signIn.${provider}.off`)}
+            onPress={() => undefined}
+          />
+        );
+      })}
     </>
   );
 }

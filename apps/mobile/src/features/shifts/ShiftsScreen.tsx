@@ -1,6 +1,6 @@
 import { everyPayslip } from '@shiftpay/engine';
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isLoaded, useBooks } from '../../books/books';
@@ -16,7 +16,7 @@ import { Columns } from '../../ui/layout';
 import { Empty } from '../../ui/notices';
 import { Loading, TabScreen, contentPadding } from '../../ui/Screen';
 import { ListItemRow } from './ListItemRow';
-import { listOf } from './listItems';
+import { listOf, type ListItem } from './listItems';
 
 const ROWS_A_STEP = 20;
 
@@ -44,6 +44,18 @@ export function ShiftsScreen(): ReactElement {
   );
   const items = list(rows);
   const several = records.workplaces.length > 1;
+
+  const named = several && filter === '';
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) => (
+      <ListItemRow
+        item={item}
+        named={named}
+        planned={item.kind === 'shift' && (item.priced.rated.shift.end ?? 0) > now}
+      />
+    ),
+    [named, now],
+  );
 
   const choose = (workplaceId: string): void => {
     setChosen(workplaceId);
@@ -98,13 +110,7 @@ export function ShiftsScreen(): ReactElement {
             ) : null
           }
           drawDistance={250}
-          renderItem={({ item }) => (
-            <ListItemRow
-              item={item}
-              named={several && filter === ''}
-              planned={item.kind === 'shift' && (item.priced.rated.shift.end ?? 0) > now}
-            />
-          )}
+          renderItem={renderItem}
         />
       </LaterInOnePiece>
     </TabScreen>

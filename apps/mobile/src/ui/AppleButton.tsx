@@ -1,0 +1,1 @@
+export { Button as AppleButton } from './Button';
