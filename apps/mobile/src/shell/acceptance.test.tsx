@@ -35,8 +35,8 @@ test('3: a night across midnight', async () => {
   await addShift('5.1.2027', '20-6');
   await restart();
   await tap('screens.Shifts');
-  expect(screen.getByTestId('shift-row')).toHaveTextContent(
-    /₪440\.00.*7:00.{4}100%.*2:00.{4}125%.*1:00.{4}150%.*לילה/,
+  expect(await screen.findByTestId('shift-row')).toHaveTextContent(
+    /₪440\.00.*לילה.*7:00.{4}100%.*2:00.{4}125%.*1:00.{4}150%/,
   );
 });
 
@@ -47,7 +47,7 @@ test('4: an overlap asks first, then shows its badge', async () => {
   await tap('shift.saveAnyway');
   await restart();
   await tap('screens.Shifts');
-  expect(screen.getAllByText('חפיפה')).toHaveLength(2);
+  expect(await screen.findAllByText('חפיפה')).toHaveLength(2);
 });
 
 test('5: Rabbeinu Tam brings half an hour into the Sabbath', async () => {
@@ -66,7 +66,7 @@ test('6: Independence Day is named and pays 150%', async () => {
   await addShift('12.5.2027', '7-15');
   await restart();
   await tap('screens.Shifts');
-  expect(screen.getByTestId('shift-row')).toHaveTextContent(/8:00.{4}150%.*יום העצמאות/);
+  expect(await screen.findByTestId('shift-row')).toHaveTextContent(/יום העצמאות.*8:00.{4}150%/);
 });
 
 test('7: a month of ten shifts with monthly travel', async () => {

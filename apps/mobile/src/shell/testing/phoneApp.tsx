@@ -34,11 +34,14 @@ const metrics = {
 
 export const instantAt = (time) => Date.parse(`${time}+02:00`) / 1000;
 export const setTime = (time) => jest.spyOn(Date, 'now').mockReturnValue(instantAt(time) * 1000);
-export const settle = (action = () => {}) =>
-  act(
-    async () =>
-      void (await Promise.all([action(), new Promise((resolve) => setTimeout(resolve, 40))])),
-  );
+const pause = () => new Promise((resolve) => setTimeout(resolve, 40));
+
+/** The second pause is for the timers that drawing has set. */
+export async function settle(action = () => {}) {
+  await act(async () => void (await Promise.all([action(), pause()])));
+  await act(pause);
+}
+
 export const shows = async (text) =>
   expect(await screen.findAllByText(text, { exact: false })).not.toHaveLength(0);
 
