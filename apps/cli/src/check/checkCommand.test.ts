@@ -10,9 +10,9 @@ const slipFile = (slip: string | object) =>
     typeof slip === 'string' ? slip : JSON.stringify({ month: '2027-01', ...slip }),
   );
 
-function check(slip: string | object, { rows = '', json = true } = {}) {
+function check(slip: string | object, { rows = '', json = true, options = [] } = {}) {
   const files = [saved('hours.csv', NIGHT + rows), '--slip', slipFile(slip)];
-  return shiftpay('check', ...files, ...needed, ...(json ? ['--json'] : []));
+  return shiftpay('check', ...files, ...needed, ...options, ...(json ? ['--json'] : []));
 }
 
 const verdictOf = ({ out, err }: { out: string; err: string }) => err || JSON.parse(out).verdict;
@@ -40,6 +40,35 @@ test('ten hours at the plain rate are 40 short', async () => {
 test("the output of payslip --json is a slip, and so are a script's unrounded sums", async () => {
   expect(verdictOf(await check((await payslip(NIGHT, ...needed)).out))).toBe('matches');
   expect(verdictOf(await check({ gross: 440, pension: 26.400000000000002 }))).toBe('matches');
+});
+
+describe("the estimate of an absence's pay", () => {
+  const options = ['--vacation', '2027-01-12'];
+
+  test('accuses nobody: the worker may have had no days left', async () => {
+    expect(JSON.parse((await check({ gross: 440 }, { options })).out)).toMatchObject({
+      verdict: 'unexplained',
+      shortfall: '0.00',
+      findings: [],
+      questions: ['absencePay'],
+    });
+    expect((await check({ gross: 440 }, { options, json: false })).out).toContain(
+      'add --absence-pay-owed',
+    );
+  });
+
+  test('neither hides nor adds to what is short in the hours', async () => {
+    const slip = { gross: 400, hours: [{ percent: 100, seconds: 36_000 }] };
+    expect(JSON.parse((await check(slip, { options })).out)).toMatchObject({
+      verdict: 'underpaid',
+      shortfall: '40.00',
+    });
+  });
+
+  test('counts once it is confirmed', async () => {
+    const confirmed = { options: [...options, '--absence-pay-owed'] };
+    expect(verdictOf(await check({ gross: 440 }, confirmed))).toBe('underpaid');
+  });
 });
 
 test('a pension on regular pay is explained', async () => {

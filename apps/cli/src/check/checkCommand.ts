@@ -1,4 +1,4 @@
-import { checkSlip, dateAt, type SlipCheck } from '@shiftpay/engine';
+import { checkSlip, dateAt, type CheckQuestion, type SlipCheck } from '@shiftpay/engine';
 import { limits, type RecordSet, type Workplace } from '@shiftpay/records';
 import type { Command } from 'commander';
 
@@ -17,7 +17,16 @@ Examples:
   shiftpay check hours.csv --slip slip.json --rate 40 --city 5000
   shiftpay check shiftpay-backup.json --slip slip.json --workplace Cafe --json`;
 
-type CheckOptions = InputOptions & { slip: string };
+type CheckOptions = InputOptions & { slip: string; absencePayOwed?: true };
+
+/** Nobody can be asked, so the file and options are the facts. An absence's pay is only our estimate. */
+const FACTS: Record<Exclude<CheckQuestion, 'absencePay'>, true> = {
+  noBreaks: true,
+  restDay: true,
+  payMonth: true,
+  dailyTravel: true,
+  mainJob: true,
+};
 
 function workplaceOfSlip(file: string, all: readonly Workplace[], name?: string): Workplace {
   const [found, other] = all.length > 1 && name ? workplacesNamed(name, all, file) : all;
@@ -50,7 +59,8 @@ async function printCheck(file: string, command: Command, host: Host): Promise<v
   const workplaceId = workplaceOfSlip(file, workplaces, workplace).id;
   // A timesheet's rows are taken as worked. Only the app plans shifts ahead.
   const now = isTimesheet ? limits.lastInstant : Math.floor(Date.now() / 1000);
-  const check = checkSlip(records, { ...slip, workplaceId }, now, { logIsFact: true });
+  const answers = { ...FACTS, ...(options.absencePayOwed && { absencePay: true }) };
+  const check = checkSlip(records, { ...slip, workplaceId, answers }, now);
   if (check.verdict === null) {
     throw new Refusal(`${file}: no verdict for ${slip.month}: ${blockText(check, records)}`);
   }
@@ -62,6 +72,7 @@ export function addCheckCommand(program: Command, host: Host): void {
     .command('check')
     .description("compare an employer's payslip with the shifts")
     .requiredOption('--slip <file>', "the employer's payslip, as JSON")
+    .option('--absence-pay-owed', "take the estimate of the absences' pay as owed")
     .addHelpText('after', EXAMPLES);
   addInputOptions(command).action((file: string) => printCheck(file, command, host));
 }

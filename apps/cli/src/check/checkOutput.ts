@@ -11,7 +11,7 @@ import {
 
 import { DISCLAIMER, labels } from '../payslip/payslipOutput';
 import { harmless } from '../terminal';
-import { findingText, verdictTexts } from './findingTexts';
+import { ABSENCE_PAY_QUESTION, findingText, verdictTexts } from './findingTexts';
 
 const datesOf = ({ shifts }: Finding): string[] => [
   ...new Set(shifts.map(({ before }) => before.workDay.date)),
@@ -23,6 +23,7 @@ export function checkJson({
   lowestLawful,
   findings,
   equallyLikely,
+  questions,
   typeNext,
   payslip,
 }: SlipCheck): object {
@@ -37,6 +38,7 @@ export function checkJson({
       text: findingText(finding),
     })),
     equallyLikely,
+    questions,
     typeNext,
     expectedGross: decimalText(payslip.gross),
     lowestLawfulGross: decimalText(lowestLawful),
@@ -55,7 +57,7 @@ function comparedRow(compared: ComparedLine): string {
 }
 
 export function checkText(check: SlipCheck, verdict: Verdict): string {
-  const { payslip, lines, findings, shortfall, equallyLikely, typeNext } = check;
+  const { payslip, lines, findings, shortfall, equallyLikely, questions, typeNext } = check;
   return [
     `${payslip.month}: ${harmless(payslip.workplaceName)}`,
     row('', 'Expected', 'Payslip'),
@@ -74,6 +76,7 @@ export function checkText(check: SlipCheck, verdict: Verdict): string {
     ...(equallyLikely.length > 0
       ? [`These fit as well: ${equallyLikely.map((ids) => ids.join(' with ')).join('; ')}`]
       : []),
+    ...(questions.includes('absencePay') ? ABSENCE_PAY_QUESTION : []),
     ...(typeNext.length > 0 ? [`To narrow it down, add to the slip: ${typeNext.join(', ')}`] : []),
     '',
     `${DISCLAIMER}\n`,

@@ -13,6 +13,11 @@ export const verdictTexts: Record<Verdict, string> = {
   unexplained: 'Unexplained: it differs, and is not below what a lawful method gives.',
 };
 
+export const ABSENCE_PAY_QUESTION = [
+  "The absences' pay is not counted as owed: it assumes an average day and a large enough balance.",
+  'If the estimate is right, add --absence-pay-owed.',
+];
+
 export const blockTexts: Record<CheckBlock, string> = {
   nothingLogged: 'nothing is logged in that month',
   overlap: 'shifts overlap',
