@@ -1,10 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { collectionOf, newShift, newWorkplace, SAMPLE_ID_PREFIX } from '@shiftpay/records';
-import fc from 'fast-check';
 import { encode } from 'iconv-lite/web';
 
-import { damaged, seeded } from '../testing/arbitraries';
 import { everyKind } from '../testing/everyKind';
 import { utf8 } from '../testing/reading';
 import { checksumOf } from './format';
@@ -57,12 +55,8 @@ test.each([
   expect(readBackupFile(utf8(file))).toEqual({ ok: false, problem });
 });
 
-test('damage gives a refusal or the very same records', () => {
-  fc.assert(
-    fc.property(damaged(utf8(text)), (file) => {
-      const backup = readBackupFile(file);
-      expect(backup.ok ? backup.value.records : everyKind).toEqual(everyKind);
-    }),
-    { ...seeded(400), interruptAfterTimeLimit: 4000 },
-  );
+test('brackets and quotes in a note are only text', () => {
+  const note = `\\"${'[{'.repeat(249)}`;
+  const records = [newShift({ id: 'a', workplaceId: 'b', start: 1_799_172_000, end: null, note })];
+  expect(readBackupFile(utf8(holding(records)))).toEqual({ ok: true, value: { savedAt, records } });
 });

@@ -5,6 +5,7 @@ import * as z from 'zod';
 import { fileLimits } from '../limits';
 import { decodeText } from '../read/decodeText';
 import type { BackupProblem } from '../read/problems';
+import { isMostlyBrackets } from './brackets';
 import { BACKUP_FORMAT, BACKUP_VERSION, checksumOf } from './format';
 
 interface Backup {
@@ -50,6 +51,7 @@ export function readBackupFile(bytes: Uint8Array): Parsed<Backup, BackupProblem>
   if (bytes.length > fileLimits.backupBytes) return refused('backupTooLarge');
   const text = looksLikeBackup(bytes) ? decodeText(bytes) : null;
   if (!text?.includes(BACKUP_FORMAT)) return refused('notABackup');
+  if (isMostlyBrackets(text)) return refused('damagedBackup');
   try {
     return readContents(JSON.parse(text));
   } catch {

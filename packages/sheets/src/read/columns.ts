@@ -14,11 +14,13 @@ const countOf = (columns: Columns, role: ColumnRole | null): number =>
 
 function namedColumns(cells: readonly string[]): Columns {
   const matches = cells.map(roleOfHeader);
-  const columns = matches.map((match) => {
-    if (!match) return null;
-    const beaten = matches.some((other) => other?.role === match.role && other.rank < match.rank);
-    return beaten ? null : match.role;
-  });
+  const bestRanks = new Map<ColumnRole, number>();
+  for (const { role, rank } of matches.filter((match) => match !== null)) {
+    bestRanks.set(role, Math.min(rank, bestRanks.get(role) ?? rank));
+  }
+  const columns = matches.map((match) =>
+    match && match.rank === bestRanks.get(match.role) ? match.role : null,
+  );
   // With no "date" beside it, a "day" column is the date.
   if (!columns.includes('date')) return columns.map((role) => (role === 'weekday' ? 'date' : role));
   // Date, in, date, out.
@@ -44,12 +46,16 @@ export function headerColumns(row: TableRow, above?: TableRow): Columns | null {
 export function blocksOf(columns: Columns): Columns[] {
   const dates = countOf(columns, 'date');
   if (dates < 2 || countOf(columns, 'start') + countOf(columns, 'range') < dates) return [columns];
-  return Array.from({ length: dates }, (_, block) =>
-    columns.map((role, index) => {
-      const [before, all] = [countOf(columns.slice(0, index), role), countOf(columns, role)];
-      return all < dates || Math.floor((before * dates) / all) === block ? role : null;
-    }),
-  );
+  const blocks = Array.from({ length: dates }, () => [...columns]);
+  for (const role of new Set(columns)) {
+    const places = [...columns.keys()].filter((index) => columns[index] === role);
+    if (places.length < dates) continue;
+    places.forEach((place, nth) => {
+      const owner = blocks[Math.floor((nth * dates) / places.length)];
+      for (const block of blocks) if (block !== owner) block[place] = null;
+    });
+  }
+  return blocks;
 }
 
 /** A date with something beside it, or two times of day. */

@@ -5,7 +5,7 @@ import type { ColumnRole } from './headerNames';
 import { readMoment } from './moment';
 import { daysRunOneWay, periodIn, yearIn, type Period } from './period';
 import type { RowPlace } from './problems';
-import type { Table, TableRow } from './table';
+import { MAX_ROWS, type Table, type TableRow } from './table';
 
 /** A row under a header, with the columns and the title's period in force there. */
 export interface DataRow extends TableRow, RowPlace {
@@ -60,11 +60,12 @@ function dropDoubtfulPeriods(rows: readonly DataRow[]): void {
 /**
  * A header may come again, with other columns, wherever a new month or sheet begins. A sheet with
  * no header is passed over. Columns that the worker `pointed` at hold from the first row with a time.
+ * Null past the limit on rows, where a row counts once for each month set side by side on it.
  */
 export function dataRows(
   tables: readonly Table[],
   pointed?: Columns,
-): { rows: DataRow[]; headed: boolean } {
+): { rows: DataRow[]; headed: boolean } | null {
   const found: DataRow[] = [];
   let headed = false;
   for (const { name, rows } of tables) {
@@ -72,7 +73,7 @@ export function dataRows(
     let period = periodIn(name ?? '') ?? yearIn(name ?? '');
     let columns = pointed ?? [];
     let blocks: Columns[] = [];
-    rows.forEach((row, index) => {
+    for (const [index, row] of rows.entries()) {
       const { line, cells, broken } = row;
       const timed = holdsTime({ cells, columns });
       const header = timed ? null : headerColumns(row, rows[index - 1]);
@@ -80,7 +81,7 @@ export function dataRows(
         columns = pointed ?? header;
         blocks = blocksOf(columns);
         headed = true;
-        if (!broken) return;
+        if (!broken) continue;
       } else if (timed) {
         if (blocks.length === 0 && cells.some((cell) => readMoment(cell))) {
           blocks = blocksOf(columns);
@@ -93,7 +94,8 @@ export function dataRows(
       for (const block of blocks) {
         found.push({ line, cells, broken, sheet, columns: block, period, timed });
       }
-    });
+      if (found.length > MAX_ROWS) return null;
+    }
   }
   dropDoubtfulPeriods(found);
   return { rows: found, headed };

@@ -68,7 +68,9 @@ export async function readTimesheet(
   tables: readonly Table[],
   { columns, dateOrder, onProgress }: ReadOptions = {},
 ): Promise<Parsed<Timesheet, 'noColumns' | 'tooManyRows'>> {
-  const { rows, headed } = dataRows(tables, columns);
+  const data = dataRows(tables, columns);
+  if (!data) return refused('tooManyRows');
+  const { rows, headed } = data;
   if (!headed && !columns) return refused('noColumns');
 
   const eachRow = async (pass: 0 | 1, visit: (row: DataRow) => void) => {

@@ -241,6 +241,15 @@ describe('whole files', () => {
     expect(await outcome(file)).toBe(problem);
   });
 
+  test('notes of many lines stay whole all through a long file', async () => {
+    const note = Array(100).fill('a, b').join('\n');
+    const dates = Array.from({ length: 1500 }, (_, day) => new Date(Date.UTC(2020, 0, 1 + day)));
+    const rows = dates.map((date) => `\ufeff${date.toJSON().slice(0, 10)},8:00,16:00,,,"${note}"`);
+    const { shifts, problems } = await read(sheet(...rows));
+    expect(problems).toEqual([]);
+    expect(shifts).toMatchObject(dates.map((_, index) => ({ note, line: 2 + 100 * index })));
+  });
+
   test('progress only goes up', async () => {
     const shares: number[] = [];
     await read(sheet('2027-01-05,,\n'.repeat(1200)), { onProgress: (at) => void shares.push(at) });

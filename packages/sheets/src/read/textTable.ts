@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 
 import { withoutFormulaGuard } from '../csv/formulaGuard';
 import { fileLimits } from '../limits';
+import { csvRows } from './csvRows';
 import { roleOfHeader } from './headerNames';
 import { readMoment } from './moment';
 import type { FileProblem } from './problems';
@@ -17,6 +18,7 @@ import {
 } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const LINE_BREAK = /\r{0,2}\n|\r/;
 const SEP_LINE = /^"?sep=([^\n"])"?[,;\t ]*\n/i;
 const HOLDS_TIMES = /\d:\d| \d{1,4} ?[-–] ?\d{1,4}(?: |$)/;
 const SPACED_RANGE = /( [\d:]{1,8}) ?- ?(?=\d)/g;
@@ -40,10 +42,9 @@ function delimiterOf(text: string): string | undefined {
  * A list from a notes app or a PDF has only spaces. A header's own words cannot be told from its
  * columns, so it is left whole, and the worker points at them.
  */
-function spacesAsTabs(text: string): string {
-  const split = (line: string): string =>
-    cleanTyped(line).replace(SPACED_RANGE, '$1-').replace(/ /g, '\t');
-  return text.replace(/.+/g, (line) => (HOLDS_TIMES.test(line) ? split(line) : line));
+function spacesAsTabs(line: string): string {
+  if (!HOLDS_TIMES.test(line)) return line;
+  return cleanTyped(line).replace(SPACED_RANGE, '$1-').split(' ').join('\t');
 }
 
 function lineBreaksIn(text: string): number {
@@ -55,31 +56,23 @@ function lineBreaksIn(text: string): number {
 /** Reads a CSV file's text, or a table pasted from a spreadsheet. */
 export function textTables(whole: string): Parsed<Table[], FileProblem> {
   if (whole.length > fileLimits.timesheetBytes) return refused('tooLarge');
-  const lines = whole.replace(/^\ufeff+/, '').replace(/\r{1,2}\n|\r/g, '\n');
-  if (lineBreaksIn(lines) > MAX_LINES) return refused('tooManyRows');
-  if (lines.split('\n').some(({ length }) => length > MAX_LINE_LENGTH)) return refused('notATable');
-  const [sepLine = '', declared] = SEP_LINE.exec(lines) ?? [];
-  const body = lines.slice(sepLine.length);
+  // The last line's break leaves an empty one after it.
+  const lines = whole.replace(/^\ufeff+/, '').split(LINE_BREAK, MAX_LINES + 2);
+  if (lines.length > MAX_LINES + 1) return refused('tooManyRows');
+  if (lines.some(({ length }) => length > MAX_LINE_LENGTH)) return refused('notATable');
+  const joined = lines.join('\n');
+  const [sepLine = '', declared] = SEP_LINE.exec(joined) ?? [];
+  const body = joined.slice(sepLine.length);
   const delimiter = declared ?? delimiterOf(body.trimStart());
-  const text = delimiter ? body : spacesAsTabs(body);
+  const text = delimiter ? body : body.split('\n').map(spacesAsTabs).join('\n');
 
   const rows: TableRow[] = [];
   let line = sepLine ? 2 : 1;
-  let cursor = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: delimiter ?? '\t',
-    newline: '\n',
-    step({ data, errors, meta }, parser) {
-      const cells = cutCells(data, withoutFormulaGuard);
-      // A bare quote, as in "סה"כ", is an error to Papa, which still reads the cell rightly.
-      const unclosed = errors.some(({ code }) => code === 'MissingQuotes');
-      const broken = unclosed || (errors.length > 0 && data.some((cell) => cell.includes('\n')));
-      if (!cells.every(isBlank)) rows.push({ line, cells, broken });
-      line += lineBreaksIn(text.slice(cursor, meta.cursor));
-      cursor = meta.cursor;
-      if (rows.length > MAX_ROWS) parser.abort();
-    },
-  });
-  if (rows.length > MAX_ROWS) return refused('tooManyRows');
+  for (const { fields, source, broken } of csvRows(text, delimiter ?? '\t')) {
+    const cells = cutCells(fields, withoutFormulaGuard);
+    if (!cells.every(isBlank)) rows.push({ line, cells, broken });
+    if (rows.length > MAX_ROWS) return refused('tooManyRows');
+    line += lineBreaksIn(source);
+  }
   return rows.length === 0 ? refused('empty') : parsed([{ name: null, rows }]);
 }
