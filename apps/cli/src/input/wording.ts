@@ -10,12 +10,14 @@ import type {
 } from '@shiftpay/sheets/read';
 
 const sizeLimit = `the limit of ${megabytes(fileLimits.timesheetBytes)} MB`;
+// `toLocaleString` would load the locale data at every start.
+const rowLimit = `${fileLimits.rows / 1000},000`;
 
 export const fileProblemText: Record<FileProblem | BackupProblem | 'noColumns', string> = {
   empty: 'the file is empty',
   tooLarge: `the file is over ${sizeLimit}`,
   tooLargeUnpacked: `once unpacked, the workbook is over ${sizeLimit}`,
-  tooManyRows: `the file has more than ${fileLimits.rows.toLocaleString('en')} rows; split it`,
+  tooManyRows: `the file has more than ${rowLimit} rows; split it`,
   notATable: 'this is not a CSV file, an Excel workbook or a backup file',
   unreadableWorkbook:
     'the workbook is damaged, has a password, or is not from Excel; save it as xlsx or CSV',
