@@ -25,6 +25,7 @@ export default defineConfig({
     locale: 'he-IL',
     timezoneId: 'Asia/Jerusalem',
     serviceWorkers: 'block',
+    screenshot: 'only-on-failure',
     actionTimeout: 10_000,
     launchOptions: launchOptions(),
   },

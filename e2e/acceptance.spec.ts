@@ -41,7 +41,7 @@ test('a night across midnight @check3', async ({ app, page }) => {
   await app.saveAndReturn();
   await page.reload();
   await app.tab('Shifts');
-  await row(app, '7:00 × 100% · 2:00 × 125% · 1:00 × 150% לילה');
+  await row(app, 'לילה 7:00 × 100% · 2:00 × 125% · 1:00 × 150%');
   await row(app, '₪440.00');
 });
 

@@ -115,6 +115,7 @@ export function driver(page) {
 
 export const test = base.extend({
   app: async ({ page }, provide) => {
+    setLanguage('he');
     const errors = [];
     page.on('pageerror', (error) => errors.push(error.message));
     await provide(driver(page));

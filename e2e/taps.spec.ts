@@ -87,6 +87,7 @@ budget(
   cafe,
   async (app) => {
     await app.tap('shift.add');
+    await expect(app.field('shift.start')).toBeFocused();
     await app.page.keyboard.type('7-15');
     await app.saveAndReturn();
     await app.tab('Calendar');

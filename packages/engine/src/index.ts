@@ -1,4 +1,5 @@
 export { absenceDates, suggestSkipped } from './absences/absenceDates';
+export { asOneIllness, givingWayTo, shiftsDuring } from './absences/neighbours';
 export { balancesOn } from './absences/balances';
 export { dayNameOn, type HolidayId, type ObservanceId } from './calendar/holidays';
 export type { RestWindow } from './calendar/restWindows';

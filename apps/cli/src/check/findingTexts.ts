@@ -21,6 +21,7 @@ export const ABSENCE_PAY_QUESTION = [
 export const blockTexts: Record<CheckBlock, string> = {
   nothingLogged: 'nothing is logged in that month',
   overlap: 'shifts overlap',
+  absenceOnWorkDay: 'a day has both a shift and an absence',
   runningShift: 'a clock is still running',
   futureShift: 'shifts are still in the future',
   noLocation: 'no locality is set, so Sabbath times are unknown',

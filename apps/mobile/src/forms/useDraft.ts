@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   get,
   set,
@@ -13,13 +13,15 @@ import {
 
 import { t } from '../messages';
 import { haptic } from '../platform/haptics';
-import { ask } from '../ui/dialog';
+import { askBeforeUnload } from '../platform/unload';
+import { ask, dismissQuestion } from '../ui/dialog';
 import { clearFailure, showFailure } from '../ui/toast';
 import { readForm, type Reader } from './reading';
 
 export interface Draft<Values extends FieldValues, Result> {
   form: UseFormReturn<Values>;
   values: Values;
+  dirty: boolean;
   /** What the form says now, for previews. Undefined while a field is wrong. */
   result: Result | undefined;
   errors: Record<string, string>;
@@ -49,6 +51,9 @@ export function useDraft<Values extends FieldValues, Result>(
   const values = useWatch({ control: form.control }) as Values;
   const { isDirty, errors: showing } = form.formState;
 
+  useEffect(() => (isDirty ? askBeforeUnload() : undefined), [isDirty]);
+  // A browser's Back can close the form under a question about it.
+  useEffect(() => navigation.addListener('beforeRemove', dismissQuestion), [navigation]);
   const leaving = useRef(false);
   usePreventRemove(isDirty, ({ data: { action } }) => {
     if (leaving.current) return navigation.dispatch(action);
@@ -63,6 +68,7 @@ export function useDraft<Values extends FieldValues, Result>(
   return {
     form,
     values,
+    dirty: isDirty,
     ...readForm(values, reader),
     showsError: (...names) => names.some((name) => get(showing, name) !== undefined),
     submit: (action) =>

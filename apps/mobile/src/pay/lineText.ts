@@ -16,26 +16,27 @@ import {
   type SourceId,
   type Warning,
 } from '@shiftpay/engine';
-import type { Seconds } from '@shiftpay/records';
+import type { Agorot, Seconds } from '@shiftpay/records';
 
 import { t } from '../messages';
 import { inOrder, joined, money, ownText, percent } from '../messages/format';
 import { hoursByRate, inWholeMinutes } from './hourParts';
 
+export const exactHours = (seconds: Seconds): string =>
+  seconds % MINUTE === 0 ? hoursText(seconds) : stopwatchText(seconds);
+
 /** Employers print decimal hours, so both are shown. */
-const bothHours = (seconds: Seconds, shown = seconds): string =>
-  `${hoursText(shown)} (${decimalHoursText(seconds)})`;
+const bothHours = (seconds: Seconds): string =>
+  `${exactHours(seconds)} (${decimalHoursText(seconds)})`;
 
-const exactHours = (seconds: Seconds): string =>
-  seconds % MINUTE === 0 ? bothHours(seconds) : inOrder(stopwatchText(seconds));
-
-const unitTexts = { agorot: money, seconds: exactHours, basisPoints: percent, count: String };
+const unitTexts = { agorot: money, seconds: bothHours, basisPoints: percent, count: String };
 
 export const isHours = (figure: Figure): figure is HoursLine => figure.id === 'hours';
 
 /** A step that lowers its line. */
-export const isCredit = ({ id }: Figure): boolean =>
-  id.endsWith('Credit') || id === 'taxPaidEarlier';
+const isCredit = ({ id }: Figure): boolean => id.endsWith('Credit') || id === 'taxPaidEarlier';
+
+export const signedAmount = (step: Figure): Agorot => (isCredit(step) ? -step.amount : step.amount);
 
 export function lineLabel(figure: Figure): string {
   if (!isHours(figure)) return figure.label ? ownText(figure.label) : t(`figures.${figure.id}`);
@@ -68,16 +69,19 @@ export function workingText(figure: Figure): string {
   if (isHours(figure)) {
     return joined(
       t('working.hours', {
-        hours: bothHours(figure.inputs.seconds ?? 0, figure.seconds),
+        hours: bothHours(figure.seconds),
         rate: money(figure.hourlyRate),
       }),
       figure.supplement > 0 && t('working.supplement', { rate: percent(figure.supplement) }),
     );
   }
-  if (figure.id === 'incomeTax') return incomeTaxWorking(figure);
   if (figure.parts) {
+    const steps = figure.parts.reduce((sum, part) => sum + signedAmount(part), 0);
     return joined(
-      figure.parts.map(workingText).join(' + '),
+      figure.id === 'incomeTax'
+        ? incomeTaxWorking(figure)
+        : figure.parts.map(workingText).join(' + '),
+      figure.amount > 0 && steps !== figure.amount && t('working.rounded'),
       daysBeyondBalance !== undefined && `${t('inputs.daysBeyondBalance')}: ${daysBeyondBalance}`,
     );
   }
@@ -100,9 +104,8 @@ export function workingText(figure: Figure): string {
     : '';
 }
 
-/** An hours line's `seconds` are rounded for showing. Its inputs keep the exact ones. */
 export function earnedLines({ hours, absences, travel, additions }: Payslip): Figure[] {
-  return [...inWholeMinutes(hours), ...absences, ...travel, ...additions];
+  return [...hours, ...absences, ...travel, ...additions];
 }
 
 export function deductedLines(slip: Payslip): Figure[] {

@@ -49,11 +49,16 @@ interface ShownVerdict {
   title: string;
 }
 
-export function verdictOf({ verdict, questions, shortfall }: SlipCheck): ShownVerdict {
+export function verdictOf({ verdict, questions, shortfall, findings }: SlipCheck): ShownVerdict {
   if (verdict === null) return { mood: 'info', title: t('verdicts.blocked') };
   if (verdict === 'underpaid')
     return { mood: 'bad', title: t('verdicts.underpaid', { amount: money(shortfall) }) };
   if (questions.length > 0) return { mood: 'ask', title: t('verdicts.asking') };
+  if (
+    verdict === 'explained' &&
+    findings.some(({ id, amount }) => id === 'creditPoints' && amount > 0)
+  )
+    return { mood: 'warn', title: t('verdicts.fewerPoints') };
   return { mood: verdict === 'unexplained' ? 'warn' : 'good', title: t(`verdicts.${verdict}`) };
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { pressedBySpace } from './keys';
 import { Stack } from './layout';
 import { common, usePaint } from './paint';
 import { Text } from './Text';
@@ -62,6 +63,7 @@ export function Chip({
     <Pressable
       role={chosen === undefined ? 'button' : 'radio'}
       aria-checked={chosen}
+      {...(chosen !== undefined && pressedBySpace(onPress))}
       onPress={onPress}
       style={({ pressed }) => [
         styles.chip,

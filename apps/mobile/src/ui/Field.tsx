@@ -77,7 +77,8 @@ export function Field({
       <View style={[styles.box, ground.card, ring ? [styles.ringed, ring] : edge.outline]}>
         <TextInput
           autoComplete="off"
-          selectTextOnFocus={keypad !== 'text'}
+          // The web selects a moment after focus, and would take the first keys typed into an empty field.
+          selectTextOnFocus={keypad !== 'text' && (Platform.OS !== 'web' || input.value !== '')}
           {...keypads[keypad]}
           {...input}
           aria-label={label}

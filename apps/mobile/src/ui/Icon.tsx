@@ -1,6 +1,7 @@
 import bell from 'lucide-react-native/icons/bell';
 import work from 'lucide-react-native/icons/briefcase-business';
 import calendar from 'lucide-react-native/icons/calendar-days';
+import absence from 'lucide-react-native/icons/calendar-off';
 import chart from 'lucide-react-native/icons/chart-column';
 import check from 'lucide-react-native/icons/check';
 import down from 'lucide-react-native/icons/chevron-down';
@@ -36,7 +37,6 @@ import share from 'lucide-react-native/icons/share-2';
 import star from 'lucide-react-native/icons/sparkle';
 import stop from 'lucide-react-native/icons/square';
 import trash from 'lucide-react-native/icons/trash-2';
-import absence from 'lucide-react-native/icons/tree-palm';
 import alert from 'lucide-react-native/icons/triangle-alert';
 import upload from 'lucide-react-native/icons/upload';
 import close from 'lucide-react-native/icons/x';

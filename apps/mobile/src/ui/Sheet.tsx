@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -49,6 +50,9 @@ export function Sheet({
 }): ReactElement {
   const { bottom, top } = useSafeAreaInsets();
   const flow = flowProps();
+  // A browser's Back can leave the screen beneath it.
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
   return (
     <Modal
       transparent

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { pressedBySpace } from './keys';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -18,11 +19,13 @@ export function Toggle({
   onChange,
 }: ToggleProps & { value: boolean; onChange: (value: boolean) => void }): ReactElement {
   const theme = useTheme();
+  const flip = (): void => onChange(!value);
   return (
     <Pressable
       role="switch"
       aria-checked={value}
-      onPress={() => onChange(!value)}
+      onPress={flip}
+      {...pressedBySpace(flip)}
       style={({ pressed }) => ({
         minHeight: 44,
         flexDirection: 'row',

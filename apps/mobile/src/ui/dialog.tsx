@@ -21,9 +21,11 @@ interface Question<Id extends string> {
 type Asked = Question<string> & { answer: (id: string | null) => void };
 const asked = new BehaviorSubject<Asked | null>(null);
 
+export const dismissQuestion = (): void => asked.value?.answer(null);
+
 /** Gives null when it is dismissed. The app's own, since `Alert` does nothing on the web. */
 export function ask<const Id extends string>(question: Question<Id>): Promise<Id | null> {
-  asked.value?.answer(null);
+  dismissQuestion();
   return new Promise((resolve) => {
     const answer = (id: string | null): void => {
       asked.next(null);

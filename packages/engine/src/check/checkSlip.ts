@@ -2,6 +2,7 @@ import type { Instant, RecordSet } from '@shiftpay/records';
 
 import { shiftsIn } from '../hours/workDay';
 import type { Payslip } from '../payslip/payslip';
+import type { WarningId } from '../rights/warning';
 import { allConfirmed, answersFor } from './answers';
 import { compareLines } from './compareLines';
 import { inquiryInto } from './inquiry';
@@ -12,12 +13,15 @@ import { slipLines, type Finding, type SlipCheck, type TypedSlip, type Verdict }
 
 function blockOf(payslip: Payslip, now: Instant): SlipCheck['blocked'] {
   const shifts = shiftsIn(payslip.workDays).map(({ shift }) => shift);
+  const warned = (about: WarningId) =>
+    payslip.warnings.flatMap(({ id, shiftIds }) => (id === about ? shiftIds : []));
   const concerned = {
     runningShift: shifts.filter(({ end }) => end === null).map(({ id }) => id),
-    overlap: payslip.warnings.flatMap(({ id, shiftIds }) => (id === 'overlap' ? shiftIds : [])),
+    overlap: warned('overlap'),
+    absenceOnWorkDay: warned('absenceOnWorkDay'),
     futureShift: shifts.filter(({ end }) => end !== null && end > now).map(({ id }) => id),
   };
-  for (const reason of ['runningShift', 'overlap', 'futureShift'] as const) {
+  for (const reason of ['runningShift', 'overlap', 'absenceOnWorkDay', 'futureShift'] as const) {
     if (concerned[reason].length > 0) return { reason, shiftIds: [...new Set(concerned[reason])] };
   }
   if (payslip.empty) return { reason: 'nothingLogged', shiftIds: [] };

@@ -105,7 +105,7 @@ export type TypedSlip = Pick<
 >;
 
 export type CheckBlock =
-  'nothingLogged' | 'overlap' | 'runningShift' | 'futureShift' | 'noLocation';
+  'nothingLogged' | 'overlap' | 'absenceOnWorkDay' | 'runningShift' | 'futureShift' | 'noLocation';
 
 export interface SlipCheck {
   payslip: Payslip;

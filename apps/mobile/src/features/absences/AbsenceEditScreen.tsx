@@ -21,6 +21,7 @@ import { Text } from '../../ui/Text';
 import { Toggle } from '../../ui/Toggle';
 import { formOf, readAbsence, recuperationDays } from './absenceForm';
 import { AbsencePay } from './AbsencePay';
+import { confirmAbsence } from './confirmAbsence';
 
 const types = ['sick', 'vacation', 'holiday', 'reserve', 'recuperation'] as const;
 
@@ -37,9 +38,10 @@ export function AbsenceEditScreen({ route: { params } }: ScreenProps<'AbsenceEdi
   const { form, values, result } = draft;
   const workplace = records.workplaces.find(({ id }) => id === values.workplaceId);
 
-  const submit = draft.submit(
-    async (absence) => (await save(store, [absence], t('absence.saved'))) && draft.leave(),
-  );
+  const submit = draft.submit(async (absence) => {
+    const changed = await confirmAbsence(store, absence);
+    if (changed && (await save(store, changed, t('absence.saved')))) draft.leave();
+  });
   const removeAbsence = async (): Promise<void> => {
     if (
       (await confirmDelete(t('absence.removeQuestion'))) &&

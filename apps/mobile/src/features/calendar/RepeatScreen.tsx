@@ -59,6 +59,7 @@ export function RepeatScreen({
         : [weeks[pattern], 7];
     const until = read('until', date);
     if (from === undefined || days === undefined || until === undefined) return undefined;
+    if (until < from) return fail('until', t('repeat.tooEarly', { date: date.show(until) }));
     if (dayOfDate(until) - dayOfDate(from) > FURTHEST_DAYS)
       return fail('until', t('repeat.tooFar'));
     return { workplaceId, from, days, until };

@@ -48,9 +48,13 @@ export function worthAsking({ findings }: SlipCheck): Finding[] {
 }
 
 export function messageToEmployer(check: SlipCheck): string {
-  const { payslip, lines, shortfall } = check;
+  const { payslip, lines, shortfall, equallyLikely } = check;
   const points = worthAsking(check).map((finding) => {
-    const details = [findingDates(finding), finding.amount > 0 && money(finding.amount)]
+    const anyShiftFits = finding.id === 'missingShift' && equallyLikely.flat().includes(finding.id);
+    const details = [
+      !anyShiftFits && findingDates(finding),
+      finding.amount > 0 && money(finding.amount),
+    ]
       .filter(Boolean)
       .join('; ');
     return `• ${findingTitle(finding)}${details && ` (${details})`}`;

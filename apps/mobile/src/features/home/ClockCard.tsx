@@ -13,7 +13,7 @@ import { limits, type Instant, type Shift } from '@shiftpay/records';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { save, useBooks } from '../../books/books';
-import { clockOut, earnsTips, switchBreak } from '../../books/clocking';
+import { switchBreak } from '../../books/clocking';
 import { t } from '../../messages';
 import {
   inOrder,
@@ -30,6 +30,7 @@ import { Button } from '../../ui/Button';
 import { Card, Columns, Row, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useClockOut } from './useClockOut';
 import { useLiveClock } from './useLiveClock';
 
 const EARLIER_MINUTES = [5, 10, 15, 30];
@@ -64,16 +65,6 @@ function StartedEarlier({
       <Button tone="plain" label={t('clock.otherTime')} onPress={other} />
     </Sheet>
   );
-}
-
-/** A worker who takes tips is asked for them. */
-export function useClockOut(): (running: Shift, end?: Instant) => Promise<void> {
-  const { records, store } = useBooks();
-  const routes = useRoutes();
-  return async (running, end) => {
-    if ((await clockOut(store, running, end)) && earnsTips(records, running))
-      routes.navigate('Tips', { id: running.id });
-  };
 }
 
 export function ClockCard({

@@ -2,7 +2,7 @@ import { dateAt } from '@shiftpay/engine';
 import { useMemo, type ReactElement } from 'react';
 
 import { currentMonth, useBooks } from '../../books/books';
-import { clockIn, runningShifts } from '../../books/clocking';
+import { runningShifts } from '../../books/clocking';
 import { t } from '../../messages';
 import { dayText } from '../../messages/format';
 import { useRoutes } from '../../navigation/routes';
@@ -14,28 +14,23 @@ import { Columns } from '../../ui/layout';
 import { Empty, Notice } from '../../ui/notices';
 import { TabScreen } from '../../ui/Screen';
 import { AroundNow } from './AroundNow';
-import { ClockCard, useClockOut } from './ClockCard';
+import { ClockButton } from './ClockButton';
+import { ClockCard } from './ClockCard';
 import { BackupReminder, UrgentNotices } from './HomeNotices';
 import { MonthCard } from './MonthCard';
 import { OneTap } from './OneTap';
 
 export function HomeScreen(): ReactElement | null {
   const books = useBooks();
-  const { records, workplace, store, loadedFrom } = books;
+  const { records, workplace, loadedFrom } = books;
   const routes = useRoutes();
-  const stop = useClockOut();
   const running = useMemo(() => runningShifts(records), [records]);
   if (!workplace) return null;
   const [first, second] = running;
 
   const footer = (
     <>
-      {first ? null : (
-        <Button icon="play" label={t('clock.in')} onPress={() => clockIn(store, workplace.id)} />
-      )}
-      {first && !second ? (
-        <Button icon="stop" label={t('clock.out')} onPress={() => stop(first)} />
-      ) : null}
+      {second ? null : <ClockButton running={first} workplaceId={workplace.id} />}
       <Columns>
         <Button
           tone="quiet"

@@ -2,8 +2,16 @@ import { pricedShifts, type Figure, type Payslip } from '@shiftpay/engine';
 import type { ReactElement } from 'react';
 
 import { t } from '../../messages';
-import { hours, money } from '../../messages/format';
-import { inputsOf, isCredit, isHours, lawText, lineLabel, workingText } from '../../pay/lineText';
+import { money } from '../../messages/format';
+import {
+  exactHours,
+  inputsOf,
+  isHours,
+  lawText,
+  lineLabel,
+  signedAmount,
+  workingText,
+} from '../../pay/lineText';
 import { ShiftSummary } from '../../pay/ShiftSummary';
 import { Heading, Row, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
@@ -51,7 +59,7 @@ export function LineSheet({
         <Stack key={index} gap={0}>
           <Row spread>
             <Text>{lineLabel(part)}</Text>
-            <Text variant="strong">{money(isCredit(part) ? -part.amount : part.amount)}</Text>
+            <Text variant="strong">{money(signedAmount(part))}</Text>
           </Row>
           <Text variant="small">{workingText(part)}</Text>
         </Stack>
@@ -68,7 +76,7 @@ export function LineSheet({
             <ShiftSummary priced={priced} />
             {seconds && seconds < priced.rated.paidSeconds ? (
               <Text variant="label" color="accent">
-                {t('payslip.inLine', { hours: hours(seconds) })}
+                {t('payslip.inLine', { hours: exactHours(seconds) })}
               </Text>
             ) : null}
           </Stack>

@@ -1,5 +1,5 @@
 import type { IsoDate } from '@shiftpay/records';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 
 import { TextInput } from '../../forms/inputs';
@@ -13,25 +13,45 @@ import { Text } from '../../ui/Text';
 interface Props {
   monthStart: IsoDate;
   today: IsoDate;
+  changesAfter: (from: IsoDate) => IsoDate[];
   /** Null is always. */
-  onChoose: (from: IsoDate | null) => Promise<unknown>;
+  onChoose: (...dates: (IsoDate | null)[]) => Promise<unknown>;
   onClose: () => void;
 }
 
-export function FromWhenSheet({ monthStart, today, onChoose, onClose }: Props): ReactElement {
+export function FromWhenSheet({
+  monthStart,
+  today,
+  changesAfter,
+  onChoose,
+  onClose,
+}: Props): ReactElement {
   const form = useForm({ defaultValues: { from: date.show(today) } });
+  const [overtaken, setOvertaken] = useState<IsoDate | null>(null);
+  const choose = (from: IsoDate) =>
+    changesAfter(from).length > 0 ? setOvertaken(from) : onChoose(from);
   const fromDate = () => {
     const typed = date.read(form.getValues('from'));
-    return 'value' in typed
-      ? onChoose(typed.value)
-      : form.setError('from', { message: typed.error });
+    return 'value' in typed ? choose(typed.value) : form.setError('from', { message: typed.error });
   };
+  if (overtaken) {
+    const later = changesAfter(overtaken);
+    return (
+      <Sheet
+        title={t('fromWhen.later', { date: later.map(dateText).join(', ') })}
+        onClose={onClose}
+      >
+        <Button label={t('fromWhen.replace')} onPress={() => onChoose(overtaken, ...later)} />
+        <Button tone="quiet" label={t('fromWhen.keep')} onPress={() => onChoose(overtaken)} />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={t('fromWhen.title')} onClose={onClose}>
       <Text>{t('fromWhen.body')}</Text>
       <Button
         label={t('fromWhen.month', { date: dateText(monthStart) })}
-        onPress={() => onChoose(monthStart)}
+        onPress={() => choose(monthStart)}
       />
       <FormProvider {...form}>
         <TextInput name="from" label={t('fromWhen.date')} notation={date} />

@@ -25,11 +25,12 @@ import { confirmDelete } from '../../ui/dialog';
 import { Later } from '../../ui/Later';
 import { Card } from '../../ui/layout';
 import { Text } from '../../ui/Text';
+import { showFailure } from '../../ui/toast';
 import { flatten } from './flatWorkplace';
 import { FromWhenSheet } from './FromWhenSheet';
 import { TermGroups, TermInput } from './TermGroups';
 import { rateField, type FieldName } from './workplaceFields';
-import { changesTo, readTerms, textsOf, withChanges } from './workplaceForm';
+import { changesTo, laterChanges, readTerms, textsOf, withChanges } from './workplaceForm';
 import { WorkplaceRecords } from './WorkplaceRecords';
 
 const starts = Object.keys(startingPoints) as StartingPoint[];
@@ -100,6 +101,7 @@ export function WorkplaceEditScreen({
       leaveUnless(records.workplaces.length === 1);
   };
   const removeChange = async (from: IsoDate): Promise<void> => {
+    if (draft.dirty) return showFailure(t('workplace.saveFirst'));
     const agreed = await confirmDelete(t('workplace.removeChange', { date: dateText(from) }));
     if (
       agreed &&
@@ -164,7 +166,8 @@ export function WorkplaceEditScreen({
         <FromWhenSheet
           today={today}
           monthStart={payPeriodOf(result.workplace, payMonthOf(result.workplace, today)).from}
-          onChoose={(from) => write(withChanges(result.workplace, result.changes, from))}
+          changesAfter={(from) => laterChanges(result.workplace, result.changes, from, today)}
+          onChoose={(...dates) => write(withChanges(result.workplace, result.changes, ...dates))}
           onClose={() => setAskingWhen(false)}
         />
       ) : null}

@@ -123,7 +123,7 @@ export const fieldGroups = {
   },
   tax: {
     taxRole: choice(['main', 'second', 'coordinated'], (role) => t(`answers.${role}`)),
-    coordinatedTaxRate: typed(share, { blank: 0, when: ['taxRole', 'coordinated'] }),
+    coordinatedTaxRate: typed(share, { when: ['taxRole', 'coordinated'] }),
     insuranceCoordinated: toggle({ when: ['taxRole', 'second', 'coordinated'] }),
     shiftCredit: toggle({ hint: 'hints.shiftCredit' }),
     yearToDateTax: toggle({ hint: 'hints.yearToDateTax' }),

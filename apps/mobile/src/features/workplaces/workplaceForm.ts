@@ -101,13 +101,32 @@ export function changesTo(
   return { always: pick(true), dated: pick(false) };
 }
 
+type Changes = ReturnType<typeof changesTo>;
+
+/** The dates after `from`, and up to today, on which one of these terms already changes. */
+export function laterChanges(
+  { terms }: Workplace,
+  { dated }: Changes,
+  from: IsoDate,
+  today: IsoDate,
+): IsoDate[] {
+  return terms
+    .filter(({ set }) => Object.keys(set).some((name) => name in dated))
+    .flatMap((change) => change.from ?? [])
+    .filter((date) => date > from && date <= today);
+}
+
+/** Sets the dated terms from each of these dates. Null is always. */
 export function withChanges(
   workplace: Workplace,
-  { always, dated }: ReturnType<typeof changesTo>,
-  from: IsoDate | null,
+  { always, dated }: Changes,
+  ...dates: (IsoDate | null)[]
 ): Workplace {
   return {
     ...workplace,
-    terms: changeFrom(changeFrom(workplace.terms, always, null), dated, from),
+    terms: dates.reduce(
+      (terms, from) => changeFrom(terms, dated, from),
+      changeFrom(workplace.terms, always, null),
+    ),
   };
 }
