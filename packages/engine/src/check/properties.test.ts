@@ -1,16 +1,23 @@
 // The simulated months have plain terms. These have every term, with absences, tips and additions.
 import fc from 'fast-check';
 
-import { checkSlip, everyPayslip, withTerms } from '..';
+import { checkSlip, dateAt, everyPayslip, withTerms } from '..';
 import { fullLogs, recordsOf } from '../testing/arbitraries';
 import { JOB, LATER, employerSlip, hours, slipOf } from '../testing/worker';
 
 const holds = (...property) => fc.assert(fc.property(...property), { seed: 7, numRuns: 30 });
 const oneOf = fc.constantFrom;
 
-const workers = fullLogs.map((log) =>
-  recordsOf({ ...log, shifts: log.shifts.filter(({ id }) => id !== 'twice') }),
-);
+/** With no overlap and no shift on a day of absence, which would leave the month without a verdict. */
+const workers = fullLogs.map((log) => {
+  const records = recordsOf({ ...log, shifts: log.shifts.filter(({ id }) => id !== 'twice') });
+  const worked = records.shifts.map(({ start }) => dateAt(start));
+  const absences = records.absences.map((one) => ({
+    ...one,
+    skipped: [...one.skipped, ...worked],
+  }));
+  return { ...records, absences };
+});
 
 const lawfulTerms = fc.record(
   {
