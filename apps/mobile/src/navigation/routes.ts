@@ -5,6 +5,8 @@ import type {
 } from '@react-navigation/native-stack';
 import type { IsoDate, Month } from '@shiftpay/records';
 
+import { nextTask } from '../platform/clock';
+
 export type TabRoutes = Record<'Home' | 'Calendar' | 'Shifts' | 'Settings', undefined> & {
   Payslip: { month: Month } | undefined;
 };
@@ -36,8 +38,13 @@ export type StackRoutes = Record<
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
-export type Routes = NativeStackNavigationProp<StackRoutes>;
+type Routes = Pick<NativeStackNavigationProp<StackRoutes>, 'navigate' | 'popTo'>;
 
+/** `navigate` waits until the tap that asked for it has been drawn. */
 export function useRoutes(): Routes {
-  return useNavigation();
+  const { navigate, popTo } = useNavigation<Routes>();
+  return {
+    navigate: (...to: unknown[]) => void nextTask().then(() => Reflect.apply(navigate, null, to)),
+    popTo,
+  };
 }

@@ -1,9 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { memo, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { t } from '../messages';
 import type { TabRoutes } from '../navigation/routes';
+import { nextTask } from '../platform/clock';
 import { Icon, type IconName } from '../ui/Icon';
 import { common, usePaint } from '../ui/paint';
 import { Text } from '../ui/Text';
@@ -25,11 +26,12 @@ const styles = StyleSheet.create({
 const Tab = memo(function Tab({
   name,
   chosen,
-  navigation,
-}: { name: keyof TabRoutes; chosen: boolean } & Pick<
-  BottomTabBarProps,
-  'navigation'
->): ReactElement {
+  onChoose,
+}: {
+  name: keyof TabRoutes;
+  chosen: boolean;
+  onChoose: (name: string) => unknown;
+}): ReactElement {
   const { ground } = usePaint();
   const color = chosen ? 'accent' : 'muted';
   return (
@@ -37,7 +39,7 @@ const Tab = memo(function Tab({
       role="tab"
       aria-selected={chosen}
       testID={`tab-${name}`}
-      onPress={() => navigation.navigate(name, undefined, { merge: true })}
+      onPress={() => onChoose(name)}
       style={({ pressed }) => [styles.tab, pressed && common.pressed]}
     >
       <View style={[styles.pill, chosen ? ground.tint : ground.card]}>
@@ -52,6 +54,17 @@ const Tab = memo(function Tab({
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { ground, edge } = usePaint();
+  // The tab lights up at once, and its screen follows.
+  const [tapped, setTapped] = useState<string | null>(null);
+  const choose = useCallback(
+    async (name: string) => {
+      setTapped(name);
+      await nextTask();
+      navigation.navigate(name, undefined, { merge: true });
+      setTapped(null);
+    },
+    [navigation],
+  );
   return (
     <View
       role="tablist"
@@ -61,8 +74,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         <Tab
           key={name}
           name={name as keyof TabRoutes}
-          chosen={index === state.index}
-          navigation={navigation}
+          chosen={tapped ? name === tapped : index === state.index}
+          onChoose={choose}
         />
       ))}
     </View>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { t } from '../messages';
+import { nextTask } from '../platform/clock';
 import { IconButton } from '../ui/Button';
 import { outOfSight } from '../ui/flow';
 import { Header } from '../ui/Screen';
@@ -13,7 +14,12 @@ function StackHeader({ back, options, navigation }: NativeStackHeaderProps): Rea
   const focused = useIsFocused();
   const button = (
     <View style={!focused && outOfSight}>
-      <IconButton icon="back" color="text" label={t('back')} onPress={navigation.goBack} />
+      <IconButton
+        icon="back"
+        color="text"
+        label={t('back')}
+        onPress={() => nextTask().then(navigation.goBack)}
+      />
     </View>
   );
   return <Header start={back && button}>{options.title}</Header>;

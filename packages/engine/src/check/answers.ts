@@ -2,15 +2,6 @@ import { wasEntered } from '../terms/changes';
 import type { Inquiry } from './inquiry';
 import type { Answers } from './slipCheck';
 
-export const allConfirmed: Required<Answers> = {
-  noBreaks: true,
-  restDay: true,
-  payMonth: true,
-  dailyTravel: true,
-  absencePay: true,
-  mainJob: true,
-};
-
 /** A term that the worker entered is an answer, and one about the job holds for its other months. */
 export function answersFor({ ledger: { records, job }, evidence }: Inquiry): Answers {
   const { workplace } = job;

@@ -3,7 +3,7 @@ import type { Instant, RecordSet } from '@shiftpay/records';
 import { shiftsIn } from '../hours/workDay';
 import type { Payslip } from '../payslip/payslip';
 import type { WarningId } from '../rights/warning';
-import { allConfirmed, answersFor } from './answers';
+import { answersFor } from './answers';
 import { compareLines } from './compareLines';
 import { inquiryInto } from './inquiry';
 import { judgeDeductions } from './judgeDeductions';
@@ -58,16 +58,8 @@ function worthTyping(
   ];
 }
 
-/**
- * Holds an employer's payslip against the log. With `logIsFact`, nothing is asked: the log and the
- * terms, defaults included, are taken as they are.
- */
-export function checkSlip(
-  records: RecordSet,
-  typed: TypedSlip,
-  now: Instant,
-  { logIsFact = false } = {},
-): SlipCheck {
+/** Holds an employer's payslip against the log. */
+export function checkSlip(records: RecordSet, typed: TypedSlip, now: Instant): SlipCheck {
   const inquiry = inquiryInto(records, typed, now);
   const { payslip, recompute } = inquiry;
   const lines = compareLines(inquiry);
@@ -87,7 +79,7 @@ export function checkSlip(
     };
   }
 
-  const answers = logIsFact ? allConfirmed : answersFor(inquiry);
+  const answers = answersFor(inquiry);
   const { causes, findings: ofGross, questions, ...gross } = judgeGross(inquiry, answers);
   const deducted = judgeDeductions(inquiry, recompute(causes), answers);
   const waiting = deducted.flatMap(({ question }) =>

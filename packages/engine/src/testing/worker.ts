@@ -150,3 +150,13 @@ export const hoursByPercent = (slip) =>
   Object.fromEntries(
     Object.entries(secondsByPercent(slip)).map(([percent, seconds]) => [percent, seconds / 3600]),
   );
+
+/** Yes to each of the check's questions. */
+export const allConfirmed = {
+  noBreaks: true,
+  restDay: true,
+  payMonth: true,
+  dailyTravel: true,
+  absencePay: true,
+  mainJob: true,
+};

@@ -1,8 +1,7 @@
 import { newShift } from '@shiftpay/records';
 
 import { dateOf, dayFromDate, hourOn, weekday } from '../../testing/almanac';
-import { JOB, LATER, employerSlip, worker } from '../../testing/worker';
-import { allConfirmed } from '../answers';
+import { JOB, LATER, allConfirmed, employerSlip, worker } from '../../testing/worker';
 import { checkSlip } from '../checkSlip';
 import { deductionFaults, grossFaults, ways } from './employers';
 import { looksLawful } from './lookAlikes';
