@@ -48,6 +48,8 @@ export async function openStore(
   const idsOf = (records: readonly StoredRecord[]): string[] => records.map(({ id }) => id);
   /** The last stamp that this tab gave each record. Its own edits are no conflict. */
   const ownStamps = new Map<string, number>();
+  /** Ids given out and not yet saved. A large import is spared looking them up. */
+  const unusedIds = new Set<string>();
 
   function stamped(draft: StoredRecord, stored: Row | undefined): Row {
     const previous = Math.max(readable(stored?.body)?.updatedAt ?? 0, stored?.base ?? 0);
@@ -66,7 +68,8 @@ export async function openStore(
 
   async function save(records: readonly StoredRecord[]): Promise<Undo> {
     let before: StoredRecord[] = [];
-    await edit(idsOf(records), (stored) => {
+    const maybeStored = idsOf(records).filter((id) => !unusedIds.delete(id));
+    await edit(maybeStored, (stored) => {
       const copies = records.flatMap((record) => copyOfUnseen(record, stored.get(record.id)));
       const written = records.map((record) => stamped(record, stored.get(record.id)));
       before = written.map(
@@ -91,7 +94,11 @@ export async function openStore(
     contents,
     whole,
     rows,
-    newId,
+    newId() {
+      const id = newId();
+      unusedIds.add(id);
+      return id;
+    },
     edits,
     save,
     saveAsDefault: (record) =>

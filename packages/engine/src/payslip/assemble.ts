@@ -78,7 +78,6 @@ export function assemblePayslip(ledger: Ledger, month: Month, context: TaxContex
     else if (rated.shift.end > job.now) futureShifts++;
   });
   const payDays = payDaysOf(job.workplace, month);
-  let warnings: Payslip['warnings'] | undefined;
   return {
     workplaceId: job.workplace.id,
     workplaceName: job.workplace.name,
@@ -106,10 +105,7 @@ export function assemblePayslip(ledger: Ledger, month: Month, context: TaxContex
     futureShifts,
     hasRunningShift,
     locationMissing: job.calendar.sky === null && workDays.some(mayTouchSkyWindow),
+    warnings: warningsFor(ledger, payDays),
     basis,
-    // Totals, lists and the live clock never read them.
-    get warnings() {
-      return (warnings ??= warningsFor(ledger, payDays));
-    },
   };
 }
