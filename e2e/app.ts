@@ -19,6 +19,17 @@ export function loosely(text, { whole = false } = {}) {
   return new RegExp(whole ? `^${pattern}$` : pattern);
 }
 
+/** Runs in the page: screens are drawn in steps, so this waits until nothing has changed for a while. */
+function untilStill(quietMs) {
+  return new Promise((resolve) => {
+    let timer = setTimeout(resolve, quietMs);
+    new MutationObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, quietMs);
+    }).observe(document, { childList: true, subtree: true });
+  });
+}
+
 /** A worker's hands. Controls are found by their message's id, or else by their text. */
 export function driver(page) {
   const named = (role, id, values, whole = true) =>
@@ -47,7 +58,8 @@ export function driver(page) {
       ),
     choose: (id, values?) => press(named('radio', id, values)),
     toggle: (id) => press(named('switch', id, undefined, false)),
-    tab: (name) => press(page.getByTestId(`tab-${name}`)),
+    drawn: (quietMs = 200) => page.evaluate(untilStill, quietMs),
+    tab: (name) => press(page.getByTestId(`tab-${name}`)).then(() => app.drawn(20)),
     async type(texts) {
       for (const [id, text] of Object.entries(texts)) await app.field(id).fill(text);
     },

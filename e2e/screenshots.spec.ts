@@ -22,7 +22,6 @@ for (const { width, language, colorScheme } of views) {
       test(tour.name, ({ app, page }) =>
         tour(app, language, async (screen) => {
           if (!all && !inReadme.includes(screen)) return;
-          await page.waitForTimeout(250);
           await page.screenshot({
             path: all
               ? `.cache/screens/${width}-${language}-${colorScheme}/${screen}.png`

@@ -5,8 +5,9 @@ import { busyYear } from './records';
 
 const TIME = '2027-01-20 14:10';
 
-/** Every screen of a new install. `look` is called on each. */
-export async function tourEmpty(app, language, look) {
+/** Every screen of a new install. `onScreen` is called on each. */
+export async function tourEmpty(app, language, onScreen) {
+  const look = (screen) => app.drawn().then(() => onScreen(screen));
   setLanguage(language);
   await app.setTime(TIME);
   await app.page.goto('/');
@@ -32,7 +33,8 @@ export async function tourEmpty(app, language, look) {
 }
 
 /** Every screen, with a year of shifts. */
-export async function tourBusy(app, language, look) {
+export async function tourBusy(app, language, onScreen) {
+  const look = (screen) => app.drawn().then(() => onScreen(screen));
   const name = language === 'he' ? 'קפה הגינה' : 'Garden Café';
   await app.startWith(busyYear(name), { time: TIME, language });
   const back = () => app.page.goBack();

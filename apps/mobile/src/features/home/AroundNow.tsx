@@ -4,7 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 
 import { currentMonth, isLoaded, useBooks } from '../../books/books';
 import { t } from '../../messages';
-import { dayText, joined, money, monthName, timeRange } from '../../messages/format';
+import { joined, money, monthName, shortDayText, timeRange } from '../../messages/format';
 import { useRoutes } from '../../navigation/routes';
 import { lawText, warningText } from '../../pay/lineText';
 import { useVerdict } from '../../pay/useChecks';
@@ -60,7 +60,7 @@ export function AroundNow({ workplace }: { workplace: Workplace }): ReactElement
           icon="calendar"
           title={t('home.nextShift')}
           subtitle={joined(
-            dayText(dateAt(next.start)),
+            shortDayText(dateAt(next.start)),
             timeRange({ start: next.start, end: next.end }),
           )}
           onPress={() => routes.navigate('ShiftEdit', { id: next.id })}
