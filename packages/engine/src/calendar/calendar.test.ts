@@ -2,14 +2,16 @@ import {
   addDays,
   datesBetween,
   dayNameOn,
+  payslipOf,
   restWeekday,
   restWindowsOn,
+  searchLocalities,
   suggestedDates,
   weeklyRests,
 } from '..';
 import { holidayDates, holidayIds } from '../testing/holidayDates';
 import { skyTimes } from '../testing/skyTimes';
-import { JOB, at, hours, worker } from '../testing/worker';
+import { JOB, at, hours, shift, worker } from '../testing/worker';
 
 const utc = (date, time) => Date.parse(`${date}T${time}Z`) / 1000;
 
@@ -28,6 +30,22 @@ test.each(skyTimes)('sky times of %s', (row) => {
     const [start, end] = spanOf(dates, { settings: { cityCode, sabbathEnd } });
     expect(Math.abs(start - utc(addDays(dates[0], -1), entry))).toBeLessThanOrEqual(10);
     expect(Math.abs(end - utc(dates.at(-1), exit))).toBeLessThanOrEqual(10);
+  }
+});
+
+test.each([
+  ['earliest entry', '2026-12-05', 'start', [false, true]],
+  ['latest exit', '2026-06-27', 'end', [true, false]],
+])("everywhere, a shift across the year's %s is cut at it", (_, date, edge, rests) => {
+  const localities = searchLocalities('');
+  expect(localities.length).toBeGreaterThan(1000);
+  for (const { code } of localities) {
+    const options = { settings: { cityCode: code } };
+    const cut = restWindowsOn(worker([], options), JOB, date)[0][edge];
+    const across = shift(`${date} 12:00 13:00`, { start: cut - 30, end: cut + 30 });
+    const [workDay] = payslipOf(worker([across], options), JOB, date.slice(0, 7), cut).workDays;
+    expect(workDay.shifts[0].segments.map(({ rest }) => rest !== null)).toEqual(rests);
+    expect(workDay.shifts[0].segments[0].end).toBe(cut);
   }
 });
 

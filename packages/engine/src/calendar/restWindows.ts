@@ -1,13 +1,15 @@
 import type { BasisPoints, MarkedDate, Terms } from '@shiftpay/records';
 
 import { DAY, HOUR, SATURDAY, sundayOf, weekdayOf, type Day } from '../time/days';
-import { overlaps, type Interval } from '../time/interval';
+import type { Interval } from '../time/interval';
 import { dayAt, instantOn } from '../time/jerusalem';
 import { holidayOn, type HolidayId } from './holidays';
 import type { Sky } from './sky';
 import { LAWFUL_WEEKLY_REST, fixedRestLength } from './weeklyRest';
 
 export interface RestWindow extends Interval {
+  /** The holiday or marked date, or the Saturday of the week in which a weekly rest starts. */
+  day: Day;
   reason: 'weeklyRest' | HolidayId | 'marked';
   rate: BasisPoints;
   /** The worker's name for a marked date. */
@@ -33,20 +35,27 @@ export function followsSky(day: Day, terms: Terms): boolean {
   return holiday === 'independence' ? terms.independenceDay === 'sky' : holiday !== undefined;
 }
 
-function skySpan(day: Day, terms: Terms, sky: Sky): Interval {
-  const entry = sky.entry(day) + terms.restEntryShift;
+/** Exact only inside `span`. */
+function skySpan(day: Day, terms: Terms, sky: Sky, span: Interval): Interval {
+  const entry = sky.entry(day, terms.restEntryShift, span);
   return {
     // Moved edges must not open a gap between two rest days in a row.
     start: followsSky(day - 1, terms)
-      ? Math.min(entry, sky.exit(day - 1) + terms.restExitShift)
+      ? Math.min(entry, sky.exit(day - 1, terms.restExitShift, span))
       : entry,
-    end: sky.exit(day) + terms.restExitShift,
+    end: sky.exit(day, terms.restExitShift, span),
   };
 }
 
-function holidaySpan(day: Day, holiday: HolidayId, terms: Terms, sky: Sky | null): Interval | null {
+function holidaySpan(
+  day: Day,
+  holiday: HolidayId,
+  terms: Terms,
+  sky: Sky | null,
+  span: Interval,
+): Interval | null {
   if (sky && (holiday !== 'independence' || terms.independenceDay === 'sky')) {
-    return skySpan(day, terms, sky);
+    return skySpan(day, terms, sky, span);
   }
   if (holiday !== 'independence') return null;
   return terms.independenceDay === 'midnight'
@@ -59,7 +68,7 @@ function wholeDay(day: Day): Interval {
 }
 
 /** The weekly rest that starts in the week of `sunday`. */
-function weeklySpan(sunday: Day, terms: Terms, sky: Sky | null): Interval | null {
+function weeklySpan(sunday: Day, terms: Terms, sky: Sky | null, span: Interval): Interval | null {
   const rest = terms.weeklyRest;
   if (rest.mode === 'fixed') {
     const at = (timeOfWeek: number) =>
@@ -67,11 +76,11 @@ function weeklySpan(sunday: Day, terms: Terms, sky: Sky | null): Interval | null
     return { start: at(rest.start), end: at(rest.start + fixedRestLength(rest)) };
   }
   if (!sky) return null;
-  const span = skySpan(sunday + SATURDAY, terms, sky);
+  const sabbath = skySpan(sunday + SATURDAY, terms, sky, span);
   if (rest.mode === '36h') {
-    span.end = sky.entry(sunday + SATURDAY) + terms.restEntryShift + LAWFUL_WEEKLY_REST;
+    sabbath.end = sky.entry(sunday + SATURDAY, terms.restEntryShift + LAWFUL_WEEKLY_REST, span);
   }
-  return span;
+  return sabbath;
 }
 
 export const NO_WINDOWS: readonly RestWindow[] = [];
@@ -81,16 +90,20 @@ function adding(
   windows: readonly RestWindow[],
   span: Interval,
   found: Interval | null,
+  day: Day,
   reason: RestWindow['reason'],
   rate: BasisPoints,
   label: string | null,
 ): readonly RestWindow[] {
-  if (!found || !overlaps(found, span)) return windows;
-  const window = { start: found.start, end: found.end, reason, rate, label };
+  if (!found) return windows;
+  const start = Math.max(found.start, span.start);
+  const end = Math.min(found.end, span.end);
+  if (start >= end) return windows;
+  const window = { start, end, day, reason, rate, label };
   return windows.length === 0 ? [window] : [...windows, window];
 }
 
-/** The windows that touch `span`: holidays and marked dates, then weekly rests. They may overlap. */
+/** The windows in `span`, cut to it: holidays and marked dates, then weekly rests. They may overlap. */
 export function restWindowsIn(
   span: Interval,
   terms: Terms,
@@ -101,31 +114,20 @@ export function restWindowsIn(
   const lastDay = dayAt(span.end);
   for (let day = firstDay; day <= lastDay + 1; day++) {
     const holiday = observedHoliday(day, terms);
-    if (holiday)
-      windows = adding(
-        windows,
-        span,
-        holidaySpan(day, holiday, terms, sky),
-        holiday,
-        terms.restRate,
-        null,
-      );
+    if (holiday) {
+      const found = holidaySpan(day, holiday, terms, sky, span);
+      windows = adding(windows, span, found, day, holiday, terms.restRate, null);
+    }
     const mark = marked.size > 0 && marked.get(day);
-    if (mark) windows = adding(windows, span, wholeDay(day), 'marked', mark.rate, mark.label);
+    if (mark) windows = adding(windows, span, wholeDay(day), day, 'marked', mark.rate, mark.label);
   }
 
   // A sky window touches only Friday and Saturday, and Sunday if it lasts 36 hours. That spares most days the astronomy.
   const { mode } = terms.weeklyRest;
   const lastSunday = mode === 'fixed' ? lastDay : lastDay - 5;
   for (let sunday = sundayOf(firstDay - REACHES_BACK[mode]); sunday <= lastSunday; sunday += 7) {
-    windows = adding(
-      windows,
-      span,
-      weeklySpan(sunday, terms, sky),
-      'weeklyRest',
-      terms.restRate,
-      null,
-    );
+    const found = weeklySpan(sunday, terms, sky, span);
+    windows = adding(windows, span, found, sunday + SATURDAY, 'weeklyRest', terms.restRate, null);
   }
   return windows;
 }

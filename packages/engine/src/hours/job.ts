@@ -4,6 +4,7 @@ import { restWindowsIn, type RestCalendar, type RestWindow } from '../calendar/r
 import { skyOver } from '../calendar/sky';
 import { termsTimeline } from '../terms/inForce';
 import { HOUR, dayOfDate, monthsAfter, type Day } from '../time/days';
+import { overlaps } from '../time/interval';
 import { instantOn } from '../time/jerusalem';
 
 /** One workplace with all that rating its hours needs, looked up once. */
@@ -52,7 +53,7 @@ export function jobOf(records: Omit<RecordSet, 'shifts'>, workplaceId: string, n
   };
 }
 
-/** The rest windows that touch a date at a workplace, in order, for calendars. */
+/** The rest windows that touch a date at a workplace, whole and in order, for calendars. */
 export function restWindowsOn(
   records: Omit<RecordSet, 'shifts'>,
   workplaceId: string,
@@ -61,5 +62,9 @@ export function restWindowsOn(
   const day = dayOfDate(date);
   const span = { start: instantOn(day, 0), end: instantOn(day + 1, 0) };
   const job = jobOf(records, workplaceId, span.start);
-  return [...restWindowsIn(span, job.termsOn(day), job.calendar)].sort((a, b) => a.start - b.start);
+  // No window lasts a week.
+  const around = { start: instantOn(day - 7, 0), end: instantOn(day + 8, 0) };
+  return restWindowsIn(around, job.termsOn(day), job.calendar)
+    .filter((window) => overlaps(window, span))
+    .sort((a, b) => a.start - b.start);
 }

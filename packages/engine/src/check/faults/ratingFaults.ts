@@ -27,13 +27,13 @@ const asAdult = () => ({ adultFrom: -Infinity });
 /** Every weekly rest, or one of them. */
 function missedSabbaths(worked: readonly RestWindow[]): Cause[] {
   const isSabbath = ({ reason }: RestWindow) => reason === 'weeklyRest';
-  const sabbaths = distinctBy(worked.filter(isSabbath), ({ start }) => start);
-  const each = sabbaths.map(({ start }) =>
+  const sabbaths = distinctBy(worked.filter(isSabbath), ({ day }) => day);
+  const each = sabbaths.map(({ day }) =>
     fault('missedSabbath', {
-      form: String(start),
+      form: String(day),
       question: 'restDay',
       isolated: true,
-      ignoresWindow: (window) => isSabbath(window) && Math.abs(window.start - start) < DAY,
+      ignoresWindow: (window) => isSabbath(window) && window.day === day,
     }),
   );
   const all = fault('missedSabbath', { question: 'restDay', ignoresWindow: isSabbath });
