@@ -56,6 +56,14 @@ test.each(Object.entries(holidayDates))('the nine holidays of %s, and no others'
   expect(found).toEqual(days.split(' ').map((day, index) => [day, holidayIds[index]]));
 });
 
+test('every year has nine holidays, in whatever order its days are asked for', () => {
+  const dates = datesBetween('2013-01-01', '2099-12-31');
+  const isHoliday = (date) => holidayIds.includes(dayNameOn(date));
+  const forwards = dates.filter(isHoliday);
+  expect(forwards).toHaveLength(87 * 9);
+  expect(dates.reverse().filter(isHoliday).reverse()).toEqual(forwards);
+});
+
 test.each([
   ['2027-04-25', 'cholHamoedPesach'],
   ['2027-03-23', 'purim'],

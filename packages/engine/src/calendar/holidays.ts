@@ -26,11 +26,16 @@ export type ObservanceId =
   | 'memorialDay'
   | 'tishaBeAv';
 
+interface NamedDay<Id> {
+  day: Day;
+  id: Id;
+}
+
 /** Hebcal's count of days at 1970-01-01. */
 const EPOCH = 719_163;
 const AVERAGE_YEAR = 365.2468;
-/** On each side of a new year. */
-const COVERED_DAYS = 300;
+/** More days than a new year ever lies from its average date. */
+const DRIFT = 40;
 /** The Hebrew year that began in autumn 1969, and the day it did. */
 const ANCHOR = { year: 5730, day: -110 };
 
@@ -38,6 +43,7 @@ const dayOf = (year: number, month: number, date: number): Day =>
   HDate.hebrew2abs(year, month, date) - EPOCH;
 const memorialDayIn = (year: number): Day => (dateYomHaZikaron(year)?.abs() ?? NaN) - EPOCH;
 
+/** In date order, as are the observances. */
 function holidaysIn(year: number): [Day, HolidayId][] {
   const newYear = dayOf(year, months.TISHREI, 1);
   const pesach = dayOf(year, months.NISAN, 15);
@@ -70,30 +76,38 @@ function observancesIn(year: number): [Day, ObservanceId][] {
   ];
 }
 
-/** Works out each Hebrew year when a day near it is first asked for. */
-function calendarOf<Id>(daysIn: (year: number) => [Day, Id][]): (day: Day) => Id | undefined {
-  const named = new Map<Day, Id>();
-  const loaded = new Set<number>();
-  let [from, to] = [0, 0];
-  return (day) => {
-    if (day < from || day >= to) {
-      // An average year is at most a month out, so the years on either side cover the day.
-      const nearest = Math.round((day - ANCHOR.day) / AVERAGE_YEAR);
-      for (const year of [ANCHOR.year + nearest - 1, ANCHOR.year + nearest]) {
-        if (!loaded.has(year)) for (const [on, id] of daysIn(year)) named.set(on, id);
-        loaded.add(year);
-      }
-      from = Math.round(ANCHOR.day + nearest * AVERAGE_YEAR) - COVERED_DAYS;
-      to = from + 2 * COVERED_DAYS;
+/** The first named day from a day on. Each Hebrew year is worked out when it is first needed. */
+function calendarOf<Id>(daysIn: (year: number) => [Day, Id][]): (from: Day) => NamedDay<Id> {
+  const years = new Map<number, NamedDay<Id>[]>();
+  const firstIn = (year: number, from: Day): NamedDay<Id> => {
+    if (!years.has(year))
+      years.set(
+        year,
+        daysIn(year).map(([day, id]) => ({ day, id })),
+      );
+    return years.get(year)?.find(({ day }) => day >= from) ?? firstIn(year + 1, from);
+  };
+  // Days come in runs, so the last answer usually holds.
+  let askedFrom = Infinity;
+  let found: NamedDay<Id>;
+  return (from) => {
+    if (from < askedFrom || from > found.day) {
+      askedFrom = from;
+      found = firstIn(ANCHOR.year + Math.floor((from - ANCHOR.day - DRIFT) / AVERAGE_YEAR), from);
     }
-    return named.get(day);
+    return found;
   };
 }
 
-export const holidayOn = calendarOf(holidaysIn);
-const observanceOn = calendarOf(observancesIn);
+export const firstHolidayFrom = calendarOf(holidaysIn);
+const firstObservanceFrom = calendarOf(observancesIn);
+
+export function holidayOn(day: Day): HolidayId | undefined {
+  const next = firstHolidayFrom(day);
+  return next.day === day ? next.id : undefined;
+}
 
 export function dayNameOn(date: IsoDate): HolidayId | ObservanceId | undefined {
   const day = dayOfDate(date);
-  return holidayOn(day) ?? observanceOn(day);
+  return [firstHolidayFrom(day), firstObservanceFrom(day)].find((next) => next.day === day)?.id;
 }

@@ -3,7 +3,7 @@ import type { BasisPoints, MarkedDate, Terms } from '@shiftpay/records';
 import { DAY, HOUR, SATURDAY, sundayOf, weekdayOf, type Day } from '../time/days';
 import type { Interval } from '../time/interval';
 import { dayAt, instantOn } from '../time/jerusalem';
-import { holidayOn, type HolidayId } from './holidays';
+import { firstHolidayFrom, holidayOn, type HolidayId } from './holidays';
 import type { Sky } from './sky';
 import { LAWFUL_WEEKLY_REST, fixedRestLength } from './weeklyRest';
 
@@ -112,7 +112,8 @@ export function restWindowsIn(
   let windows = NO_WINDOWS;
   const firstDay = dayAt(span.start);
   const lastDay = dayAt(span.end);
-  for (let day = firstDay; day <= lastDay + 1; day++) {
+  const firstSpecial = marked.size > 0 ? firstDay : firstHolidayFrom(firstDay).day;
+  for (let day = firstSpecial; day <= lastDay + 1; day++) {
     const holiday = observedHoliday(day, terms);
     if (holiday) {
       const found = holidaySpan(day, holiday, terms, sky, span);

@@ -3,18 +3,18 @@ import type { BasisPoints, Instant, Terms } from '@shiftpay/records';
 import { WHOLE } from '../money/exact';
 import type { Interval } from '../time/interval';
 import { eachWindow } from './dailyWindows';
-import type { RatedShift, Segment, Tier, WorkDay } from './workDay';
+import type { RatedShift, Segment, WorkDay } from './workDay';
 
 interface RatedWindow extends Interval {
   rate: BasisPoints;
 }
 
 /** Hours of Work and Rest Law §16. */
-const tierRates: Record<Tier, BasisPoints> = {
-  regular: WHOLE,
-  overtime125: 12_500,
-  overtime150: 15_000,
-};
+const tiers = [
+  { tier: 'regular', payRate: WHOLE },
+  { tier: 'overtime125', payRate: 12_500 },
+  { tier: 'overtime150', payRate: 15_000 },
+] as const;
 
 function stacked(overtime: BasisPoints, rest: BasisPoints, terms: Terms): BasisPoints {
   return terms.restOvertime === 'added' ? overtime + rest - WHOLE : (overtime * rest) / WHOLE;
@@ -36,25 +36,25 @@ function supplementWindows(workDay: WorkDay): readonly RatedWindow[] {
   return windows;
 }
 
-/** Windows that coincide pay once, at the best rate. */
-function bestAt<Window extends RatedWindow>(
+/**
+ * Ends a segment at the windows' next edge, and gives the window that it then lies in.
+ * Windows that coincide pay once, at the best rate.
+ */
+function cutAt<Window extends RatedWindow>(
   windows: readonly Window[],
-  at: Instant,
+  segment: Interval,
 ): Window | null {
+  const at = segment.start;
   let best: Window | null = null;
-  for (const window of windows) {
-    if (window.start <= at && at < window.end && window.rate > (best?.rate ?? 0)) best = window;
+  for (let index = 0; index < windows.length; index++) {
+    const window = windows[index] as Window;
+    const { start, end } = window;
+    if (end <= at) continue;
+    const edge = start > at ? start : end;
+    if (edge < segment.end) segment.end = edge;
+    if (start <= at && window.rate > (best?.rate ?? 0)) best = window;
   }
   return best;
-}
-
-function nextEdge(windows: readonly Interval[], at: Instant, limit: Instant): Instant {
-  let next = limit;
-  for (const { start, end } of windows) {
-    const edge = start > at ? start : end;
-    if (edge > at && edge < next) next = edge;
-  }
-  return next;
 }
 
 /** Cuts the day's paid time wherever its rate changes. Overtime is the day's last seconds. */
@@ -70,29 +70,28 @@ export function cutSegments(workDay: WorkDay): void {
     for (let part = 0; part < rated.paid.length; part++) {
       const span = rated.paid[part] as Interval;
       for (let start = span.start; start < span.end;) {
-        let tier: Tier = 'overtime150';
-        let end = span.end;
-        if (worked < firstOvertimeEnd) {
-          tier = worked < regularSeconds ? 'regular' : 'overtime125';
-          end = Math.min(
-            end,
-            start + (tier === 'regular' ? regularSeconds : firstOvertimeEnd) - worked,
-          );
+        const step = worked < regularSeconds ? 0 : worked < firstOvertimeEnd ? 1 : 2;
+        const { tier, payRate } = tiers[step];
+        const left = (step === 0 ? regularSeconds : firstOvertimeEnd) - worked;
+        const end = step < 2 && start + left < span.end ? start + left : span.end;
+        const segment: Segment = {
+          start,
+          end,
+          tier,
+          rest: null,
+          payRate,
+          hourlyRate,
+          supplement: 0,
+        };
+        if (supplements.length > 0) segment.supplement = cutAt(supplements, segment)?.rate ?? 0;
+        const rest = restWindows.length > 0 && cutAt(restWindows, segment);
+        if (rest) {
+          segment.rest = rest;
+          segment.payRate = stacked(payRate, rest.rate, terms);
         }
-        let rest: Segment['rest'] = null;
-        let supplement = 0;
-        if (restWindows.length > 0) {
-          end = nextEdge(restWindows, start, end);
-          rest = bestAt(restWindows, start);
-        }
-        if (supplements.length > 0) {
-          end = nextEdge(supplements, start, end);
-          supplement = bestAt(supplements, start)?.rate ?? 0;
-        }
-        const payRate = rest ? stacked(tierRates[tier], rest.rate, terms) : tierRates[tier];
-        scratch[count++] = { start, end, tier, rest, payRate, hourlyRate, supplement };
-        worked += end - start;
-        start = end;
+        scratch[count++] = segment;
+        worked += segment.end - start;
+        start = segment.end;
       }
     }
     rated.segments = scratch.slice(0, count);

@@ -1,6 +1,6 @@
 import type { Month, RecordSet, Workplace } from '@shiftpay/records';
 
-import { holidayOn } from '../calendar/holidays';
+import { firstHolidayFrom } from '../calendar/holidays';
 import { addMonths, dayOfDate, monthFrom, monthNumberOf, yearOf, type Day } from '../time/days';
 import type { Interval } from '../time/interval';
 import { instantOn } from '../time/jerusalem';
@@ -69,8 +69,9 @@ export function isRecuperationSeason(month: Month): boolean {
 /** A proposal is priced on the average day, so a month that may have one needs more history. */
 export function proposalRange(workplace: Workplace, month: Month): Interval | null {
   const { first, end } = payDaysOf(workplace, month);
-  let possible = workplace.startDate !== null && isRecuperationSeason(month);
-  for (let day = first; day < end && !possible; day++) possible = holidayOn(day) !== undefined;
+  const possible =
+    (workplace.startDate !== null && isRecuperationSeason(month)) ||
+    firstHolidayFrom(first).day < end;
   const averagedFrom = payDaysOf(workplace, addMonths(month, -AVERAGED_MONTHS)).first;
   return possible ? rangeOfDays(averagedFrom, end) : null;
 }

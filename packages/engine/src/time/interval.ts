@@ -10,8 +10,10 @@ export function overlaps(a: Interval, b: Interval): boolean {
   return a.start < b.end && b.start < a.end;
 }
 
+/** Comparisons, since `Math.min` is a real call where there is no JIT. */
 export function sharedSeconds(span: Interval, start: Instant, end: Instant): Seconds {
-  return Math.max(0, Math.min(span.end, end) - Math.max(span.start, start));
+  const shared = (span.end < end ? span.end : end) - (span.start > start ? span.start : start);
+  return shared > 0 ? shared : 0;
 }
 
 const addLength = (sum: Seconds, { start, end }: Interval): Seconds => sum + end - start;
