@@ -22,10 +22,9 @@ function stacked(overtime: BasisPoints, rest: BasisPoints, terms: Terms): BasisP
 
 /** An array that is pushed to keeps room for 17 items, so each shift's segments are gathered here and copied. */
 const scratch: Segment[] = [];
-const NO_WINDOWS: readonly RatedWindow[] = [];
 
-function supplementWindows(workDay: WorkDay): readonly RatedWindow[] {
-  if (!workDay.terms.eveningSupplement && !workDay.terms.nightSupplement) return NO_WINDOWS;
+function supplementWindows(workDay: WorkDay): RatedWindow[] | null {
+  if (!workDay.terms.eveningSupplement && !workDay.terms.nightSupplement) return null;
   const windows: RatedWindow[] = [];
   for (const supplement of [workDay.terms.eveningSupplement, workDay.terms.nightSupplement]) {
     if (!supplement) continue;
@@ -66,14 +65,16 @@ export function cutSegments(workDay: WorkDay): void {
   for (let nth = 0; nth < shifts.length; nth++) {
     const rated = shifts[nth] as RatedShift;
     const hourlyRate = rated.shift.hourlyRate ?? terms.hourlyRate;
+    const { paid } = rated;
     let count = 0;
-    for (let part = 0; part < rated.paid.length; part++) {
-      const span = rated.paid[part] as Interval;
-      for (let start = span.start; start < span.end;) {
+    for (let part = 0; part < paid.length; part++) {
+      const span = paid[part] as Interval;
+      const spanEnd = span.end;
+      for (let start = span.start; start < spanEnd;) {
         const step = worked < regularSeconds ? 0 : worked < firstOvertimeEnd ? 1 : 2;
         const { tier, payRate } = tiers[step];
         const left = (step === 0 ? regularSeconds : firstOvertimeEnd) - worked;
-        const end = step < 2 && start + left < span.end ? start + left : span.end;
+        const end = step < 2 && start + left < spanEnd ? start + left : spanEnd;
         const segment: Segment = {
           start,
           end,
@@ -83,7 +84,7 @@ export function cutSegments(workDay: WorkDay): void {
           hourlyRate,
           supplement: 0,
         };
-        if (supplements.length > 0) segment.supplement = cutAt(supplements, segment)?.rate ?? 0;
+        if (supplements) segment.supplement = cutAt(supplements, segment)?.rate ?? 0;
         const rest = restWindows.length > 0 && cutAt(restWindows, segment);
         if (rest) {
           segment.rest = rest;

@@ -68,10 +68,11 @@ export function eachShift(
   workDays: readonly WorkDay[],
   visit: (rated: RatedShift, workDay: WorkDay) => unknown,
 ): void {
-  for (let day = 0; day < workDays.length; day++) {
+  for (let day = 0, days = workDays.length; day < days; day++) {
     const workDay = workDays[day] as WorkDay;
     const { shifts } = workDay;
-    for (let index = 0; index < shifts.length; index++) visit(shifts[index] as RatedShift, workDay);
+    for (let index = 0, count = shifts.length; index < count; index++)
+      visit(shifts[index] as RatedShift, workDay);
   }
 }
 
