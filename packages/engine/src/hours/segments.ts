@@ -1,4 +1,4 @@
-import type { BasisPoints, Instant, Terms } from '@shiftpay/records';
+import type { BasisPoints, Terms } from '@shiftpay/records';
 
 import { WHOLE } from '../money/exact';
 import type { Interval } from '../time/interval';
