@@ -103,11 +103,12 @@ function adding(
   return windows.length === 0 ? [window] : [...windows, window];
 }
 
-/** The windows in `span`, cut to it: holidays and marked dates, then weekly rests. They may overlap. */
+/** The windows of the days that `span` touches, cut to `bounds`: holidays and marked dates, then weekly rests. They may overlap. */
 export function restWindowsIn(
   span: Interval,
   terms: Terms,
   { sky, marked }: RestCalendar,
+  bounds: Interval = span,
 ): readonly RestWindow[] {
   let windows = NO_WINDOWS;
   const firstDay = dayAt(span.start);
@@ -116,19 +117,20 @@ export function restWindowsIn(
   for (let day = firstSpecial; day <= lastDay + 1; day++) {
     const holiday = observedHoliday(day, terms);
     if (holiday) {
-      const found = holidaySpan(day, holiday, terms, sky, span);
-      windows = adding(windows, span, found, day, holiday, terms.restRate, null);
+      const found = holidaySpan(day, holiday, terms, sky, bounds);
+      windows = adding(windows, bounds, found, day, holiday, terms.restRate, null);
     }
     const mark = marked.size > 0 && marked.get(day);
-    if (mark) windows = adding(windows, span, wholeDay(day), day, 'marked', mark.rate, mark.label);
+    if (mark)
+      windows = adding(windows, bounds, wholeDay(day), day, 'marked', mark.rate, mark.label);
   }
 
   // A sky window touches only Friday and Saturday, and Sunday if it lasts 36 hours. That spares most days the astronomy.
   const { mode } = terms.weeklyRest;
   const lastSunday = mode === 'fixed' ? lastDay : lastDay - 5;
   for (let sunday = sundayOf(firstDay - REACHES_BACK[mode]); sunday <= lastSunday; sunday += 7) {
-    const found = weeklySpan(sunday, terms, sky, span);
-    windows = adding(windows, span, found, sunday + SATURDAY, 'weeklyRest', terms.restRate, null);
+    const found = weeklySpan(sunday, terms, sky, bounds);
+    windows = adding(windows, bounds, found, sunday + SATURDAY, 'weeklyRest', terms.restRate, null);
   }
   return windows;
 }

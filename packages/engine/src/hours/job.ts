@@ -62,9 +62,8 @@ export function restWindowsOn(
   const day = dayOfDate(date);
   const span = { start: instantOn(day, 0), end: instantOn(day + 1, 0) };
   const job = jobOf(records, workplaceId, span.start);
-  // No window lasts a week.
-  const around = { start: instantOn(day - 7, 0), end: instantOn(day + 8, 0) };
-  return restWindowsIn(around, job.termsOn(day), job.calendar)
+  const uncut = { start: -Infinity, end: Infinity };
+  return restWindowsIn(span, job.termsOn(day), job.calendar, uncut)
     .filter((window) => overlaps(window, span))
     .sort((a, b) => a.start - b.start);
 }
