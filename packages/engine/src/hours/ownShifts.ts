@@ -27,21 +27,16 @@ function pairOverlaps(workplaces: readonly OwnShifts[], now: Instant): void {
     shifts.slice(0, 1).map((shift) => ({ shifts, partners, index: 0, shift })),
   );
   // Of the shifts so far, the one that ends last.
-  let latest: Cursor | undefined;
-  let [latestIndex, latestEnd] = [0, 0];
+  let latest = { id: '', end: 0, index: 0, partners: [] as OwnShifts['partners'] };
   while (cursors.length > 0) {
-    const cursor = cursors.length === 1 ? (cursors[0] as Cursor) : cursors.reduce(earlier);
-    const { shifts, index, shift } = cursor;
+    const cursor = cursors.reduce(earlier);
+    const { shifts, partners, index, shift } = cursor;
     const end = shiftEnd(shift, now);
-    if (shift.start < latestEnd && end > shift.start && latest) {
-      cursor.partners[index] = (latest.shifts[latestIndex] as Shift).id;
-      latest.partners[latestIndex] = shift.id;
+    if (shift.start < latest.end && end > shift.start) {
+      partners[index] = latest.id;
+      latest.partners[latest.index] = shift.id;
     }
-    if (end > latestEnd) {
-      latest = cursor;
-      latestIndex = index;
-      latestEnd = end;
-    }
+    if (end > latest.end) latest = { id: shift.id, end, index, partners };
     const next = shifts[++cursor.index];
     if (next) cursor.shift = next;
     else cursors.splice(cursors.indexOf(cursor), 1);

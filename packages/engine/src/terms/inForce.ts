@@ -27,15 +27,10 @@ function timeline<Values extends object>(
           return { from: from === null ? -Infinity : dayOfDate(from), values };
         })
         .reverse();
-      // Days come in runs, so the last answer usually holds.
-      let [first, end, found] = [0, 0, defaults];
       lookUp = (day) => {
-        if (day >= first && day < end) return found;
         let index = 0;
         while ((newestFirst[index]?.from ?? day) > day) index++;
-        first = newestFirst[index]?.from ?? -Infinity;
-        end = newestFirst[index - 1]?.from ?? Infinity;
-        return (found = newestFirst[index]?.values ?? defaults);
+        return newestFirst[index]?.values ?? defaults;
       };
       resolved.set(changes, lookUp);
     }
