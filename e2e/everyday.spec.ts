@@ -174,7 +174,11 @@ test('the list keeps its place through an edit, and survives a filter while scro
       await expect(app.text(month)).toBeInViewport({ timeout: 200 });
     }).toPass({ intervals: [0] });
   await scrollTo('אוקטובר 2026');
-  await page.mouse.click(200, 400);
+  // A locator waits for the list to stop moving.
+  await page
+    .getByTestId('shift-row')
+    .filter({ hasText: /(?<!\d)2\.11/ })
+    .click();
   await app.type({ 'shift.breakMinutes': '15' });
   await app.saveAndReturn();
   await expect(app.text('אוקטובר 2026')).toBeInViewport();
