@@ -1,79 +1,66 @@
-import type { Seconds, Shift } from '@shiftpay/records';
+import type { BasisPoints, Seconds, Shift } from '@shiftpay/records';
 
-import { eachShift, type RatedShift, type Segment, type WorkDay } from '../hours/workDay';
-import type { SourceId } from '../law/sources';
+import { eachShift, type Segment, type WorkDay } from '../hours/workDay';
 import { WHOLE, payFor, rounded, type Exact } from '../money/exact';
+import {
+  WEEKLY_OVERTIME,
+  restCitation,
+  sourcesOf,
+  standardCitations,
+  type Citations,
+} from './citations';
 import type { HoursLine } from './payslip';
-
-const standardSources = {
-  daily: 'dailyStandard',
-  night: 'nightWork',
-  eve: 'dailyStandard',
-  shortDay: 'dailyStandard',
-  youth: 'youthHours',
-} as const satisfies Record<WorkDay['standardReason'], SourceId>;
 
 /** A line's seconds and sources so far. */
 interface Tally {
+  payRate: BasisPoints;
   /** Its first segment, which has the rates of them all. */
   like: Segment;
   seconds: Seconds;
-  law: SourceId[];
+  cited: Citations;
   shiftIds: string[];
   lastShift: Shift | null;
 }
 
-function cite({ law }: Tally, source: SourceId): void {
-  if (!law.includes(source)) law.push(source);
-}
-
-function citeSources(tally: Tally, { tier, rest, supplement }: Segment, workDay: WorkDay): void {
-  if (rest) {
-    const { reason } = rest;
-    if (reason === 'weeklyRest') cite(tally, 'restDayPay');
-    else if (reason === 'marked') cite(tally, 'agreement');
-    else cite(tally, reason === 'independence' ? 'independenceDay' : 'holidayWork');
-  }
-  if (tier !== 'regular') {
-    cite(tally, 'overtime');
-    if (workDay.regularSeconds < workDay.standard) cite(tally, 'weeklyOvertime');
-    if (rest) cite(tally, 'restDayOvertime');
-  }
-  if (supplement > 0) cite(tally, 'supplementInBase');
-}
-
 function tallyFor(tallies: Tally[], segment: Segment): Tally {
   const { payRate } = segment;
-  for (let index = 0; index < tallies.length; index++) {
+  for (let index = 0, count = tallies.length; index < count; index++) {
     const tally = tallies[index] as Tally;
+    if (tally.payRate !== payRate) continue;
     const { like } = tally;
     if (
-      like.payRate === payRate &&
+      like.tier === segment.tier &&
       like.supplement === segment.supplement &&
       like.hourlyRate === segment.hourlyRate &&
-      like.tier === segment.tier &&
       !like.rest === !segment.rest
     ) {
       return tally;
     }
   }
-  const tally = { like: segment, seconds: 0, law: [], shiftIds: [], lastShift: null };
+  const shiftIds: string[] = [];
+  const tally = { payRate, like: segment, seconds: 0, cited: 0, shiftIds, lastShift: null };
   tallies.push(tally);
   return tally;
 }
 
-function count(tallies: Tally[], { shift, segments }: RatedShift, workDay: WorkDay): void {
-  for (let index = 0; index < segments.length; index++) {
-    const segment = segments[index] as Segment;
-    const tally = tallyFor(tallies, segment);
-    tally.seconds += segment.end - segment.start;
-    if (segment.payRate !== WHOLE || segment.rest || segment.supplement > 0)
-      citeSources(tally, segment, workDay);
-    if (tally.lastShift === shift) continue;
-    tally.lastShift = shift;
-    tally.shiftIds.push(shift.id);
-    cite(tally, standardSources[workDay.standardReason]);
-  }
+function talliesOf(workDays: readonly WorkDay[]): Tally[] {
+  const tallies: Tally[] = [];
+  eachShift(workDays, ({ shift, segments }, workDay) => {
+    const regular = standardCitations[workDay.standardReason];
+    const overtime = regular | (workDay.regularSeconds < workDay.standard ? WEEKLY_OVERTIME : 0);
+    for (let index = 0, count = segments.length; index < count; index++) {
+      const segment = segments[index] as Segment;
+      const tally = tallyFor(tallies, segment);
+      const { rest } = segment;
+      tally.seconds += segment.end - segment.start;
+      tally.cited |=
+        (segment.tier === 'regular' ? regular : overtime) | (rest ? restCitation(rest) : 0);
+      if (tally.lastShift === shift) continue;
+      tally.lastShift = shift;
+      tally.shiftIds.push(shift.id);
+    }
+  });
+  return tallies;
 }
 
 function inPayslipOrder(a: HoursLine, b: HoursLine): number {
@@ -92,11 +79,9 @@ export function hoursLines(workDays: readonly WorkDay[]): {
   /** Regular time at 100%, with its supplements. */
   regular: Exact;
 } {
-  const tallies: Tally[] = [];
-  eachShift(workDays, (rated, workDay) => count(tallies, rated, workDay));
   let total = 0n;
   let regular = 0n;
-  const lines = tallies.map(({ like, seconds, law, shiftIds }): HoursLine => {
+  const lines = talliesOf(workDays).map(({ like, seconds, cited, shiftIds }): HoursLine => {
     const { tier, payRate, hourlyRate, supplement } = like;
     const pay = payFor(seconds * hourlyRate, supplement, payRate);
     total += pay;
@@ -116,7 +101,7 @@ export function hoursLines(workDays: readonly WorkDay[]): {
       seconds,
       amount: rounded(pay),
       inputs,
-      law,
+      law: sourcesOf(like, cited),
       shiftIds,
     };
   });
