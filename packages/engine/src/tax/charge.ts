@@ -10,19 +10,30 @@ export interface Charge {
   figure: Figure;
 }
 
-export function shareOf(id: FigureId, source: SourceId, base: Exact, rate: BasisPoints): Charge {
-  const value = percentOf(base, rate);
-  const inputs = { base: rounded(base), rate };
+export function chargeOf(
+  id: FigureId,
+  source: SourceId,
+  value: Exact,
+  inputs: Figure['inputs'],
+  parts?: Figure[],
+): Charge {
   const law = [source];
-  const figure = { id, amount: rounded(value), inputs, law };
+  const amount = rounded(value);
+  const figure = parts ? { id, amount, inputs, law, parts } : { id, amount, inputs, law };
   return { value, figure };
 }
 
-export function valueOf(charges: readonly Charge[]): Exact {
-  return charges.reduce((sum, { value }) => sum + value, 0n);
+export function shareOf(id: FigureId, source: SourceId, base: Exact, rate: BasisPoints): Charge {
+  return chargeOf(id, source, percentOf(base, rate), { base: rounded(base), rate });
 }
 
-/** The steps worth showing. */
-export function partsOf(charges: readonly Charge[]): Figure[] {
-  return charges.filter(({ value }) => value !== 0n).map(({ figure }) => figure);
+/** Adds up the steps of a figure, and puts those worth showing into its `parts`. */
+export function addUp(steps: readonly Charge[], parts: Figure[]): Exact {
+  let sum = 0n;
+  steps.forEach(({ value, figure }) => {
+    if (value === 0n) return;
+    sum += value;
+    parts.push(figure);
+  });
+  return sum;
 }

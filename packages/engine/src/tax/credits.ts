@@ -1,15 +1,11 @@
 import type { TaxTable } from '../law/taxTables';
-import { exact, fractionOf, greatest, least, percentOf, rounded } from '../money/exact';
-import { shareOf, type Charge } from './charge';
+import { exact, fractionOf, greatest, least, percentOf } from '../money/exact';
+import { chargeOf, shareOf, type Charge } from './charge';
 import type { Residence, TaxedPeriod } from './taxedPeriod';
 
 function pointsCredit({ creditPoints: points }: TaxedPeriod, { creditPoint }: TaxTable): Charge {
   const value = fractionOf(exact(creditPoint), points * 4, 4);
-  const inputs = { points, pointValue: creditPoint };
-  return {
-    value,
-    figure: { id: 'pointsCredit', amount: rounded(value), inputs, law: ['creditPoints'] },
-  };
+  return chargeOf('pointsCredit', 'creditPoints', value, { points, pointValue: creditPoint });
 }
 
 function pensionCredit({ months, taxablePay, pension }: TaxedPeriod, table: TaxTable): Charge {
@@ -32,15 +28,13 @@ function shiftCredit({ months, taxablePay, shiftPay }: TaxedPeriod, table: TaxTa
   const { rate, cap, incomeCeiling } = table.shiftCredit;
   const counted = greatest(0n, shiftPay - greatest(0n, taxablePay - exact(incomeCeiling * months)));
   const { value, figure } = shareOf('shiftCredit', 'shiftCredit', counted, rate);
-  const capped = least(value, exact(cap * months));
-  return { value: capped, figure: { ...figure, amount: rounded(capped) } };
+  return chargeOf('shiftCredit', 'shiftCredit', least(value, exact(cap * months)), figure.inputs);
 }
 
 /** Uncapped here: income tax floors the total at zero. */
 export function creditsFor(period: TaxedPeriod, table: TaxTable): Charge[] {
-  const credits = [pointsCredit(period, table), pensionCredit(period, table)].concat(
-    period.residences.map(settlementCredit),
-  );
+  const credits = [pointsCredit(period, table), pensionCredit(period, table)];
+  for (const residence of period.residences) credits.push(settlementCredit(residence));
   if (period.shiftPay > 0n) credits.push(shiftCredit(period, table));
   return credits;
 }

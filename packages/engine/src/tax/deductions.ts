@@ -34,14 +34,15 @@ export function deductionsFor(input: DeductionInput): Deductions {
   const fundBase = terms.pensionBase === 'gross' ? input.gross : input.regularPay;
   const taxablePay = input.gross + taxedDeposit(fundBase, input, table);
   const pension = pensionOf(input, age, table);
+  const { nationalInsurance, healthTax } = insurance(input, age, table, taxablePay);
   const shown = ({ value, figure }: Charge): Figure =>
     terms.wholeShekels ? { ...figure, amount: roundedToShekel(value) } : figure;
   return {
     ratesYear: yearOf(table.from),
     taxablePay,
     incomeTax: shown(incomeTax(input, table, taxablePay, pension.value)),
-    nationalInsurance: shown(insurance('nationalInsurance', input, age, table, taxablePay)),
-    healthTax: shown(insurance('healthTax', input, age, table, taxablePay)),
+    nationalInsurance: shown(nationalInsurance),
+    healthTax: shown(healthTax),
     pension: shown(pension),
     studyFund: shown(shareOf('studyFund', 'agreement', fundBase, terms.studyFundRate)),
   };

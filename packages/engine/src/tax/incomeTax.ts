@@ -1,8 +1,9 @@
 import type { Agorot } from '@shiftpay/records';
 
+import type { Figure } from '../figures/figure';
 import type { TaxTable } from '../law/taxTables';
 import { exact, greatest, least, rounded, type Exact } from '../money/exact';
-import { partsOf, shareOf, valueOf, type Charge } from './charge';
+import { addUp, chargeOf, shareOf, type Charge } from './charge';
 import { creditsFor } from './credits';
 import type { DeductionInput } from './deductionInput';
 import { noMonths, withMonth, type TaxedPeriod } from './taxedPeriod';
@@ -21,17 +22,12 @@ function bandsOf({ taxablePay, months }: TaxedPeriod, { brackets }: TaxTable): C
 
 /** Brackets less credits, never below zero, and then less what was `paid` already. */
 export function taxOn(period: TaxedPeriod, table: TaxTable, paid: Agorot = 0): Charge {
-  const bands = bandsOf(period, table);
-  const credits = creditsFor(period, table);
-  const value = greatest(0n, valueOf(bands) - valueOf(credits)) - exact(paid);
-  const parts = partsOf(bands.concat(credits));
+  const parts: Figure[] = [];
+  const due = addUp(bandsOf(period, table), parts) - addUp(creditsFor(period, table), parts);
   if (paid !== 0) parts.push({ id: 'taxPaidEarlier', amount: paid, inputs: {}, law: [] });
   const base = rounded(period.taxablePay);
   const inputs = period.months > 1 ? { base, months: period.months } : { base };
-  return {
-    value,
-    figure: { id: 'incomeTax', amount: rounded(value), inputs, law: ['taxBrackets'], parts },
-  };
+  return chargeOf('incomeTax', 'taxBrackets', greatest(0n, due) - exact(paid), inputs, parts);
 }
 
 export function incomeTax(

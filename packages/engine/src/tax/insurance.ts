@@ -1,7 +1,12 @@
+import type { Agorot } from '@shiftpay/records';
+
+import type { Figure } from '../figures/figure';
 import type { InsuranceRates, TaxTable } from '../law/taxTables';
 import { exact, greatest, least, rounded, type Exact } from '../money/exact';
-import { partsOf, shareOf, valueOf, type Charge } from './charge';
+import { addUp, chargeOf, shareOf, type Charge } from './charge';
 import type { DeductionInput } from './deductionInput';
+
+type Levy = 'nationalInsurance' | 'healthTax';
 
 const EXEMPT: InsuranceRates = [0, 0];
 
@@ -9,7 +14,7 @@ function ratesFor(
   { taxTerms: { insuranceClass } }: DeductionInput,
   age: number | null,
   { insurance }: TaxTable,
-): { nationalInsurance: InsuranceRates; healthTax: InsuranceRates } {
+): Record<Levy, InsuranceRates> {
   if (insuranceClass === 'oldAgePension' || (age !== null && (age < 18 || age >= 70))) {
     return { nationalInsurance: EXEMPT, healthTax: EXEMPT };
   }
@@ -23,31 +28,23 @@ function ratesFor(
 
 /** A second job has no reduced band, except what coordination moves over from the main one. */
 export function insurance(
-  id: 'nationalInsurance' | 'healthTax',
   input: DeductionInput,
   age: number | null,
   table: TaxTable,
   pay: Exact,
-): Charge {
+): Record<Levy, Charge> {
   const { terms, mainJobGross } = input;
-  const left = (limit: number): Exact => greatest(0n, exact(limit) - mainJobGross);
-  const insured = least(pay, left(table.insurance.ceiling));
+  const upTo = (limit: Agorot): Exact => least(pay, greatest(0n, exact(limit) - mainJobGross));
+  const insured = upTo(table.insurance.ceiling);
   const reduced =
-    terms.taxRole === 'main' || terms.insuranceCoordinated
-      ? least(insured, left(table.insurance.reducedUpTo))
-      : 0n;
-  const [reducedRate, fullRate] = ratesFor(input, age, table)[id];
-  const bands = [shareOf('band', id, reduced, reducedRate)];
-  if (insured > reduced) bands.push(shareOf('band', id, insured - reduced, fullRate));
-  const value = valueOf(bands);
-  return {
-    value,
-    figure: {
-      id,
-      amount: rounded(value),
-      inputs: { base: rounded(insured) },
-      law: [id],
-      parts: partsOf(bands),
-    },
+    terms.taxRole === 'main' || terms.insuranceCoordinated ? upTo(table.insurance.reducedUpTo) : 0n;
+  const base = rounded(insured);
+  const rates = ratesFor(input, age, table);
+  const levy = (id: Levy): Charge => {
+    const bands = [shareOf('band', id, reduced, rates[id][0])];
+    if (insured > reduced) bands.push(shareOf('band', id, insured - reduced, rates[id][1]));
+    const parts: Figure[] = [];
+    return chargeOf(id, id, addUp(bands, parts), { base }, parts);
   };
+  return { nationalInsurance: levy('nationalInsurance'), healthTax: levy('healthTax') };
 }
