@@ -86,11 +86,10 @@ function leaveLine(ledger: Ledger, month: Month, absence: Absence, paid: IsoDate
 }
 
 /** One line for each absence in the month, from day `since` on. A date in two absences is paid once. */
-export function absenceLines(ledger: Ledger, month: Month, since: Day = -Infinity): Figure[] {
+export function absenceLines(ledger: Ledger, month: Month, since?: Day): Figure[] {
   const lines: Figure[] = [];
   if (ledger.absences.length === 0) return lines;
-  const { first, end } = payDaysOf(ledger.job.workplace, month);
-  const { from, to } = periodOf({ first: Math.max(first, since), end });
+  const { from, to } = periodOf(payDaysOf(ledger.job.workplace, month), since);
   const counted: IsoDate[] = [];
   for (const absence of absencesIn(ledger, { from, to })) {
     if (absence.type === 'recuperation') {

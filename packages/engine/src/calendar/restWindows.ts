@@ -105,13 +105,13 @@ function adding(
 
 /** The windows of the days that `span` touches, cut to `bounds`: holidays and marked dates, then weekly rests. They may overlap. */
 export function restWindowsIn(
-  span: Interval,
+  span: Interval & { day: Day },
   terms: Terms,
   { sky, marked }: RestCalendar,
   bounds: Interval = span,
 ): readonly RestWindow[] {
   let windows = NO_WINDOWS;
-  const firstDay = dayAt(span.start);
+  const firstDay = span.day;
   const lastDay = dayAt(span.end);
   const firstSpecial = marked.size > 0 ? firstDay : firstHolidayFrom(firstDay).day;
   for (let day = firstSpecial; day <= lastDay + 1; day++) {

@@ -1,7 +1,7 @@
 import type { Agorot, Seconds } from '@shiftpay/records';
 
 import { paidSecondsBetween } from '../hours/dailyWindows';
-import { shiftsIn, type WorkDay } from '../hours/workDay';
+import { shiftIdsIn, shiftsIn, type WorkDay } from '../hours/workDay';
 import { pricedShifts } from '../payslip/preview';
 import { MINUTE } from '../time/days';
 import { noWeeklyOvertime } from './faults/ratingFaults';
@@ -15,8 +15,6 @@ const CLOCKS_MAY_DIFFER = 5 * MINUTE;
 export function clocksLeeway({ payslip }: Inquiry): Seconds {
   return CLOCKS_MAY_DIFFER * (shiftsIn(payslip.workDays).length + 0.5);
 }
-
-const idsIn = (days: readonly WorkDay[]): string[] => shiftsIn(days).map(({ shift }) => shift.id);
 
 function isBarelyNight(workDay: WorkDay): boolean {
   const { nightStart, nightEnd, nightMinimum } = workDay.terms;
@@ -54,13 +52,13 @@ export function grossWithSlowClocks(
     return new Map(pricedShifts(workDays).map(({ rated, gross }) => [rated.shift.id, gross]));
   };
   const days = daysBearingOn(ledger, payslip);
-  const [ifLate, ifEarly] = [payAlone(idsIn(days)), payAlone([])];
-  let late = idsIn(days).filter((id) => (ifLate.get(id) ?? 0) < (ifEarly.get(id) ?? 0));
+  const [ifLate, ifEarly] = [payAlone(shiftIdsIn(days)), payAlone([])];
+  let late = shiftIdsIn(days).filter((id) => (ifLate.get(id) ?? 0) < (ifEarly.get(id) ?? 0));
 
   // A night that is cut below its minimum changes the rest of its week, so its own pay cannot decide.
   const besides = under([slowClock(late)]).filter(({ id }) => id !== 'clocksDiffer');
   const grossWith = (ids: string[]) => recompute([...besides, slowClock(ids)]).gross;
-  for (const id of idsIn(days.filter(isBarelyNight))) {
+  for (const id of shiftIdsIn(days.filter(isBarelyNight))) {
     const turned = late.includes(id) ? late.filter((other) => other !== id) : [...late, id];
     if (grossWith(turned) < grossWith(late)) late = turned;
   }

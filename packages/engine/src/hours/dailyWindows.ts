@@ -12,13 +12,12 @@ export function eachWindow(
   visit: (start: Instant, end: Instant) => unknown,
 ): void {
   const overnight = to < from ? 1 : 0;
-  for (
-    let day = workDay.day - overnight, start;
-    (start = instantOn(day, from)) < workDay.end;
-    day++
-  ) {
-    const end = instantOn(day + overnight, to);
-    if (end > workDay.start) visit(start, end);
+  const { start: opens, end: closes } = workDay;
+  for (let day = workDay.day - overnight, end = opens; end < closes; day++) {
+    end = instantOn(day + overnight, to);
+    if (end <= opens) continue;
+    const start = instantOn(day, from);
+    if (start < closes) visit(start, end);
   }
 }
 

@@ -17,13 +17,14 @@ export const REST_BETWEEN_DAYS = 8 * HOUR;
 const NOT_CUT: readonly Segment[] = [];
 
 function joins(workDay: WorkDay, shift: Shift, end: Instant): boolean {
-  if (shift.start - workDay.start >= DAY || shift.workDay === 'separate') return false;
-  const gap = shift.start - workDay.end;
-  if (shift.workDay === 'join' || gap <= LONGEST_BREAK) return true;
+  const { start, workDay: asked } = shift;
+  if (start - workDay.start >= DAY || asked === 'separate') return false;
+  const gap = start - workDay.end;
+  if (asked === 'join' || gap <= LONGEST_BREAK) return true;
   return (
-    workDay.terms.joinSplitDays &&
     gap < REST_BETWEEN_DAYS &&
-    dayAt(Math.floor((shift.start + end) / 2)) === workDay.day
+    workDay.terms.joinSplitDays &&
+    dayAt(Math.floor((start + end) / 2)) === workDay.day
   );
 }
 
@@ -60,7 +61,8 @@ export function groupDays(job: Job, { shifts, partners }: OwnShifts): WorkDay[] 
     const paid = paidSpans(shift, end, terms.paidBreaks);
     const paidSeconds = totalLength(paid);
     const overlaps = partners[index] ?? null;
-    const rated = { shift, start, end, paid, paidSeconds, segments: NOT_CUT, overlaps };
+    const hourlyRate = shift.hourlyRate ?? terms.hourlyRate;
+    const rated = { shift, hourlyRate, start, end, paid, paidSeconds, segments: NOT_CUT, overlaps };
     if (joined) {
       joined.shifts.push(rated);
       joined.paidSeconds += paidSeconds;

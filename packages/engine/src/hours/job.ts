@@ -60,7 +60,7 @@ export function restWindowsOn(
   date: IsoDate,
 ): RestWindow[] {
   const day = dayOfDate(date);
-  const span = { start: instantOn(day, 0), end: instantOn(day + 1, 0) };
+  const span = { day, start: instantOn(day, 0), end: instantOn(day + 1, 0) };
   const job = jobOf(records, workplaceId, span.start);
   const uncut = { start: -Infinity, end: Infinity };
   return restWindowsIn(span, job.termsOn(day), job.calendar, uncut)

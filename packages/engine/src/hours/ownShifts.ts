@@ -14,31 +14,36 @@ export function byStart(a: Shift, b: Shift): number {
   return a.start - b.start || (a.id < b.id ? -1 : 1);
 }
 
+/** A workplace's next shift. */
 interface Cursor extends OwnShifts {
-  index: number;
   shift: Shift;
+  start: Instant;
 }
 
-const earlier = (a: Cursor, b: Cursor): Cursor => (byStart(a.shift, b.shift) < 0 ? a : b);
+const earlier = (a: Cursor, b: Cursor): Cursor =>
+  (a.start - b.start || byStart(a.shift, b.shift)) < 0 ? a : b;
 
 /** Walks every workplace's shifts together in start order, and fills in their partners. */
-function pairOverlaps(workplaces: readonly OwnShifts[], now: Instant): void {
-  const cursors = workplaces.flatMap(({ shifts, partners }) =>
-    shifts.slice(0, 1).map((shift) => ({ shifts, partners, index: 0, shift })),
-  );
-  // Of the shifts so far, the one that ends last.
-  let latest = { id: '', end: 0, index: 0, partners: [] as OwnShifts['partners'] };
+function pairOverlaps(cursors: Cursor[], now: Instant): void {
+  // Of the shifts so far, the one that ends last, and where its partner goes.
+  let latestId = '';
+  let latestEnd = 0;
+  let latestPartners: OwnShifts['partners'] = [];
+  let latestIndex = 0;
   while (cursors.length > 0) {
     const cursor = cursors.reduce(earlier);
-    const { shifts, partners, index, shift } = cursor;
+    const { shifts, partners, shift, start } = cursor;
     const end = shiftEnd(shift, now);
-    if (shift.start < latest.end && end > shift.start) {
-      partners[index] = latest.id;
-      latest.partners[latest.index] = shift.id;
+    const overlaps = start < latestEnd && end > start;
+    if (overlaps) latestPartners[latestIndex] = shift.id;
+    const paired = partners.push(overlaps ? latestId : null);
+    if (end > latestEnd) {
+      latestId = shift.id;
+      latestEnd = end;
+      latestPartners = partners;
+      latestIndex = paired - 1;
     }
-    if (end > latest.end) latest = { id: shift.id, end, index, partners };
-    const next = shifts[++cursor.index];
-    if (next) cursor.shift = next;
+    if (paired < shifts.length) cursor.start = (cursor.shift = shifts[paired] as Shift).start;
     else cursors.splice(cursors.indexOf(cursor), 1);
   }
 }
@@ -52,10 +57,13 @@ export function shiftsByWorkplace(
     let own = groups.get(shift.workplaceId);
     if (!own) groups.set(shift.workplaceId, (own = { shifts: [], partners: [] }));
     own.shifts.push(shift);
-    own.partners.push(null);
   });
-  groups.forEach(({ shifts }) => shifts.sort(byStart));
-  pairOverlaps([...groups.values()], now);
+  const cursors: Cursor[] = [];
+  groups.forEach(({ shifts, partners }) => {
+    const shift = shifts.sort(byStart)[0] as Shift;
+    cursors.push({ shifts, partners, shift, start: shift.start });
+  });
+  pairOverlaps(cursors, now);
   return (workplaceId) => groups.get(workplaceId) ?? { shifts: [], partners: [] };
 }
 

@@ -11,17 +11,7 @@ export function shiftEnd(shift: Pick<Shift, 'start' | 'end'>, now: Instant): Ins
 
 const span = (start: Instant, end: Instant): Interval => ({ start, end });
 
-/** The shift up to `end`, less its unpaid breaks. A break given as minutes sits in the middle. */
-export function paidSpans(shift: Shift, end: Instant, allBreaksPaid: boolean): Interval[] {
-  if (allBreaksPaid || (shift.breaks.length === 0 && shift.breakMinutes === 0)) {
-    return end > shift.start ? [span(shift.start, end)] : [];
-  }
-  if (shift.breakMinutes > 0) {
-    const from = shift.start + Math.floor((end - shift.start - shift.breakMinutes * MINUTE) / 2);
-    const after = span(from + shift.breakMinutes * MINUTE, end);
-    if (from > shift.start) return [span(shift.start, from), after];
-    return end > after.start ? [after] : [];
-  }
+function betweenBreaks(shift: Shift, end: Instant): Interval[] {
   const spans: Interval[] = [];
   let at = shift.start;
   const skip = (from: Instant, to: Instant): void => {
@@ -32,4 +22,17 @@ export function paidSpans(shift: Shift, end: Instant, allBreaksPaid: boolean): I
   for (const pause of shift.breaks) if (!pause.paid) skip(pause.start, pause.end ?? end);
   skip(end, end);
   return spans;
+}
+
+/** The shift up to `end`, less its unpaid breaks. A break given as minutes sits in the middle. */
+export function paidSpans(shift: Shift, end: Instant, allBreaksPaid: boolean): Interval[] {
+  const { start, breakMinutes } = shift;
+  if (allBreaksPaid || (breakMinutes === 0 && shift.breaks.length === 0))
+    return end > start ? [span(start, end)] : [];
+  if (breakMinutes === 0) return betweenBreaks(shift, end);
+  const length = breakMinutes * MINUTE;
+  const from = start + Math.floor((end - start - length) / 2);
+  const after = span(from + length, end);
+  if (from > start) return [span(start, from), after];
+  return end > after.start ? [after] : [];
 }

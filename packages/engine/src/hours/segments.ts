@@ -64,8 +64,7 @@ export function cutSegments(workDay: WorkDay): void {
   let worked = 0;
   for (let nth = 0; nth < shifts.length; nth++) {
     const rated = shifts[nth] as RatedShift;
-    const hourlyRate = rated.shift.hourlyRate ?? terms.hourlyRate;
-    const { paid } = rated;
+    const { paid, hourlyRate } = rated;
     let count = 0;
     for (let part = 0; part < paid.length; part++) {
       const span = paid[part] as Interval;

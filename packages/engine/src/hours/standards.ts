@@ -19,14 +19,15 @@ function lower(workDay: WorkDay, standard: Seconds, reason: StandardReason): voi
 /** Each standard is a ceiling, so the least one holds. */
 export function applyDailyStandard(job: Job, workDay: WorkDay): void {
   const { day, terms } = workDay;
+  const weekday = weekdayOf(day);
   if (workDay.night) lower(workDay, terms.nightStandard, 'night');
   if (
     terms.eveStandard !== null &&
-    (weekdayOf(day + 1) === restWeekday(terms.weeklyRest) || observedHoliday(day + 1, terms))
+    ((weekday + 1) % 7 === restWeekday(terms.weeklyRest) || observedHoliday(day + 1, terms))
   ) {
     lower(workDay, terms.eveStandard, 'eve');
   }
-  if (weekdayOf(day) === terms.shortWeekday) lower(workDay, SHORT_DAY, 'shortDay');
+  if (weekday === terms.shortWeekday) lower(workDay, SHORT_DAY, 'shortDay');
   if (day < job.adultFrom) lower(workDay, YOUTH_DAY, 'youth');
 }
 

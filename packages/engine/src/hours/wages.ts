@@ -20,14 +20,14 @@ export function wageOf(shifts: readonly RatedShift[]): Exact {
 }
 
 /** Every paid second at the plain rate: the part that tips may fund. Premiums are owed on top. */
-function plainWageOf({ shift, paidSeconds }: RatedShift, terms: Terms): Exact {
-  return payFor(paidSeconds * (shift.hourlyRate ?? terms.hourlyRate), 0, WHOLE);
+function plainWageOf({ hourlyRate, paidSeconds }: RatedShift): Exact {
+  return payFor(paidSeconds * hourlyRate, 0, WHOLE);
 }
 
 /** One shift's wage, tips and additions. A month's total comes from its payslip, never from these. */
 export function shiftGross(rated: RatedShift, terms: Terms): Agorot {
   const { tips, additions } = rated.shift;
-  const funded = terms.tipsMode === 'onTop' ? 0n : plainWageOf(rated, terms);
+  const funded = terms.tipsMode === 'onTop' ? 0n : plainWageOf(rated);
   const added = additions.reduce((sum, { amount }) => sum + Math.max(0, amount), 0);
   return rounded(wageOf([rated]) + greatest(0n, exact(tips) - funded)) + added;
 }

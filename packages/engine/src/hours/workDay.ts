@@ -30,6 +30,8 @@ export interface Segment extends Interval {
 
 export interface RatedShift extends Interval {
   shift: Shift;
+  /** The shift's own, or else that of its day's terms. */
+  hourlyRate: Agorot;
   /** The shift less its unpaid breaks. */
   paid: Interval[];
   paidSeconds: Seconds;
@@ -80,4 +82,10 @@ export function shiftsIn(workDays: readonly WorkDay[]): RatedShift[] {
   const all: RatedShift[] = [];
   eachShift(workDays, (rated) => all.push(rated));
   return all;
+}
+
+export function shiftIdsIn(workDays: readonly WorkDay[]): string[] {
+  const ids: string[] = [];
+  eachShift(workDays, ({ shift }) => ids.push(shift.id));
+  return ids;
 }

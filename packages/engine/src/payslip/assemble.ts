@@ -2,7 +2,7 @@ import type { Month } from '@shiftpay/records';
 
 import { absenceLines } from '../absences/absenceLines';
 import { followsSky } from '../calendar/restWindows';
-import { eachShift, type WorkDay } from '../hours/workDay';
+import type { WorkDay } from '../hours/workDay';
 import type { Exact } from '../money/exact';
 import { warningsFor } from '../rights/warnings';
 import type { DeductionInput, EarlierMonths } from '../tax/deductionInput';
@@ -14,7 +14,7 @@ import { dayAt, instantOn } from '../time/jerusalem';
 import { earningsWith, type Earnings } from './earnings';
 import { laterShiftPay } from './laterShifts';
 import type { Ledger } from './ledger';
-import { payDaysOf, periodOf } from './payMonth';
+import { periodOf } from './payMonth';
 import { totalOf, withheldLines, type Payslip } from './payslip';
 
 export interface TaxContext {
@@ -33,7 +33,7 @@ function pensionablePay(
   whole: Earnings,
 ): DeductionInput['pensionable'] {
   const { workplace } = ledger.job;
-  const { first, end } = payDaysOf(workplace, month);
+  const { first, end } = whole.payDays;
   const from = workplace.pensionStart === null ? first : dayOfDate(workplace.pensionStart);
   if (from >= end) return { gross: 0n, regularPay: 0n };
   const { gross, regularPay } = from <= first ? whole : earningsIn(ledger, month, from);
@@ -52,7 +52,8 @@ function mayTouchSkyWindow(workDay: WorkDay): boolean {
 export function assemblePayslip(ledger: Ledger, month: Month, context: TaxContext): Payslip {
   const { job, records } = ledger;
   const earnings = earningsIn(ledger, month);
-  const { terms, workDays, hours, absences, travel, additions, deductions } = earnings;
+  const { payDays, terms, workDays, totals, hours, absences, travel, additions, deductions } =
+    earnings;
   const coordinated = terms.taxRole !== 'main' && terms.insuranceCoordinated;
   const basis: DeductionInput = {
     month,
@@ -68,16 +69,6 @@ export function assemblePayslip(ledger: Ledger, month: Month, context: TaxContex
   };
   const withheld = deductionsFor(basis);
   const gross = earnings.shownGross;
-
-  let paidSeconds = 0;
-  let futureShifts = 0;
-  let hasRunningShift = false;
-  eachShift(workDays, (rated) => {
-    paidSeconds += rated.paidSeconds;
-    if (rated.shift.end === null) hasRunningShift = true;
-    else if (rated.shift.end > job.now) futureShifts++;
-  });
-  const payDays = payDaysOf(job.workplace, month);
   return {
     workplaceId: job.workplace.id,
     workplaceName: job.workplace.name,
@@ -86,7 +77,7 @@ export function assemblePayslip(ledger: Ledger, month: Month, context: TaxContex
     terms,
     empty: earnings.empty,
     workDays,
-    paidSeconds,
+    paidSeconds: totals.paidSeconds,
     daysWorked: earnings.daysWorked,
     hours,
     absences,
@@ -102,8 +93,8 @@ export function assemblePayslip(ledger: Ledger, month: Month, context: TaxContex
     studyFund: withheld.studyFund,
     deductions,
     net: gross - totalOf(withheldLines(withheld)) - totalOf(deductions),
-    futureShifts,
-    hasRunningShift,
+    futureShifts: totals.futureShifts,
+    hasRunningShift: totals.hasRunningShift,
     locationMissing: job.calendar.sky === null && workDays.some(mayTouchSkyWindow),
     warnings: warningsFor(ledger, payDays),
     basis,

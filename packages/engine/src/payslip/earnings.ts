@@ -5,19 +5,22 @@ import type { WorkDay } from '../hours/workDay';
 import { exact, type Exact } from '../money/exact';
 import type { Day } from '../time/days';
 import { hoursLines } from './hoursLines';
-import { recurringLines, shiftItemLines } from './items';
+import { NO_ITEMS, recurringLines, shiftItemLines } from './items';
 import { daysPaidIn, oneADate } from './lastNight';
 import type { Ledger } from './ledger';
-import { payDaysOf, periodOf } from './payMonth';
+import { payDaysOf, periodOf, type PayDays } from './payMonth';
 import { totalOf, type HoursLine } from './payslip';
-import { tipLines } from './tips';
+import { shiftTotals, type ShiftTotals } from './shiftTotals';
+import { NO_TIPS, tipLines } from './tips';
 import { travelLines } from './travel';
 
 /** A month before tax. */
 export interface Earnings {
   empty: boolean;
+  payDays: PayDays;
   terms: Terms;
   workDays: WorkDay[];
+  totals: ShiftTotals;
   daysWorked: number;
   hours: HoursLine[];
   absences: Figure[];
@@ -35,39 +38,45 @@ export function earningsWith(
   ledger: Ledger,
   month: Month,
   absences: Figure[],
-  from: Day = -Infinity,
+  from?: Day,
 ): Earnings {
-  const { job } = ledger;
-  const wholeMonth = payDaysOf(job.workplace, month);
-  const payDays = { first: Math.max(wholeMonth.first, from), end: wholeMonth.end };
-  const workDays = daysPaidIn(ledger.workDays, wholeMonth).filter(({ day }) => day >= from);
+  const { job, recurringItems } = ledger;
+  const payDays = payDaysOf(job.workplace, month);
+  const paid = daysPaidIn(ledger, payDays);
+  const workDays = from === undefined ? paid : paid.filter(({ day }) => day >= from);
   const dates = oneADate(workDays);
   const terms = workDays[workDays.length - 1]?.terms ?? job.termsOn(payDays.end - 1);
 
   const empty = workDays.length === 0 && absences.length === 0;
+  const totals = shiftTotals(workDays, job.now);
   const hours = hoursLines(workDays);
   const travel = travelLines(dates, terms);
-  const tips = tipLines(workDays);
-  const oneOff = shiftItemLines(workDays);
-  const recurring = recurringLines(empty ? [] : ledger.recurringItems, dates, periodOf(payDays));
+  const tips = totals.tips === 0 ? NO_TIPS : tipLines(workDays);
+  const oneOff = totals.items === 0 ? NO_ITEMS : shiftItemLines(workDays);
+  const recurring =
+    empty || recurringItems.length === 0
+      ? NO_ITEMS
+      : recurringLines(recurringItems, dates, periodOf(payDays, from));
 
   const additions = oneOff.additions.concat(recurring.additions, tips.additions);
   const recuperation = totalOf(absences.filter(({ id }) => id === 'recuperationPay'));
-  const wageItems =
-    exact(totalOf(recurring.additions) + totalOf(absences) - recuperation) + tips.total;
+  const absencePay = totalOf(absences);
+  const travelPay = totalOf(travel);
+  const wageItems = exact(totalOf(recurring.additions) + absencePay - recuperation) + tips.total;
   return {
     empty,
+    payDays,
     terms,
     workDays,
+    totals,
     daysWorked: dates.length,
     hours: hours.lines,
     absences,
     travel,
     additions,
     deductions: oneOff.deductions.concat(recurring.deductions, tips.deductions),
-    shownGross: totalOf(hours.lines) + totalOf(absences) + totalOf(travel) + totalOf(additions),
-    gross:
-      hours.total + wageItems + exact(totalOf(travel) + totalOf(oneOff.additions) + recuperation),
+    shownGross: totalOf(hours.lines) + absencePay + travelPay + totalOf(additions),
+    gross: hours.total + wageItems + exact(travelPay + totalOf(oneOff.additions) + recuperation),
     regularPay: hours.regular + wageItems,
   };
 }

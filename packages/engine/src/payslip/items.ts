@@ -8,6 +8,8 @@ export interface ItemLines {
   deductions: Figure[];
 }
 
+export const NO_ITEMS: ItemLines = { additions: [], deductions: [] };
+
 /** Shift additions, one line for each label and sign. */
 export function shiftItemLines(workDays: readonly WorkDay[]): ItemLines {
   const lines = new Map<string, Figure & { shiftIds: string[] }>();

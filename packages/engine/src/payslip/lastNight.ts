@@ -3,6 +3,7 @@ import type { Instant } from '@shiftpay/records';
 import type { WorkDay } from '../hours/workDay';
 import { totalLength, type Interval } from '../time/interval';
 import { instantOn } from '../time/jerusalem';
+import type { Ledger } from './ledger';
 import { daysIn, type PayDays } from './payMonth';
 
 /** The part of a work day between two instants. What a shift carries besides hours stays with its start. */
@@ -33,14 +34,14 @@ function partOf(workDay: WorkDay, from: Instant, to: Instant): WorkDay {
 }
 
 /** The work days that a month pays for: its own, unless the employer moves or splits its last night. */
-export function daysPaidIn(workDays: readonly WorkDay[], { first, end }: PayDays): WorkDay[] {
-  const near = daysIn(workDays, { first: first - 1, end });
-  if (near.every(({ terms }) => terms.lastNight === 'whole'))
-    return near.filter(({ day }) => day >= first);
+export function daysPaidIn({ job, workDays }: Ledger, payDays: PayDays): WorkDay[] {
+  const { first, end } = payDays;
+  if (job.termsOn(first - 1).lastNight === 'whole' && job.termsOn(end - 1).lastNight === 'whole')
+    return daysIn(workDays, payDays);
   const opens = instantOn(first, 0);
   const closes = instantOn(end, 0);
   const paid: WorkDay[] = [];
-  for (const workDay of near) {
+  for (const workDay of daysIn(workDays, { first: first - 1, end })) {
     const method = workDay.terms.lastNight;
     const own = workDay.day >= first;
     const crosses = own ? workDay.day === end - 1 && workDay.end > closes : workDay.end > opens;
@@ -57,9 +58,11 @@ export function daysPaidIn(workDays: readonly WorkDay[], { first, end }: PayDays
 
 /** The days that earn daily travel and daily items: one a date, and not the tail of a split night. */
 export function oneADate(workDays: readonly WorkDay[]): WorkDay[] {
-  return workDays.filter(
-    (workDay, index) =>
-      workDay.day !== workDays[index - 1]?.day &&
-      (workDay.terms.lastNight !== 'split' || workDay.start < instantOn(workDay.day + 1, 0)),
-  );
+  let before = NaN;
+  return workDays.filter((workDay) => {
+    const { day } = workDay;
+    if (day === before) return false;
+    before = day;
+    return workDay.terms.lastNight !== 'split' || workDay.start < instantOn(day + 1, 0);
+  });
 }

@@ -34,17 +34,23 @@ export function payMonthOf({ payMonthStart }: PayCycle, date: IsoDate): Month {
   return late ? addMonths(monthOf(date), 1) : monthOf(date);
 }
 
-export function periodOf({ first, end }: PayDays): { from: IsoDate; to: IsoDate } {
-  return { from: dateOfDay(first), to: dateOfDay(end - 1) };
+/** With `since`, only the dates from that day on. */
+export function periodOf(
+  { first, end }: PayDays,
+  since: Day = first,
+): { from: IsoDate; to: IsoDate } {
+  return { from: dateOfDay(Math.max(first, since)), to: dateOfDay(end - 1) };
 }
 
 export function payPeriodOf(cycle: PayCycle, month: Month): { from: IsoDate; to: IsoDate } {
   return periodOf(payDaysOf(cycle, month));
 }
 
+/** Where the work days from `first` on begin. */
+export function indexOfDay(workDays: readonly WorkDay[], first: Day): number {
+  return firstIndex(workDays, ({ day }) => day >= first);
+}
+
 export function daysIn(workDays: readonly WorkDay[], { first, end }: PayDays): WorkDay[] {
-  return workDays.slice(
-    firstIndex(workDays, ({ day }) => day >= first),
-    firstIndex(workDays, ({ day }) => day >= end),
-  );
+  return workDays.slice(indexOfDay(workDays, first), indexOfDay(workDays, end));
 }

@@ -2,13 +2,19 @@ import type { Figure } from '../figures/figure';
 import { eachShift, type WorkDay } from '../hours/workDay';
 import { WHOLE, exact, payFor, rounded, type Exact } from '../money/exact';
 import { HOUR } from '../time/days';
-import type { ItemLines } from './items';
+import { NO_ITEMS, type ItemLines } from './items';
+
+interface TipLines extends ItemLines {
+  total: Exact;
+}
+
+export const NO_TIPS: TipLines = { ...NO_ITEMS, total: 0n };
 
 /**
  * The hours lines always show the whole wage. Tips that fund it add only what they bring above it,
  * and cash already taken home comes off net.
  */
-export function tipLines(workDays: readonly WorkDay[]): ItemLines & { total: Exact } {
+export function tipLines(workDays: readonly WorkDay[]): TipLines {
   const onTop = { tips: 0, shiftIds: [] as string[] };
   const funding = { tips: 0, shiftIds: [] as string[] };
   const cash = { tips: 0, shiftIds: [] as string[] };
@@ -21,13 +27,13 @@ export function tipLines(workDays: readonly WorkDay[]): ItemLines & { total: Exa
   let wage = 0;
   let fundedEachShift = 0;
   const pooled = { wage: 0, tips: 0 };
-  eachShift(workDays, ({ shift, paidSeconds }, { terms }) => {
+  eachShift(workDays, ({ shift, hourlyRate, paidSeconds }, { terms }) => {
     const { id, tips, cashTips } = shift;
     if (tips === 0 && terms.tipsMode === 'onTop') return;
     count(cash, cashTips, id);
     count(terms.tipsMode === 'onTop' ? onTop : funding, tips, id);
     if (terms.tipsMode === 'onTop') return;
-    const plainWage = paidSeconds * (shift.hourlyRate ?? terms.hourlyRate);
+    const plainWage = paidSeconds * hourlyRate;
     wage += plainWage;
     if (terms.tipsMode === 'fundWage') {
       fundedEachShift += Math.min(plainWage, tips * HOUR);
@@ -36,7 +42,6 @@ export function tipLines(workDays: readonly WorkDay[]): ItemLines & { total: Exa
       pooled.tips += tips * HOUR;
     }
   });
-  if (onTop.tips + funding.tips === 0) return { additions: [], deductions: [], total: 0n };
 
   const funded = payFor(fundedEachShift + Math.min(pooled.wage, pooled.tips), 0, WHOLE);
   const aboveWage = exact(funding.tips) - funded;

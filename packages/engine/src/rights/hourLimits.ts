@@ -4,10 +4,10 @@ import { LAWFUL_WEEKLY_REST, fixedRestLength } from '../calendar/weeklyRest';
 import { paidSecondsBetween } from '../hours/dailyWindows';
 import { REST_BETWEEN_DAYS } from '../hours/groupDays';
 import { YOUTH_DAY, YOUTH_WEEK } from '../hours/standards';
-import { shiftsIn, type WorkDay } from '../hours/workDay';
+import { shiftIdsIn, type WorkDay } from '../hours/workDay';
 import type { SourceId } from '../law/sources';
 import type { Ledger } from '../payslip/ledger';
-import { daysIn, type PayDays } from '../payslip/payMonth';
+import { daysIn, indexOfDay, type PayDays } from '../payslip/payMonth';
 import { HOUR, fullYears, type Day } from '../time/days';
 import type { Warning, WarningId } from './warning';
 
@@ -15,14 +15,20 @@ const LONGEST_DAY = 12 * HOUR;
 const WEEKLY_OVERTIME = 16 * HOUR;
 const NIGHTS = { limit: 7, inDays: 14 };
 
+/** The work days to report on, as indexes with `to` left out. Earlier days only set the scene. */
+interface Stretch {
+  workDays: readonly WorkDay[];
+  from: number;
+  to: number;
+}
+
 export function warningOn(
   id: WarningId,
   law: SourceId | null,
   days: readonly [WorkDay, ...WorkDay[]],
   measure: Warning['measure'] = null,
 ): Warning {
-  const shiftIds = shiftsIn(days).map(({ shift }) => shift.id);
-  return { id, law, date: days[0].date, shiftIds, measure };
+  return { id, law, date: days[0].date, shiftIds: shiftIdsIn(days), measure };
 }
 
 const time = (found: Seconds, limit: Seconds): Warning['measure'] => ({
@@ -31,22 +37,23 @@ const time = (found: Seconds, limit: Seconds): Warning['measure'] => ({
   limit,
 });
 
-function dayWarnings(days: readonly WorkDay[], first: Day): Warning[] {
+function dayWarnings({ workDays, from, to }: Stretch): Warning[] {
   const warnings: Warning[] = [];
-  let before: WorkDay | undefined;
-  days.forEach((workDay) => {
-    const { day, paidSeconds, start } = workDay;
-    if (day >= first && paidSeconds > LONGEST_DAY) {
-      warnings.push(
-        warningOn('longDay', 'overtimePermit', [workDay], time(paidSeconds, LONGEST_DAY)),
-      );
+  let before = from > 0 ? workDays[from - 1] : undefined;
+  for (let index = from; index < to; index++) {
+    const workDay = workDays[index] as WorkDay;
+    const { paidSeconds } = workDay;
+    if (paidSeconds > LONGEST_DAY) {
+      const length = time(paidSeconds, LONGEST_DAY);
+      warnings.push(warningOn('longDay', 'overtimePermit', [workDay], length));
     }
-    if (day >= first && before && start >= before.end && start < before.end + REST_BETWEEN_DAYS) {
-      const rest = time(start - before.end, REST_BETWEEN_DAYS);
+    const gap = before ? workDay.start - before.end : Infinity;
+    if (gap < REST_BETWEEN_DAYS && gap >= 0 && before) {
+      const rest = time(gap, REST_BETWEEN_DAYS);
       warnings.push(warningOn('shortRestBetweenDays', 'restBetweenDays', [workDay, before], rest));
     }
     before = workDay;
-  });
+  }
   return warnings;
 }
 
@@ -64,47 +71,45 @@ const weeklyLimits = {
 } as const;
 
 /** One warning a week, with the week's total and the days that lie past the limit. */
-function weekWarnings(
-  id: keyof typeof weeklyLimits,
-  days: readonly WorkDay[],
-  first: Day,
-): Warning[] {
+function weekWarnings(id: keyof typeof weeklyLimits, { workDays, from, to }: Stretch): Warning[] {
   const { law, limit, counted } = weeklyLimits[id];
   const warnings: Warning[] = [];
-  let total = 0;
-  let past: [WorkDay, ...WorkDay[]] | null = null;
-  days.forEach((workDay, index) => {
-    total += counted(workDay);
-    if (total > limit && workDay.day >= first && counted(workDay) > 0) {
-      past = past ? [...past, workDay] : [workDay];
+  let index = from;
+  while (index > 0 && workDays[index - 1]?.week === workDays[from]?.week) index--;
+  while (index < to) {
+    const { week } = workDays[index] as WorkDay;
+    let total = 0;
+    let past: [WorkDay, ...WorkDay[]] | undefined;
+    for (; index < to; index++) {
+      const workDay = workDays[index] as WorkDay;
+      if (workDay.week !== week) break;
+      const seconds = counted(workDay);
+      total += seconds;
+      if (total <= limit || index < from || seconds === 0) continue;
+      if (past) past.push(workDay);
+      else past = [workDay];
     }
-    if (index + 1 < days.length && days[index + 1]?.week === workDay.week) return;
     if (past) warnings.push(warningOn(id, law, past, time(total, limit)));
-    total = 0;
-    past = null;
-  });
+  }
   return warnings;
 }
 
 /** At most one warning a fortnight. */
-function nightWarnings(days: readonly WorkDay[], first: Day): Warning[] {
+function nightWarnings({ workDays, to }: Stretch, first: Day): Warning[] {
   const warnings: Warning[] = [];
-  const nights = days.filter(({ night }) => night);
-  let oldest = 0;
-  let from = first;
-  nights.forEach((workDay, index) => {
-    while ((nights[oldest] ?? workDay).day <= workDay.day - NIGHTS.inDays) oldest++;
-    const found = index - oldest + 1;
-    if (found <= NIGHTS.limit || workDay.day < from) return;
-    from = workDay.day + NIGHTS.inDays;
-    warnings.push(
-      warningOn('tooManyNights', 'nightLimit', [workDay, ...nights.slice(oldest, index)], {
-        unit: 'count',
-        found,
-        limit: NIGHTS.limit,
-      }),
-    );
-  });
+  const { limit, inDays } = NIGHTS;
+  const since = indexOfDay(workDays, first + 1 - inDays);
+  const nights = workDays.slice(since, to).filter(({ night }) => night);
+  let quietUntil = first;
+  for (let index = limit; index < nights.length; index++) {
+    const workDay = nights[index] as WorkDay;
+    const { day } = workDay;
+    if (day < quietUntil || (nights[index - limit] as WorkDay).day <= day - inDays) continue;
+    quietUntil = day + inDays;
+    const earlier = daysIn(nights.slice(0, index), { first: day + 1 - inDays, end: day + 1 });
+    const measure = { unit: 'count', found: earlier.length + 1, limit } as const;
+    warnings.push(warningOn('tooManyNights', 'nightLimit', [workDay, ...earlier], measure));
+  }
   return warnings;
 }
 
@@ -133,24 +138,23 @@ function weeklyRestWarnings({ date, terms: { weeklyRest } }: WorkDay): Warning[]
   return [{ id: 'shortWeeklyRest', law: 'weeklyRest36', date, shiftIds: [], measure }];
 }
 
-/** Limits on time. Each is reported on the day that passes it, so earlier days only set the scene. */
+/** Limits on time. Each is reported on the day that passes it. */
 export function hourWarnings(
   { records, job, workDays }: Ledger,
   { first, end }: PayDays,
 ): Warning[] {
-  const days = daysIn(workDays, { first: first - NIGHTS.inDays, end });
-  const last = days[days.length - 1];
-  if (!last || last.day < first) return [];
-  const warnings = dayWarnings(days, first).concat(
-    weekWarnings('weeklyOvertime', days, first),
-    nightWarnings(days, first),
-    weeklyRestWarnings(last),
+  const stretch = { workDays, from: indexOfDay(workDays, first), to: indexOfDay(workDays, end) };
+  if (stretch.from === stretch.to) return [];
+  const warnings = dayWarnings(stretch).concat(
+    weekWarnings('weeklyOvertime', stretch),
+    nightWarnings(stretch, first),
+    weeklyRestWarnings(workDays[stretch.to - 1] as WorkDay),
   );
   const { birthDate } = records.taxProfile;
   if (birthDate === null || job.adultFrom <= first) return warnings;
-  const young = days.filter(({ day }) => day < job.adultFrom);
+  const young = { ...stretch, to: indexOfDay(workDays, Math.min(end, job.adultFrom)) };
   return warnings.concat(
-    young.flatMap((workDay) => (workDay.day < first ? [] : youthWarnings(birthDate, workDay))),
-    weekWarnings('youthLongWeek', young, first),
+    workDays.slice(young.from, young.to).flatMap((workDay) => youthWarnings(birthDate, workDay)),
+    weekWarnings('youthLongWeek', young),
   );
 }

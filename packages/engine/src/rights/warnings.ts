@@ -1,5 +1,5 @@
 import { isAbsentOn } from '../absences/absenceDates';
-import { eachShift, type WorkDay } from '../hours/workDay';
+import { eachShift, type RatedShift, type WorkDay } from '../hours/workDay';
 import { minimumHourlyWage } from '../law/labour';
 import { absencesIn, type Ledger } from '../payslip/ledger';
 import { daysIn, periodOf, type PayDays } from '../payslip/payMonth';
@@ -7,23 +7,16 @@ import { dayOfDate, fullYears } from '../time/days';
 import { hourWarnings, warningOn } from './hourLimits';
 import type { Warning } from './warning';
 
-/** One for each work day. */
-function overlapWarnings(workDays: WorkDay[]): Warning[] {
-  const warnings: Warning[] = [];
-  let warned: WorkDay | undefined;
-  eachShift(workDays, ({ shift, overlaps }, workDay) => {
-    if (overlaps === null || workDay === warned) return;
-    warned = workDay;
-    const shiftIds = workDay.shifts.length === 1 ? [shift.id, overlaps] : overlappingIds(workDay);
-    warnings.push({ id: 'overlap', law: null, date: workDay.date, shiftIds, measure: null });
-  });
-  return warnings;
-}
-
 function overlappingIds({ shifts }: WorkDay): string[] {
   const ids = new Set<string>();
   for (const { shift, overlaps } of shifts) if (overlaps) ids.add(shift.id).add(overlaps);
   return [...ids];
+}
+
+/** One for a work day, given its first pair. */
+function overlapWarning(workDay: WorkDay, shiftId: string, partnerId: string): Warning {
+  const shiftIds = workDay.shifts.length === 1 ? [shiftId, partnerId] : overlappingIds(workDay);
+  return { id: 'overlap', law: null, date: workDay.date, shiftIds, measure: null };
 }
 
 /** A worked holiday can earn holiday pay too, so it is no slip in the log. */
@@ -41,39 +34,45 @@ function absenceWarnings(ledger: Ledger, workDays: WorkDay[], payDays: PayDays):
 }
 
 /** One warning for each rate and minimum, with all of its shifts. */
-function wageWarnings({ records, job }: Ledger, workDays: WorkDay[]): Warning[] {
-  const warnings: Warning[] = [];
+function warnOfWage(
+  warnings: Warning[],
+  { records, job }: Ledger,
+  { day, date }: WorkDay,
+  { shift, hourlyRate: found }: RatedShift,
+): void {
   const { birthDate } = records.taxProfile;
-  // The minimum only rises, and is highest for adults.
-  const highest = minimumHourlyWage(workDays[workDays.length - 1]?.date ?? '', null) ?? 0;
-  eachShift(workDays, ({ shift }, { day, date, terms }) => {
-    const found = shift.hourlyRate ?? terms.hourlyRate;
-    if (found >= highest) return;
-    const age = birthDate !== null && day < job.adultFrom ? fullYears(birthDate, date) : null;
-    const limit = minimumHourlyWage(date, age) ?? 0;
-    if (found >= limit) return;
-    const same = warnings.find(
-      ({ measure }) => measure?.found === found && measure.limit === limit,
-    );
-    if (same) same.shiftIds.push(shift.id);
-    else {
-      warnings.push({
-        id: 'belowMinimumWage',
-        law: age === null ? 'minimumWage' : 'youthWage',
-        date,
-        shiftIds: [shift.id],
-        measure: { unit: 'agorot', found, limit },
-      });
-    }
-  });
-  return warnings;
+  const age = birthDate !== null && day < job.adultFrom ? fullYears(birthDate, date) : null;
+  const limit = minimumHourlyWage(date, age) ?? 0;
+  if (found >= limit) return;
+  const same = warnings.find(({ measure }) => measure?.found === found && measure.limit === limit);
+  if (same) same.shiftIds.push(shift.id);
+  else {
+    warnings.push({
+      id: 'belowMinimumWage',
+      law: age === null ? 'minimumWage' : 'youthWage',
+      date,
+      shiftIds: [shift.id],
+      measure: { unit: 'agorot', found, limit },
+    });
+  }
 }
 
 export function warningsFor(ledger: Ledger, payDays: PayDays): Warning[] {
   const workDays = daysIn(ledger.workDays, payDays);
-  return overlapWarnings(workDays).concat(
+  // The minimum only rises, and is highest for adults.
+  const safeRate = minimumHourlyWage(workDays[workDays.length - 1]?.date ?? '', null) ?? 0;
+  const overlaps: Warning[] = [];
+  const wages: Warning[] = [];
+  let overlapping: WorkDay | undefined;
+  eachShift(workDays, (rated, workDay) => {
+    if (rated.hourlyRate < safeRate) warnOfWage(wages, ledger, workDay, rated);
+    if (rated.overlaps === null || workDay === overlapping) return;
+    overlapping = workDay;
+    overlaps.push(overlapWarning(workDay, rated.shift.id, rated.overlaps));
+  });
+  return overlaps.concat(
     absenceWarnings(ledger, workDays, payDays),
-    wageWarnings(ledger, workDays),
+    wages,
     hourWarnings(ledger, payDays),
   );
 }

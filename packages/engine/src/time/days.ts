@@ -46,7 +46,7 @@ export function twoDigits(value: number): string {
 
 /** 0 is Sunday. */
 export function weekdayOf(day: Day): number {
-  return (((day + 4) % 7) + 7) % 7;
+  return ((day % 7) + 11) % 7;
 }
 
 export function sundayOf(day: Day): Day {
