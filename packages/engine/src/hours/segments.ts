@@ -3,18 +3,15 @@ import type { BasisPoints, Terms } from '@shiftpay/records';
 import { WHOLE } from '../money/exact';
 import type { Interval } from '../time/interval';
 import { eachWindow } from './dailyWindows';
-import type { RatedShift, Segment, WorkDay } from './workDay';
+import type { RatedShift, Segment, Tier, WorkDay } from './workDay';
 
 interface RatedWindow extends Interval {
   rate: BasisPoints;
 }
 
 /** Hours of Work and Rest Law §16. */
-const tiers = [
-  { tier: 'regular', payRate: WHOLE },
-  { tier: 'overtime125', payRate: 12_500 },
-  { tier: 'overtime150', payRate: 15_000 },
-] as const;
+const FIRST_OVERTIME = { tier: 'overtime125', payRate: 12_500 } as const;
+const LATER_OVERTIME = { tier: 'overtime150', payRate: 15_000 } as const;
 
 function stacked(overtime: BasisPoints, rest: BasisPoints, terms: Terms): BasisPoints {
   return terms.restOvertime === 'added' ? overtime + rest - WHOLE : (overtime * rest) / WHOLE;
@@ -24,9 +21,10 @@ function stacked(overtime: BasisPoints, rest: BasisPoints, terms: Terms): BasisP
 const scratch: Segment[] = [];
 
 function supplementWindows(workDay: WorkDay): RatedWindow[] | null {
-  if (!workDay.terms.eveningSupplement && !workDay.terms.nightSupplement) return null;
+  const { eveningSupplement, nightSupplement } = workDay.terms;
+  if (!eveningSupplement && !nightSupplement) return null;
   const windows: RatedWindow[] = [];
-  for (const supplement of [workDay.terms.eveningSupplement, workDay.terms.nightSupplement]) {
+  for (const supplement of [eveningSupplement, nightSupplement]) {
     if (!supplement) continue;
     eachWindow(workDay, supplement.start, supplement.end, (start, end) =>
       windows.push({ start, end, rate: supplement.rate }),
@@ -58,42 +56,38 @@ function cutAt<Window extends RatedWindow>(
 
 /** Cuts the day's paid time wherever its rate changes. Overtime is the day's last seconds. */
 export function cutSegments(workDay: WorkDay): void {
-  const { terms, shifts, regularSeconds, restWindows } = workDay;
-  const firstOvertimeEnd = regularSeconds + terms.firstOvertimeSpan;
+  const { terms, shifts, restWindows } = workDay;
   const supplements = supplementWindows(workDay);
-  let worked = 0;
-  for (let nth = 0; nth < shifts.length; nth++) {
+  const rests = restWindows.length > 0 ? restWindows : null;
+  let tier: Tier = 'regular';
+  let payRate = WHOLE;
+  let tierLeft = workDay.regularSeconds;
+  for (let nth = 0, count = shifts.length; nth < count; nth++) {
     const rated = shifts[nth] as RatedShift;
     const { paid, hourlyRate } = rated;
-    let count = 0;
-    for (let part = 0; part < paid.length; part++) {
+    let cut = 0;
+    for (let part = 0, parts = paid.length; part < parts; part++) {
       const span = paid[part] as Interval;
       const spanEnd = span.end;
-      for (let start = span.start; start < spanEnd;) {
-        const step = worked < regularSeconds ? 0 : worked < firstOvertimeEnd ? 1 : 2;
-        const { tier, payRate } = tiers[step];
-        const left = (step === 0 ? regularSeconds : firstOvertimeEnd) - worked;
-        const end = step < 2 && start + left < spanEnd ? start + left : spanEnd;
-        const segment: Segment = {
-          start,
-          end,
-          tier,
-          rest: null,
-          payRate,
-          hourlyRate,
-          supplement: 0,
-        };
+      for (let start = span.start; start < spanEnd; ) {
+        while (tierLeft === 0) {
+          tierLeft = tier === 'regular' ? terms.firstOvertimeSpan : Infinity;
+          ({ tier, payRate } = tier === 'regular' ? FIRST_OVERTIME : LATER_OVERTIME);
+        }
+        let end = spanEnd - start > tierLeft ? start + tierLeft : spanEnd;
+        const segment: Segment = { start, end, tier, rest: null, payRate, hourlyRate, supplement: 0 };
         if (supplements) segment.supplement = cutAt(supplements, segment)?.rate ?? 0;
-        const rest = restWindows.length > 0 && cutAt(restWindows, segment);
+        const rest = rests && cutAt(rests, segment);
         if (rest) {
           segment.rest = rest;
           segment.payRate = stacked(payRate, rest.rate, terms);
         }
-        scratch[count++] = segment;
-        worked += segment.end - start;
-        start = segment.end;
+        scratch[cut++] = segment;
+        end = segment.end;
+        tierLeft -= end - start;
+        start = end;
       }
     }
-    rated.segments = scratch.slice(0, count);
+    rated.segments = scratch.slice(0, cut);
   }
 }
