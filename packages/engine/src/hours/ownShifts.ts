@@ -14,37 +14,47 @@ export function byStart(a: Shift, b: Shift): number {
   return a.start - b.start || (a.id < b.id ? -1 : 1);
 }
 
-/** A workplace's next shift. */
+/** A workplace's shifts, paired as far as `partners` reaches. */
 interface Cursor extends OwnShifts {
-  shift: Shift;
-  start: Instant;
+  next: Shift;
 }
 
-const earlier = (a: Cursor, b: Cursor): Cursor =>
-  (a.start - b.start || byStart(a.shift, b.shift)) < 0 ? a : b;
+/** Moves the first cursor on, and back to its place in start order. */
+function advance(cursors: Cursor[], cursor: Cursor, next: Shift): void {
+  cursor.next = next;
+  for (let place = 1; place < cursors.length; place++) {
+    const other = cursors[place] as Cursor;
+    if (byStart(next, other.next) < 0) return;
+    cursors[place - 1] = other;
+    cursors[place] = cursor;
+  }
+}
 
 /** Walks every workplace's shifts together in start order, and fills in their partners. */
-function pairOverlaps(cursors: Cursor[], now: Instant): void {
+function pairOverlaps(workplaces: readonly OwnShifts[], now: Instant): void {
+  const cursors = workplaces
+    .map(({ shifts, partners }) => ({ shifts, partners, next: shifts[0] as Shift }))
+    .sort((a, b) => byStart(a.next, b.next));
   // Of the shifts so far, the one that ends last, and where its partner goes.
   let latestId = '';
   let latestEnd = 0;
   let latestPartners: OwnShifts['partners'] = [];
   let latestIndex = 0;
-  while (cursors.length > 0) {
-    const cursor = cursors.reduce(earlier);
-    const { shifts, partners, shift, start } = cursor;
+  for (let cursor; (cursor = cursors[0]); ) {
+    const { shifts, partners, next: shift } = cursor;
+    const { id, start } = shift;
     const end = shiftEnd(shift, now);
     const overlaps = start < latestEnd && end > start;
-    if (overlaps) latestPartners[latestIndex] = shift.id;
+    if (overlaps) latestPartners[latestIndex] = id;
     const paired = partners.push(overlaps ? latestId : null);
     if (end > latestEnd) {
-      latestId = shift.id;
+      latestId = id;
       latestEnd = end;
       latestPartners = partners;
       latestIndex = paired - 1;
     }
-    if (paired < shifts.length) cursor.start = (cursor.shift = shifts[paired] as Shift).start;
-    else cursors.splice(cursors.indexOf(cursor), 1);
+    if (paired < shifts.length) advance(cursors, cursor, shifts[paired] as Shift);
+    else cursors.shift();
   }
 }
 
@@ -52,18 +62,18 @@ export function shiftsByWorkplace(
   all: readonly Shift[],
   now: Instant,
 ): (workplaceId: string) => OwnShifts {
-  const groups = new Map<string, OwnShifts>();
+  const groups = new Map<string, OwnShifts & { lastStart: Instant; inOrder: boolean }>();
   all.forEach((shift) => {
-    let own = groups.get(shift.workplaceId);
-    if (!own) groups.set(shift.workplaceId, (own = { shifts: [], partners: [] }));
+    const { workplaceId, start } = shift;
+    let own = groups.get(workplaceId);
+    if (!own) groups.set(workplaceId, (own = { shifts: [], partners: [], lastStart: 0, inOrder: true }));
+    if (start <= own.lastStart) own.inOrder = false;
+    own.lastStart = start;
     own.shifts.push(shift);
   });
-  const cursors: Cursor[] = [];
-  groups.forEach(({ shifts, partners }) => {
-    const shift = shifts.sort(byStart)[0] as Shift;
-    cursors.push({ shifts, partners, shift, start: shift.start });
-  });
-  pairOverlaps(cursors, now);
+  const workplaces = [...groups.values()];
+  for (const { shifts, inOrder } of workplaces) if (!inOrder) shifts.sort(byStart);
+  pairOverlaps(workplaces, now);
   return (workplaceId) => groups.get(workplaceId) ?? { shifts: [], partners: [] };
 }
 

@@ -7,16 +7,11 @@ import { dayOfDate, fullYears } from '../time/days';
 import { hourWarnings, warningOn } from './hourLimits';
 import type { Warning } from './warning';
 
-function overlappingIds({ shifts }: WorkDay): string[] {
-  const ids = new Set<string>();
-  for (const { shift, overlaps } of shifts) if (overlaps) ids.add(shift.id).add(overlaps);
-  return [...ids];
-}
-
-/** One for a work day, given its first pair. */
-function overlapWarning(workDay: WorkDay, shiftId: string, partnerId: string): Warning {
-  const shiftIds = workDay.shifts.length === 1 ? [shiftId, partnerId] : overlappingIds(workDay);
-  return { id: 'overlap', law: null, date: workDay.date, shiftIds, measure: null };
+/** One warning for each date, with each shift that overlaps followed by its partner. */
+function warnOfOverlap(warnings: Warning[], { date }: WorkDay, shiftIds: string[]): void {
+  const last = warnings.length > 0 ? warnings[warnings.length - 1] : undefined;
+  if (last?.date === date) last.shiftIds.push(...shiftIds);
+  else warnings.push({ id: 'overlap', law: null, date, shiftIds, measure: null });
 }
 
 /** A worked holiday can earn holiday pay too, so it is no slip in the log. */
@@ -63,12 +58,9 @@ export function warningsFor(ledger: Ledger, payDays: PayDays): Warning[] {
   const safeRate = minimumHourlyWage(workDays[workDays.length - 1]?.date ?? '', null) ?? 0;
   const overlaps: Warning[] = [];
   const wages: Warning[] = [];
-  let overlapping: WorkDay | undefined;
   eachShift(workDays, (rated, workDay) => {
     if (rated.hourlyRate < safeRate) warnOfWage(wages, ledger, workDay, rated);
-    if (rated.overlaps === null || workDay === overlapping) return;
-    overlapping = workDay;
-    overlaps.push(overlapWarning(workDay, rated.shift.id, rated.overlaps));
+    if (rated.overlaps !== null) warnOfOverlap(overlaps, workDay, [rated.shift.id, rated.overlaps]);
   });
   return overlaps.concat(
     absenceWarnings(ledger, workDays, payDays),
