@@ -40,7 +40,7 @@ function pairOverlaps(workplaces: readonly OwnShifts[], now: Instant): void {
   let latestEnd = 0;
   let latestPartners: OwnShifts['partners'] = [];
   let latestIndex = 0;
-  for (let cursor; (cursor = cursors[0]); ) {
+  for (let cursor; (cursor = cursors[0]);) {
     const { shifts, partners, next: shift } = cursor;
     const { id, start } = shift;
     const end = shiftEnd(shift, now);
@@ -66,7 +66,8 @@ export function shiftsByWorkplace(
   all.forEach((shift) => {
     const { workplaceId, start } = shift;
     let own = groups.get(workplaceId);
-    if (!own) groups.set(workplaceId, (own = { shifts: [], partners: [], lastStart: 0, inOrder: true }));
+    if (!own)
+      groups.set(workplaceId, (own = { shifts: [], partners: [], lastStart: 0, inOrder: true }));
     if (start <= own.lastStart) own.inOrder = false;
     own.lastStart = start;
     own.shifts.push(shift);

@@ -69,13 +69,21 @@ export function cutSegments(workDay: WorkDay): void {
     for (let part = 0, parts = paid.length; part < parts; part++) {
       const span = paid[part] as Interval;
       const spanEnd = span.end;
-      for (let start = span.start; start < spanEnd; ) {
+      for (let start = span.start; start < spanEnd;) {
         while (tierLeft === 0) {
           tierLeft = tier === 'regular' ? terms.firstOvertimeSpan : Infinity;
           ({ tier, payRate } = tier === 'regular' ? FIRST_OVERTIME : LATER_OVERTIME);
         }
         let end = spanEnd - start > tierLeft ? start + tierLeft : spanEnd;
-        const segment: Segment = { start, end, tier, rest: null, payRate, hourlyRate, supplement: 0 };
+        const segment: Segment = {
+          start,
+          end,
+          tier,
+          rest: null,
+          payRate,
+          hourlyRate,
+          supplement: 0,
+        };
         if (supplements) segment.supplement = cutAt(supplements, segment)?.rate ?? 0;
         const rest = rests && cutAt(rests, segment);
         if (rest) {

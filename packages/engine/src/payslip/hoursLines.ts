@@ -6,7 +6,7 @@ import {
   WEEKLY_OVERTIME,
   restCitation,
   sourcesOf,
-  standardCitations,
+  standardCitation,
   type Citations,
 } from './citations';
 import type { HoursLine } from './payslip';
@@ -46,7 +46,7 @@ function tallyFor(tallies: Tally[], segment: Segment): Tally {
 function talliesOf(workDays: readonly WorkDay[]): Tally[] {
   const tallies: Tally[] = [];
   eachShift(workDays, ({ shift, segments }, workDay) => {
-    const regular = standardCitations[workDay.standardReason];
+    const regular = standardCitation(workDay.standardReason);
     const overtime = regular | (workDay.regularSeconds < workDay.standard ? WEEKLY_OVERTIME : 0);
     for (let index = 0, count = segments.length; index < count; index++) {
       const segment = segments[index] as Segment;
@@ -64,12 +64,8 @@ function talliesOf(workDays: readonly WorkDay[]): Tally[] {
 }
 
 function inPayslipOrder(a: HoursLine, b: HoursLine): number {
-  return (
-    Number(a.rest) - Number(b.rest) ||
-    a.payRate - b.payRate ||
-    a.hourlyRate - b.hourlyRate ||
-    a.supplement - b.supplement
-  );
+  if (a.rest !== b.rest) return a.rest ? 1 : -1;
+  return a.payRate - b.payRate || a.hourlyRate - b.hourlyRate || a.supplement - b.supplement;
 }
 
 /** Adds up whole seconds for each line, and multiplies once. */

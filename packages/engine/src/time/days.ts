@@ -30,7 +30,8 @@ const dayNumbers = Array.from({ length: 31 }, (_, index) => twoDigits(index + 1)
 export function dateOfDay(day: Day): IsoDate {
   if (!(day >= known.first && day < known.end)) {
     const at = new Date(day * MS_PER_DAY);
-    const [year, month] = [at.getUTCFullYear(), at.getUTCMonth() + 1];
+    const year = at.getUTCFullYear();
+    const month = at.getUTCMonth() + 1;
     known = {
       first: dayFrom(year, month, 1),
       end: dayFrom(year, month + 1, 1),
