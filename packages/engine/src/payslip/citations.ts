@@ -1,5 +1,5 @@
 import type { RestWindow } from '../calendar/restWindows';
-import type { Segment, StandardReason } from '../hours/workDay';
+import type { Segment, Tier, WorkDay } from '../hours/workDay';
 import type { SourceId } from '../law/sources';
 
 /** A set of sources, one bit each, since every segment adds to its line's. */
@@ -21,11 +21,18 @@ const bits = {
 } satisfies Partial<Record<SourceId, Citations>>;
 const sources = Object.keys(bits) as (keyof typeof bits)[];
 
-export const WEEKLY_OVERTIME = bits.weeklyOvertime;
+export function rateCitations({ tier, rest, supplement }: Segment): Citations {
+  const overtime = tier === 'regular' ? 0 : bits.overtime | (rest ? bits.restDayOvertime : 0);
+  return supplement > 0 ? overtime | bits.supplementInBase : overtime;
+}
 
-export function standardCitation(reason: StandardReason): Citations {
-  if (reason === 'night') return bits.nightWork;
-  return reason === 'youth' ? bits.youthHours : bits.dailyStandard;
+/** The standards that put a day's hours in this tier. */
+export function dayCitations(workDay: WorkDay, tier: Tier): Citations {
+  const reason = workDay.standardReason;
+  const daily =
+    reason === 'night' ? bits.nightWork : reason === 'youth' ? bits.youthHours : bits.dailyStandard;
+  const weekRanOut = tier !== 'regular' && workDay.regularSeconds < workDay.standard;
+  return weekRanOut ? daily | bits.weeklyOvertime : daily;
 }
 
 export function restCitation({ reason }: RestWindow): Citations {
@@ -36,15 +43,8 @@ export function restCitation({ reason }: RestWindow): Citations {
 
 const lists = new Map<Citations, readonly SourceId[]>();
 
-/** What a line's days and windows cited, with what follows from its rate. */
-export function sourcesOf(
-  { tier, rest, supplement }: Segment,
-  cited: Citations,
-): readonly SourceId[] {
-  let all = cited;
-  if (tier !== 'regular') all |= bits.overtime | (rest ? bits.restDayOvertime : 0);
-  if (supplement > 0) all |= bits.supplementInBase;
-  let list = lists.get(all);
-  if (!list) lists.set(all, (list = sources.filter((source) => all & bits[source])));
+export function sourcesOf(cited: Citations): readonly SourceId[] {
+  let list = lists.get(cited);
+  if (!list) lists.set(cited, (list = sources.filter((source) => cited & bits[source])));
   return list;
 }

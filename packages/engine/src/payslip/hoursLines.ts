@@ -1,66 +1,73 @@
-import type { BasisPoints, Seconds, Shift } from '@shiftpay/records';
+import type { Seconds, Shift } from '@shiftpay/records';
 
 import { eachShift, type Segment, type WorkDay } from '../hours/workDay';
 import { WHOLE, payFor, rounded, type Exact } from '../money/exact';
-import {
-  WEEKLY_OVERTIME,
-  restCitation,
-  sourcesOf,
-  standardCitation,
-  type Citations,
-} from './citations';
+import { dayCitations, rateCitations, restCitation, sourcesOf, type Citations } from './citations';
 import type { HoursLine } from './payslip';
 
+type LineRate = Pick<HoursLine, 'tier' | 'rest' | 'payRate' | 'hourlyRate' | 'supplement'>;
+
+/** Lines are chained, which is searched faster than an array where there is no JIT. */
+interface Chain {
+  next: Tally | null;
+}
+
 /** A line's seconds and sources so far. */
-interface Tally {
-  payRate: BasisPoints;
-  /** Its first segment, which has the rates of them all. */
-  like: Segment;
+interface Tally extends LineRate, Chain {
   seconds: Seconds;
   cited: Citations;
   shiftIds: string[];
   lastShift: Shift | null;
 }
 
-function tallyFor(tallies: Tally[], segment: Segment): Tally {
-  const { payRate } = segment;
-  for (let index = 0, count = tallies.length; index < count; index++) {
-    const tally = tallies[index] as Tally;
-    if (tally.payRate !== payRate) continue;
-    const { like } = tally;
+function tallyFor(chain: Chain, segment: Segment): Tally {
+  const { tier, payRate, hourlyRate, supplement } = segment;
+  const rest = segment.rest !== null;
+  let last = chain;
+  for (let tally = chain.next; tally; tally = tally.next) {
     if (
-      like.tier === segment.tier &&
-      like.supplement === segment.supplement &&
-      like.hourlyRate === segment.hourlyRate &&
-      !like.rest === !segment.rest
+      tally.payRate === payRate &&
+      tally.tier === tier &&
+      tally.rest === rest &&
+      tally.hourlyRate === hourlyRate &&
+      tally.supplement === supplement
     ) {
       return tally;
     }
+    last = tally;
   }
   const shiftIds: string[] = [];
-  const tally = { payRate, like: segment, seconds: 0, cited: 0, shiftIds, lastShift: null };
-  tallies.push(tally);
-  return tally;
+  const cited = rateCitations(segment);
+  last.next = {
+    tier,
+    rest,
+    payRate,
+    hourlyRate,
+    supplement,
+    seconds: 0,
+    cited,
+    shiftIds,
+    lastShift: null,
+    next: null,
+  };
+  return last.next;
 }
 
-function talliesOf(workDays: readonly WorkDay[]): Tally[] {
-  const tallies: Tally[] = [];
+function talliesOf(workDays: readonly WorkDay[]): Chain {
+  const chain: Chain = { next: null };
   eachShift(workDays, ({ shift, segments }, workDay) => {
-    const regular = standardCitation(workDay.standardReason);
-    const overtime = regular | (workDay.regularSeconds < workDay.standard ? WEEKLY_OVERTIME : 0);
     for (let index = 0, count = segments.length; index < count; index++) {
       const segment = segments[index] as Segment;
-      const tally = tallyFor(tallies, segment);
-      const { rest } = segment;
+      const tally = tallyFor(chain, segment);
       tally.seconds += segment.end - segment.start;
-      tally.cited |=
-        (segment.tier === 'regular' ? regular : overtime) | (rest ? restCitation(rest) : 0);
+      if (segment.rest) tally.cited |= restCitation(segment.rest);
       if (tally.lastShift === shift) continue;
       tally.lastShift = shift;
       tally.shiftIds.push(shift.id);
+      tally.cited |= dayCitations(workDay, segment.tier);
     }
   });
-  return tallies;
+  return chain;
 }
 
 function inPayslipOrder(a: HoursLine, b: HoursLine): number {
@@ -77,8 +84,9 @@ export function hoursLines(workDays: readonly WorkDay[]): {
 } {
   let total = 0n;
   let regular = 0n;
-  const lines = talliesOf(workDays).map(({ like, seconds, cited, shiftIds }): HoursLine => {
-    const { tier, payRate, hourlyRate, supplement } = like;
+  const lines: HoursLine[] = [];
+  for (let tally = talliesOf(workDays).next; tally; tally = tally.next) {
+    const { tier, rest, payRate, hourlyRate, supplement, seconds, shiftIds } = tally;
     const pay = payFor(seconds * hourlyRate, supplement, payRate);
     total += pay;
     if (tier === 'regular')
@@ -87,19 +95,19 @@ export function hoursLines(workDays: readonly WorkDay[]): {
       supplement > 0
         ? { seconds, hourlyRate, supplement, payRate }
         : { seconds, hourlyRate, payRate };
-    return {
+    lines.push({
       id: 'hours',
       tier,
-      rest: like.rest !== null,
+      rest,
       payRate,
       hourlyRate,
       supplement,
       seconds,
       amount: rounded(pay),
       inputs,
-      law: sourcesOf(like, cited),
+      law: sourcesOf(tally.cited),
       shiftIds,
-    };
-  });
+    });
+  }
   return { lines: lines.sort(inPayslipOrder), total, regular };
 }
