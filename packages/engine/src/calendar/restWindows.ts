@@ -1,4 +1,4 @@
-import type { BasisPoints, MarkedDate, Terms } from '@shiftpay/records';
+import type { BasisPoints, Instant, MarkedDate, Terms } from '@shiftpay/records';
 
 import { DAY, HOUR, SATURDAY, sundayOf, weekdayOf, type Day } from '../time/days';
 import type { Interval } from '../time/interval';
@@ -133,4 +133,10 @@ export function restWindowsIn(
     windows = adding(windows, bounds, found, sunday + SATURDAY, 'weeklyRest', terms.restRate, null);
   }
   return windows;
+}
+
+/** From `day` until this instant there is surely no rest window, and no eve of one. */
+export function weekdaysEnd(day: Day, terms: Terms, { marked }: RestCalendar): Instant {
+  if (terms.weeklyRest.mode !== 'sky' || marked.size > 0) return 0;
+  return instantOn(Math.min(sundayOf(day) + SATURDAY, firstHolidayFrom(day).day) - 1, 0);
 }

@@ -75,6 +75,7 @@ test.each([
     terms({ firstOvertimeSpan: hours(1) }),
     { 100: 7, 125: 1, 150: 2 },
   ],
+  ['or left out', ['2027-01-05 22:00 08:00'], terms({ firstOvertimeSpan: 0 }), { 100: 7, 150: 3 }],
   [
     'with no eve standard Friday is a plain day',
     ['2027-01-08 06:00 14:00'],
@@ -129,6 +130,12 @@ test.each([
     'a Sunday rest makes Saturday the eve',
     january([8, 9, 10], '07:00 15:00'),
     terms({ weeklyRest: weeklyRests.sunday }),
+    { 100: 15, 125: 1, 150: 8 },
+  ],
+  [
+    'a weekly rest that moves in midweek holds from that date',
+    january([4, 5, 6], '07:00 15:00'),
+    changed({ weeklyRest: { mode: 'fixed', start: hours(72), end: hours(96) } }, '2027-01-05'),
     { 100: 15, 125: 1, 150: 8 },
   ],
   [

@@ -16,18 +16,21 @@ function lower(workDay: WorkDay, standard: Seconds, reason: StandardReason): voi
   workDay.standardReason = reason;
 }
 
+export function isEve({ day, terms }: WorkDay): boolean {
+  return (
+    weekdayOf(day + 1) === restWeekday(terms.weeklyRest) ||
+    observedHoliday(day + 1, terms) !== undefined
+  );
+}
+
 /** Each standard is a ceiling, so the least one holds. */
-export function applyDailyStandard(job: Job, workDay: WorkDay): void {
+export function applyDailyStandard(job: Job, workDay: WorkDay, eve: boolean): void {
   const { day, terms } = workDay;
-  const weekday = weekdayOf(day);
+  const { shortWeekday } = terms;
   if (workDay.night) lower(workDay, terms.nightStandard, 'night');
-  if (
-    terms.eveStandard !== null &&
-    ((weekday + 1) % 7 === restWeekday(terms.weeklyRest) || observedHoliday(day + 1, terms))
-  ) {
-    lower(workDay, terms.eveStandard, 'eve');
-  }
-  if (weekday === terms.shortWeekday) lower(workDay, SHORT_DAY, 'shortDay');
+  if (eve && terms.eveStandard !== null) lower(workDay, terms.eveStandard, 'eve');
+  if (shortWeekday !== null && shortWeekday === weekdayOf(day))
+    lower(workDay, SHORT_DAY, 'shortDay');
   if (day < job.adultFrom) lower(workDay, YOUTH_DAY, 'youth');
 }
 

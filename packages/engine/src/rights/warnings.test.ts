@@ -93,3 +93,12 @@ test('an overlap with another workplace names both shifts, and trims neither', (
     warnings: [{ id: 'overlap', shiftIds: both.map(({ id }) => id) }],
   });
 });
+
+test('a date has one overlap warning, however many of its shifts overlap', () => {
+  const own = ['06:00 09:00', '19:00 22:00'].map((times) => shift(`2027-01-05 ${times}`));
+  const other = shift('2027-01-05 08:00 20:00', { workplaceId: 'other' });
+  const { warnings } = slipOf(worker([...own, other, workplace({}, { id: 'other' })]));
+  expect(warnings.map(({ id, shiftIds }) => [id, new Set(shiftIds)])).toEqual([
+    ['overlap', new Set([...own, other].map(({ id }) => id))],
+  ]);
+});

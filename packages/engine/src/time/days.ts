@@ -24,21 +24,19 @@ export function dayOfDate(date: IsoDate): Day {
 }
 
 /** The month that was last asked for: days come in runs. */
-let known = { first: 0, end: 0, prefix: '' };
+let [monthFirst, monthEnd, monthPrefix] = [0, 0, ''];
 const dayNumbers = Array.from({ length: 31 }, (_, index) => twoDigits(index + 1));
 
 export function dateOfDay(day: Day): IsoDate {
-  if (!(day >= known.first && day < known.end)) {
+  if (!(day >= monthFirst && day < monthEnd)) {
     const at = new Date(day * MS_PER_DAY);
     const year = at.getUTCFullYear();
     const month = at.getUTCMonth() + 1;
-    known = {
-      first: dayFrom(year, month, 1),
-      end: dayFrom(year, month + 1, 1),
-      prefix: `${monthFrom(year, month)}-`,
-    };
+    monthFirst = day + 1 - at.getUTCDate();
+    monthEnd = dayFrom(year, month + 1, 1);
+    monthPrefix = `${monthFrom(year, month)}-`;
   }
-  return known.prefix + dayNumbers[day - known.first];
+  return monthPrefix + dayNumbers[day - monthFirst];
 }
 
 export function twoDigits(value: number): string {

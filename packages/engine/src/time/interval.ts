@@ -12,12 +12,16 @@ export function overlaps(a: Interval, b: Interval): boolean {
 
 /** Comparisons, since `Math.min` is a real call where there is no JIT. */
 export function sharedSeconds(span: Interval, start: Instant, end: Instant): Seconds {
-  const shared = (span.end < end ? span.end : end) - (span.start > start ? span.start : start);
+  const { start: from, end: to } = span;
+  const shared = (to < end ? to : end) - (from > start ? from : start);
   return shared > 0 ? shared : 0;
 }
 
-const addLength = (sum: Seconds, { start, end }: Interval): Seconds => sum + end - start;
-
 export function totalLength(spans: readonly Interval[]): Seconds {
-  return spans.reduce(addLength, 0);
+  let seconds = 0;
+  for (let index = spans.length - 1; index >= 0; index--) {
+    const { start, end } = spans[index] as Interval;
+    seconds += end - start;
+  }
+  return seconds;
 }
