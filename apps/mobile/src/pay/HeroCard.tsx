@@ -21,6 +21,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** In agorot. From a million shekels on, the large face wraps on a small phone. */
+const TOO_WIDE = 100_000_000;
+
 /** A screen's main amount, over the figures that go with it. */
 export function HeroCard({
   label,
@@ -35,7 +38,7 @@ export function HeroCard({
     <Card color={quiet ? 'card' : 'hero'}>
       <Stack gap={0}>
         <Text color={muted}>{label}</Text>
-        <Text variant={quiet ? 'figure' : 'hero'} color={ink} testID={testID}>
+        <Text variant={quiet || amount >= TOO_WIDE ? 'figure' : 'hero'} color={ink} testID={testID}>
           {money(amount)}
         </Text>
       </Stack>
