@@ -5,16 +5,16 @@ import { TEST_KEY } from '../apps/mobile/src/backup/testing/standIns';
 import { driver, expect } from './app';
 import { test } from './servers';
 
-async function enterCode(app, server, email) {
+async function enterCode(app, server, email, submit = app.tap) {
   await app.type({ 'signIn.email': email });
-  const [code] = await Promise.all([server.nextCode(), app.tap('signIn.send')]);
+  const [code] = await Promise.all([server.nextCode(), submit('signIn.send')]);
   await app.shows('signIn.onConsole');
   await app.type({ 'signIn.code': code });
-  await app.tap('signIn.verify');
+  await submit('signIn.verify');
 }
 
-async function signIn(app, server) {
-  await enterCode(app, server, 'worker@example.com');
+async function signIn(app, server, submit?) {
+  await enterCode(app, server, 'worker@example.com', submit);
   await app.shows('account.signedIn');
 }
 
@@ -114,7 +114,7 @@ test('a restore offers to remove the workplace typed in before it', async ({
   await other.onboard({ url: server.url, name: 'כפול' });
   await other.tab('Settings');
   await other.open('screens.Account');
-  await signIn(other, server);
+  await signIn(other, server, () => other.page.keyboard.press('Enter'));
   await other.open('restore.fromAccount');
   await other.shows('restore.unused', { name: 'כפול' });
   await other.tap('confirmDelete');

@@ -1,6 +1,6 @@
 import { HOUR, clockText, dateAt } from '@shiftpay/engine';
 import { limits } from '@shiftpay/records';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import {
   FormProvider,
   useController,
@@ -8,8 +8,11 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import { Platform } from 'react-native';
 
+import { t } from '../messages';
 import { currentInstant } from '../platform/clock';
+import { Button } from '../ui/Button';
 import { Choice, type ChoiceProps } from '../ui/Choice';
 import { Field, type FieldProps } from '../ui/Field';
 import { PickerButton } from '../ui/PickerButton';
@@ -17,18 +20,27 @@ import { Screen } from '../ui/Screen';
 import { Toggle, type ToggleProps } from '../ui/Toggle';
 import type { Notation } from './notations';
 
+/** The screen's form, and what Enter does in its fields. */
+const EnterContext = createContext<{ control: unknown; onSubmit?: () => unknown } | null>(null);
+
 export function FormScreen<Values extends FieldValues>({
-  draft,
-  footer,
+  draft: { form },
+  onSubmit,
+  footer = onSubmit && <Button label={t('save')} onPress={onSubmit} />,
   children,
 }: {
   draft: { form: UseFormReturn<Values> };
-  footer: ReactNode;
+  onSubmit?: () => unknown;
+  footer?: ReactNode;
   children: ReactNode;
 }): ReactElement {
+  // A phone's return key only puts the keyboard away.
+  const enter = Platform.OS === 'web' ? { control: form.control, onSubmit } : null;
   return (
-    <FormProvider {...draft.form}>
-      <Screen footer={footer}>{children}</Screen>
+    <FormProvider {...form}>
+      <EnterContext value={enter}>
+        <Screen footer={footer}>{children}</Screen>
+      </EnterContext>
     </FormProvider>
   );
 }
@@ -55,6 +67,8 @@ export function TextInput<Value>({
   ...props
 }: FieldProps & { name: string; notation?: Notation<Value> }): ReactElement {
   const { value, change, focusable, error } = useInput<string>(name);
+  const { control } = useFormContext();
+  const enter = useContext(EnterContext);
   const typed = notation?.picker && notation.read(value);
   const known = typed && 'value' in typed ? typed.value : null;
   /** A date or a time in full, which shows how it was read. */
@@ -81,6 +95,7 @@ export function TextInput<Value>({
       maxLength={limits.nameLength}
       keypad={notation?.keypad}
       end={end}
+      onSubmitEditing={enter?.control === control ? enter.onSubmit : undefined}
       {...props}
       ref={focusable}
       value={value}

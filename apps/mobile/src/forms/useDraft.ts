@@ -16,6 +16,7 @@ import { haptic } from '../platform/haptics';
 import { askBeforeUnload } from '../platform/unload';
 import { ask, dismissQuestion } from '../ui/dialog';
 import { clearFailure, showFailure } from '../ui/toast';
+import { useOneAtATime } from '../ui/useOneAtATime';
 import { readForm, type Reader } from './reading';
 
 export interface Draft<Values extends FieldValues, Result> {
@@ -54,6 +55,7 @@ export function useDraft<Values extends FieldValues, Result>(
   useEffect(() => (isDirty ? askBeforeUnload() : undefined), [isDirty]);
   // A browser's Back can close the form under a question about it.
   useEffect(() => navigation.addListener('beforeRemove', dismissQuestion), [navigation]);
+  const oneAtATime = useOneAtATime();
   const leaving = useRef(false);
   usePreventRemove(isDirty, ({ data: { action } }) => {
     if (leaving.current) return navigation.dispatch(action);
@@ -72,16 +74,20 @@ export function useDraft<Values extends FieldValues, Result>(
     ...readForm(values, reader),
     showsError: (...names) => names.some((name) => get(showing, name) !== undefined),
     submit: (action) =>
-      form.handleSubmit(
-        async (valid) => {
-          clearFailure();
-          const { result } = readForm(valid, reader);
-          if (result !== undefined) await action(result);
-        },
-        () => {
-          haptic('error');
-          showFailure(t('form.invalid'));
-        },
+      oneAtATime(
+        form.handleSubmit(
+          async (valid) => {
+            // A screen that has saved is still drawn for a moment.
+            if (leaving.current && !navigation.isFocused()) return;
+            clearFailure();
+            const { result } = readForm(valid, reader);
+            if (result !== undefined) await action(result);
+          },
+          () => {
+            haptic('error');
+            showFailure(t('form.invalid'));
+          },
+        ),
       ),
     leave(go = () => navigation.goBack()) {
       leaving.current = true;

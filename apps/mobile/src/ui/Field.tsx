@@ -79,6 +79,8 @@ export function Field({
           autoComplete="off"
           // The web selects a moment after focus, and would take the first keys typed into an empty field.
           selectTextOnFocus={keypad !== 'text' && (Platform.OS !== 'web' || input.value !== '')}
+          // On the web a field that Enter finds wrong keeps the focus.
+          blurOnSubmit={Platform.OS === 'web' && input.onSubmitEditing ? false : undefined}
           {...keypads[keypad]}
           {...input}
           aria-label={label}

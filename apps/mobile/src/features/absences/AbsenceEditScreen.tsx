@@ -51,7 +51,7 @@ export function AbsenceEditScreen({ route: { params } }: ScreenProps<'AbsenceEdi
   };
 
   return (
-    <FormScreen draft={draft} footer={<Button label={t('save')} onPress={submit} />}>
+    <FormScreen draft={draft} onSubmit={submit}>
       <WorkplaceInput />
       <Card>
         <ChoiceInput

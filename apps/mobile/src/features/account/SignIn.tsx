@@ -18,6 +18,7 @@ import { Notice } from '../../ui/notices';
 import { Loading } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { showFailure, toast } from '../../ui/toast';
+import { useOneAtATime } from '../../ui/useOneAtATime';
 import { isSetUp, proofFrom } from './proofs';
 
 function failureText(error: unknown): string {
@@ -60,9 +61,10 @@ function EmailSignIn({
   const [{ typed, code }, setTexts] = useState({ typed: '', code: '' });
   const [sent, setSent] = useState<{ email: string; requestId: string } | null>(null);
   const [error, setError] = useState<string>();
+  const oneAtATime = useOneAtATime();
   if (mode === 'off') return <Text variant="small">{t('signIn.emailOff')}</Text>;
 
-  const send = async (): Promise<void> => {
+  const send = oneAtATime(async () => {
     const email = emailAddress.safeParse(cleanTyped(typed)).data;
     setError(email ? undefined : t('signIn.badEmail'));
     if (email)
@@ -70,14 +72,14 @@ function EmailSignIn({
         (requestId) => setSent({ email, requestId }),
         (failure) => showFailure(failureText(failure)),
       );
-  };
-  const verify = async (): Promise<void> => {
+  });
+  const verify = oneAtATime(async () => {
     const digits = cleanTyped(code).replace(/\D/g, '');
     if (!sent || digits.length !== 6) return setError(t('signIn.badCode'));
     return signIn({ provider: 'email', ...sent, code: digits }).catch((failure) =>
       (codeOf(failure) === 'wrong_code' ? setError : showFailure)(failureText(failure)),
     );
-  };
+  });
   const back = (): void => {
     setSent(null);
     setError(undefined);
@@ -99,6 +101,7 @@ function EmailSignIn({
         value={code}
         error={error}
         onChangeText={(text) => setTexts({ typed, code: text })}
+        onSubmitEditing={verify}
       />
       <Button label={t('signIn.verify')} onPress={verify} />
       <Button tone="plain" label={t('signIn.again')} onPress={back} />
@@ -112,6 +115,7 @@ function EmailSignIn({
         value={typed}
         error={error}
         onChangeText={(text) => setTexts({ typed: text, code: '' })}
+        onSubmitEditing={send}
       />
       <Button label={t('signIn.send')} onPress={send} />
     </>

@@ -66,6 +66,7 @@ export function RepeatScreen({
   });
   const { result, values } = draft;
   const placed = result ? repeatRotation(records, result, now) : [];
+  const addsNothing = result !== undefined && placed.length === 0;
   const submit = draft.submit(async (rotation) => {
     const shifts = repeatRotation(await store.whole(), rotation, now).map((one) =>
       shiftFrom(store, one),
@@ -76,10 +77,11 @@ export function RepeatScreen({
   return (
     <FormScreen
       draft={draft}
+      onSubmit={addsNothing ? undefined : submit}
       footer={
         <Button
           label={t('repeat.add', { count: placed.length })}
-          disabled={result !== undefined && placed.length === 0}
+          disabled={addsNothing}
           onPress={submit}
         />
       }

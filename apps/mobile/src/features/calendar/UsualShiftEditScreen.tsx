@@ -69,7 +69,7 @@ export function UsualShiftEditScreen({
     ),
   );
   return (
-    <FormScreen draft={draft} footer={<Button label={t('save')} onPress={submit} />}>
+    <FormScreen draft={draft} onSubmit={submit}>
       <Card>
         <Columns>
           <TextInput

@@ -127,6 +127,7 @@ export function SlipEditScreen({
   return (
     <FormScreen
       draft={draft}
+      onSubmit={submit}
       footer={<Button icon="search" label={t('check.run')} onPress={submit} />}
     >
       <Card>

@@ -38,7 +38,7 @@ export function ReminderScreen(): ReactElement {
     async (reminderHours) => (await save(store, [{ ...settings, reminderHours }])) && draft.leave(),
   );
   return (
-    <FormScreen draft={draft} footer={<Button label={t('save')} onPress={submit} />}>
+    <FormScreen draft={draft} onSubmit={submit}>
       <Card>
         <ToggleInput name="on" label={t('reminder.on')} />
         {draft.values.on ? (

@@ -1,5 +1,5 @@
 import { newWorkplace, type Settings } from '@shiftpay/records';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { attempt, save, useBooks } from '../../books/books';
 import { restoreBackupFile } from '../../files/backupFile';
@@ -23,6 +23,7 @@ export function SetupScreen(): ReactElement {
     now,
   } = useBooks();
   const routes = useRoutes();
+  const [id] = useState(store.newId);
   const draft = useDraft({ name: '', hourlyRate: '' }, (_, { read }) => ({
     name: read('name', name) ?? '',
     set: { hourlyRate: read('hourlyRate', hourlyRate) },
@@ -30,7 +31,7 @@ export function SetupScreen(): ReactElement {
   const submit = draft.submit((typed) =>
     save(store, [
       newWorkplace({
-        id: store.newId(),
+        id,
         name: typed.name,
         createdAt: now * 1000,
         terms: [{ from: null, set: typed.set }],
@@ -41,7 +42,11 @@ export function SetupScreen(): ReactElement {
     void attempt(store.saveAsDefault({ ...settings, cityCode, locationMode }));
 
   return (
-    <FormScreen draft={draft} footer={<Button label={t('setup.start')} onPress={submit} />}>
+    <FormScreen
+      draft={draft}
+      onSubmit={submit}
+      footer={<Button label={t('setup.start')} onPress={submit} />}
+    >
       <Card>
         <TextInput name="name" label={t('workplace.name')} />
         <TextInput name="hourlyRate" label={t('terms.hourlyRate')} notation={hourlyRate} />

@@ -16,7 +16,6 @@ import { useDraft } from '../../forms/useDraft';
 import { t } from '../../messages';
 import { timeText } from '../../messages/format';
 import { LocalityPicker } from '../../pay/LocalityPicker';
-import { Button } from '../../ui/Button';
 import { Card, Heading } from '../../ui/layout';
 import { Notice } from '../../ui/notices';
 import { Text } from '../../ui/Text';
@@ -59,7 +58,7 @@ export function SabbathScreen(): ReactElement {
   const submit = draft.submit(async (changed) => (await save(store, [changed])) && draft.leave());
 
   return (
-    <FormScreen draft={draft} footer={<Button label={t('save')} onPress={submit} />}>
+    <FormScreen draft={draft} onSubmit={submit}>
       <Heading>{t('location.title')}</Heading>
       <Card>
         <LocalityPicker cityCode={values.cityCode} onChange={locate} />

@@ -68,7 +68,7 @@ export function ShiftEditScreen({ route: { params } }: ScreenProps<'ShiftEdit'>)
   };
 
   return (
-    <FormScreen draft={draft} footer={<Button label={t('save')} onPress={submit} />}>
+    <FormScreen draft={draft} onSubmit={submit}>
       <WorkplaceInput />
       <Card>
         <DayInput name="date" label={t('date')} />

@@ -6,7 +6,6 @@ import { amount, shown } from '../../forms/notations';
 import { useDraft } from '../../forms/useDraft';
 import { t } from '../../messages';
 import type { ScreenProps } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/layout';
 import { TipsFields } from './ShiftDetails';
 import { readTips } from './shiftForm';
@@ -24,7 +23,7 @@ export function TipsScreen({ route }: ScreenProps<'Tips'>): ReactElement {
     async (tipped) => (await save(store, [tipped], t('shift.saved'))) && draft.leave(),
   );
   return (
-    <FormScreen draft={draft} footer={<Button label={t('save')} onPress={submit} />}>
+    <FormScreen draft={draft} onSubmit={submit}>
       <Card>
         <TipsFields autoFocus />
       </Card>

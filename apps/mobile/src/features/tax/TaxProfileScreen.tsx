@@ -60,7 +60,7 @@ export function TaxProfileScreen(): ReactElement {
     </>
   );
   return (
-    <FormScreen draft={draft} footer={footer}>
+    <FormScreen draft={draft} onSubmit={submit} footer={footer}>
       <Card>
         <Row gap={0}>
           <Stack grow>

@@ -54,7 +54,12 @@ export function FromWhenSheet({
         onPress={() => choose(monthStart)}
       />
       <FormProvider {...form}>
-        <TextInput name="from" label={t('fromWhen.date')} notation={date} />
+        <TextInput
+          name="from"
+          label={t('fromWhen.date')}
+          notation={date}
+          onSubmitEditing={fromDate}
+        />
       </FormProvider>
       <Button tone="quiet" label={t('fromWhen.fromDate')} onPress={fromDate} />
       <Button tone="plain" label={t('fromWhen.always')} onPress={() => onChoose(null)} />

@@ -70,7 +70,7 @@ export function MarkedDatesScreen({
     );
 
   return (
-    <FormScreen draft={draft} footer={null}>
+    <FormScreen draft={draft} onSubmit={submit} footer={null}>
       <Card>
         <Text variant="small">{t('marked.explained')}</Text>
         <Columns>

@@ -58,7 +58,7 @@ export function RecurringItemEditScreen({
   };
 
   return (
-    <FormScreen draft={draft} footer={<Button label={t('save')} onPress={submit} />}>
+    <FormScreen draft={draft} onSubmit={submit}>
       <Card>
         <TextInput name="label" label={t('item.label')} />
         <TextInput name="amount" label={t('item.amount')} notation={amount} />

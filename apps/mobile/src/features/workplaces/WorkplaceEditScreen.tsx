@@ -130,7 +130,7 @@ export function WorkplaceEditScreen({
   );
 
   return (
-    <FormScreen draft={draft} footer={<Button label={t('save')} onPress={submit} />}>
+    <FormScreen draft={draft} onSubmit={submit}>
       <Card>
         <TextInput name="name" label={t('workplace.name')} />
         <TermInput name="hourlyRate" field={rateField} />
