@@ -20,7 +20,7 @@ import { Screen } from '../ui/Screen';
 import { Toggle, type ToggleProps } from '../ui/Toggle';
 import type { Notation } from './notations';
 
-/** The screen's form, and what Enter does in its fields. */
+/** What Enter does in the screen's own form. `control` tells it from a form inside it. */
 const EnterContext = createContext<{ control: unknown; onSubmit?: () => unknown } | null>(null);
 
 export function FormScreen<Values extends FieldValues>({

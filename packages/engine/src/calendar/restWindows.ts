@@ -103,7 +103,7 @@ function adding(
   return windows.length === 0 ? [window] : [...windows, window];
 }
 
-/** The windows of the days that `span` touches, cut to `bounds`: holidays and marked dates, then weekly rests. They may overlap. */
+/** The windows of the days that `span` touches from its `day` on, cut to `bounds`: holidays and marked dates, then weekly rests. They may overlap. */
 export function restWindowsIn(
   span: Interval & { day: Day },
   terms: Terms,
